@@ -1,0 +1,28 @@
+const ESM_ONLY_PACKAGES = ['jose', 'openid-client', 'oauth4webapi'];
+
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/server/test'],
+  testEnvironment: 'node',
+  globalSetup: '<rootDir>/server/test/support/global-setup.ts',
+  testTimeout: 60_000,
+  transform: {
+    '\\.[jt]s$': [
+      '@swc/jest',
+      {
+        jsc: {
+          target: 'es2022',
+          parser: { syntax: 'typescript', decorators: true },
+          transform: {
+            legacyDecorator: true,
+            decoratorMetadata: true,
+            useDefineForClassFields: false,
+          },
+        },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`,
+  ],
+};

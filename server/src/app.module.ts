@@ -1,0 +1,55 @@
+import {
+  type DynamicModule,
+  Module,
+  type ModuleMetadata,
+} from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { ThrottlerGuard } from '@nestjs/throttler';
+import { AccountModule } from './account/account.module';
+import { AuthGuard } from './auth/auth.guard';
+import { AuthModule } from './auth/auth.module';
+import type { Clock } from './common/clock';
+import { ConfigModule } from './config/config.module';
+import type { Settings } from './config/settings';
+import { DatabaseModule } from './database/database.module';
+import { HealthModule } from './health/health.module';
+import { HttpModule } from './http/http.module';
+import { JobsModule } from './jobs/jobs.module';
+import { ProfilesModule } from './profiles/profiles.module';
+
+/** What an entry point injects. */
+export interface ServerOptions {
+  settings: Settings;
+  clock: Clock;
+  /** Further modules, such as a global one that provides a ReceiptVerifier. */
+  modules?: ModuleMetadata['imports'];
+}
+
+@Module({
+  imports: [
+    DatabaseModule,
+    JobsModule,
+    ProfilesModule,
+    HttpModule,
+    AuthModule,
+    AccountModule,
+    HealthModule,
+  ],
+  providers: [
+    // Authentication runs first, so that rate limits count per user.
+    { provide: APP_GUARD, useClass: AuthGuard },
+    { provide: APP_GUARD, useClass: ThrottlerGuard },
+  ],
+})
+export class AppModule {
+  static forRoot({
+    settings,
+    clock,
+    modules = [],
+  }: ServerOptions): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [ConfigModule.forRoot(settings, clock), ...modules],
+    };
+  }
+}

@@ -1,0 +1,39 @@
+import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+/** A calendar date as `YYYY-MM-DD`. It has no time zone and sorts as text. */
+export type CalendarDate = string;
+
+/** A calendar date as days since 1970-01-01, for arithmetic and array indexing. */
+export type EpochDay = number;
+
+export function toEpochDay(date: CalendarDate): EpochDay {
+  return Date.parse(date) / millisecondsInDay;
+}
+
+export function toCalendarDate(day: EpochDay): CalendarDate {
+  return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate {
+  return toCalendarDate(toEpochDay(date) + dayCount);
+}
+
+/** Returns the calendar date of `instant` in the IANA zone `timezone`. */
+export function getLocalDate(instant: Date, timezone: string): CalendarDate {
+  const localTime =
+    instant.getTime() + tzOffset(timezone, instant) * millisecondsInMinute;
+  return toCalendarDate(Math.floor(localTime / millisecondsInDay));
+}
+
+export function isValidTimezone(timezone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en', { timeZone: timezone });
+    return true;
+  } catch {
+    return false;
+  }
+}

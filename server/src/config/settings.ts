@@ -1,0 +1,71 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_DISTINCT_CHARACTERS = 8;
+
+const positiveInteger = z.coerce.number().int().positive();
+
+const settingsSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\/./, 'must be a postgres:// URL'),
+  DATABASE_POOL_SIZE: positiveInteger.min(2).default(10),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'must be an smtp:// or smtps:// URL',
+  }),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must contain an e-mail address'),
+  JWT_SECRET: z
+    .string()
+    .refine(
+      secret =>
+        secret.length >= MIN_SECRET_LENGTH &&
+        new Set(secret).size >= MIN_SECRET_DISTINCT_CHARACTERS,
+      `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)`,
+    ),
+  MEDIA_DIR: z.string().transform(directory => path.resolve(directory)),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  JOB_CONCURRENCY: positiveInteger.default(4),
+  RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+  RATE_LIMIT_REQUESTS_PER_MINUTE: positiveInteger.default(600),
+  RATE_LIMIT_UPLOADS_PER_MINUTE: positiveInteger.default(90),
+  RATE_LIMIT_AUTH_PER_MINUTE: positiveInteger.default(30),
+  RATE_LIMIT_CODES_PER_HOUR: positiveInteger.default(5),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type RateLimitName = Extract<
+  keyof Settings,
+  `RATE_LIMIT_${string}_PER_${string}`
+>;
+
+/** Injection token of the validated {@link Settings}. */
+export const SETTINGS = Symbol('SETTINGS');
+
+/** Validates `environment`, and throws an error that names each missing or invalid setting. */
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  const nonEmptyEntries = Object.entries(environment).filter(
+    ([, value]) => value,
+  );
+  const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (result.success) {
+    return result.data;
+  }
+  const problems = result.error.issues.map(issue => {
+    const name = String(issue.path[0]);
+    return environment[name]
+      ? `Setting ${issue.path.join('.')} is invalid: ${issue.message}`
+      : `Setting ${name} is missing`;
+  });
+  throw new Error(problems.join('\n'));
+}
+
+export function getRateLimit(settings: Settings, name: RateLimitName): number {
+  return Math.ceil(settings[name] * settings.RATE_LIMIT_FACTOR);
+}

@@ -1,0 +1,80 @@
+import { createHash } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { subDays } from 'date-fns/subDays';
+import type { Request } from 'express';
+import { LessThan } from 'typeorm';
+import { ApiError } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { JobHandler } from '../jobs/job-handler.decorator';
+import { IdempotencyRecord } from './idempotency-record.entity';
+import { getIdempotencyKey } from './request-context';
+
+// Longer than a session lasts unused, so an offline phone's retry always finds its key.
+const RETENTION_DAYS = 100;
+
+function hashRequest(request: Request): string {
+  return createHash('sha256')
+    .update(JSON.stringify([request.method, request.originalUrl, request.body]))
+    .update(request.file?.buffer ?? '')
+    .digest('base64url');
+}
+
+@Injectable()
+export class IdempotencyService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /**
+   * Calls `handleRequest`, or replays the stored response to the request's Idempotency-Key.
+   * The caller holds the profile's lock, so the record and the write commit together.
+   */
+  async runOnce(
+    profileId: string,
+    request: Request,
+    handleRequest: () => Promise<unknown>,
+  ): Promise<unknown> {
+    const key = getIdempotencyKey(request);
+    if (!key) {
+      return handleRequest();
+    }
+    const requestHash = hashRequest(request);
+    const record = await this.database.manager.findOneBy(IdempotencyRecord, {
+      profileId,
+      key,
+    });
+    if (record && record.requestHash !== requestHash) {
+      throw new ApiError(
+        422,
+        'invalid_request',
+        `Idempotency-Key "${key}" was used for a different request.`,
+      );
+    }
+    if (record) {
+      return record.responseJson === null
+        ? undefined
+        : JSON.parse(record.responseJson);
+    }
+    const response = await handleRequest();
+    await this.database.manager.insert(IdempotencyRecord, {
+      profileId,
+      key,
+      requestHash,
+      responseJson: JSON.stringify(response) ?? null,
+      createdAt: this.clock.now(),
+    });
+    return response;
+  }
+
+  @JobHandler({
+    name: 'delete_expired_idempotency_keys',
+    schedule: '10 3 * * *',
+  })
+  async deleteExpiredRecords(): Promise<void> {
+    await this.database.manager.delete(IdempotencyRecord, {
+      createdAt: LessThan(subDays(this.clock.now(), RETENTION_DAYS)),
+    });
+  }
+}

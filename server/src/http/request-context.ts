@@ -1,0 +1,47 @@
+import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
+import type { Request } from 'express';
+import { ApiError } from '../common/api-error';
+import type { Profile } from '../profiles/profile.entity';
+
+const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+
+/** `profile` and `sessionId` are set on every route that is not `@Public()`. */
+export interface ApiRequest extends Request {
+  profile?: Profile;
+  sessionId?: string;
+}
+
+export class UnauthorizedError extends ApiError {
+  constructor(message: string) {
+    super(401, 'unauthorized', message);
+  }
+}
+
+export function getRequest(context: ExecutionContext): ApiRequest {
+  return context.switchToHttp().getRequest<ApiRequest>();
+}
+
+export function getIdempotencyKey(request: Request): string | undefined {
+  const key = request.header('Idempotency-Key') || undefined;
+  if (key && key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
+    throw new ApiError(
+      400,
+      'invalid_request',
+      `Idempotency-Key is longer than ${MAX_IDEMPOTENCY_KEY_LENGTH} characters.`,
+    );
+  }
+  return key;
+}
+
+export const CurrentProfile = createParamDecorator(
+  (_: unknown, context: ExecutionContext) => getRequest(context).profile,
+);
+
+export const CurrentSessionId = createParamDecorator(
+  (_: unknown, context: ExecutionContext) => getRequest(context).sessionId,
+);
+
+export const IdempotencyKey = createParamDecorator(
+  (_: unknown, context: ExecutionContext) =>
+    getIdempotencyKey(getRequest(context)),
+);

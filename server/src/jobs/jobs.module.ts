@@ -1,0 +1,13 @@
+import { Global, Module } from '@nestjs/common';
+import { DiscoveryModule } from '@nestjs/core';
+import { HeartbeatService } from './heartbeat.service';
+import { JobQueue } from './job-queue';
+import { JobRunner } from './job-runner';
+
+@Global()
+@Module({
+  imports: [DiscoveryModule],
+  providers: [HeartbeatService, JobQueue, JobRunner],
+  exports: [JobQueue, JobRunner],
+})
+export class JobsModule {}

@@ -1,0 +1,16 @@
+import { Logger } from '@nestjs/common';
+import { SystemClock } from './common/clock';
+import { exitWithError } from './common/error-message';
+import { parseSettings } from './config/settings';
+import { startServer } from './server';
+
+async function main(): Promise<void> {
+  const app = await startServer({
+    settings: parseSettings(process.env),
+    clock: new SystemClock(),
+  });
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
+  Logger.log(`Listening on ${await app.getUrl()}`);
+}
+
+main().catch(exitWithError);

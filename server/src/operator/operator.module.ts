@@ -1,0 +1,23 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import type { Clock } from '../common/clock';
+import { ConfigModule } from '../config/config.module';
+import type { Settings } from '../config/settings';
+import { DatabaseModule } from '../database/database.module';
+import { JobsModule } from '../jobs/jobs.module';
+import { PlansModule } from '../plans/plans.module';
+import { ProfilesModule } from '../profiles/profiles.module';
+import { GrantProCommand } from './grant-pro.command';
+import { MigrateCommand } from './migrate.command';
+
+@Module({
+  imports: [DatabaseModule, JobsModule, ProfilesModule, PlansModule],
+  providers: [GrantProCommand, MigrateCommand],
+})
+export class OperatorModule {
+  static forRoot(settings: Settings, clock: Clock): DynamicModule {
+    return {
+      module: OperatorModule,
+      imports: [ConfigModule.forRoot(settings, clock)],
+    };
+  }
+}

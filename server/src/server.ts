@@ -1,0 +1,52 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { NextFunction, Request, Response } from 'express';
+import helmet from 'helmet';
+import { Logger } from 'nestjs-pino';
+import { DataSource } from 'typeorm';
+import { AppModule, type ServerOptions } from './app.module';
+import { JobRunner } from './jobs/job-runner';
+
+/** Keeps private responses out of HTTP caches. A route with cacheable content overrides it. */
+function disableCaching(
+  _request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+/** Creates the HTTP application. It neither listens nor runs jobs yet. */
+export async function createServer(
+  options: ServerOptions,
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.forRoot(options),
+    {
+      logger: false,
+      abortOnError: false,
+    },
+  );
+  app.useLogger(app.get(Logger));
+  app.set('trust proxy', options.settings.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+  app.use(helmet(), disableCaching);
+  if (await app.get(DataSource).showMigrations()) {
+    await app.close();
+    throw new Error(
+      'The database has pending migrations. Run: npm run operator -- migrate',
+    );
+  }
+  return app;
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<NestExpressApplication> {
+  const app = await createServer(options);
+  await app.init();
+  await app.get(JobRunner).startWorkers();
+  await app.listen(options.settings.PORT, options.settings.HOST);
+  return app;
+}
