@@ -34,6 +34,7 @@ export const catalogEntrySchema = z
       .nullable()
       .describe('As on the card, such as `4/102`.'),
     language: z.enum(CARD_LANGUAGES).nullable(),
+    rarity: z.string().nullable().describe("In the card's language."),
     productType: z.enum(PRODUCT_TYPES).nullable(),
     finishes: z
       .array(z.string())

@@ -17,3 +17,33 @@ export const GRADES_BY_GRADER: Record<Grader, readonly number[]> = {
   BGS: HALF_POINT_GRADES,
   CGC: HALF_POINT_GRADES,
 };
+
+/** Every tier of a card: conditions from best to worst, then each grader's grades. */
+export const CARD_TIERS: readonly Tier[] = [
+  ...CONDITIONS.map((condition): Tier => `raw_${condition}`),
+  ...GRADERS.flatMap(grader =>
+    GRADES_BY_GRADER[grader].map((grade): Tier => `${grader}_${grade}`),
+  ),
+];
+
+const TIERS = new Set<string>([...CARD_TIERS, 'sealed']);
+
+export function isTier(text: string): text is Tier {
+  return TIERS.has(text);
+}
+
+export function isGradedTier(tier: Tier): boolean {
+  return tier !== 'sealed' && !tier.startsWith('raw_');
+}
+
+/** Returns the tiers that can value an item of `tier`, in order of preference. */
+export function getFallbackTiers(tier: Tier): Tier[] {
+  return tier === 'sealed' || tier === 'raw_NM' ? [tier] : [tier, 'raw_NM'];
+}
+
+/** Returns the tier of `grade` for each grader that gives it. */
+export function getPooledTiers(grade: number): Tier[] {
+  return GRADERS.filter(grader => GRADES_BY_GRADER[grader].includes(grade)).map(
+    (grader): Tier => `${grader}_${grade}`,
+  );
+}
