@@ -1,14 +1,17 @@
 import { Random } from '../random';
-import type { CardElement, CreatureStats, Rarity, SampleCard } from '../types';
+import type { CreatureStats, SampleCard } from '../types';
 import { ILLUSTRATORS } from '../vocabulary';
 import {
   CARD_SIZE,
   getAttackBaseline,
   getTextColors,
+  isFoil,
   isFullArt,
 } from './card-layout';
-import { drawFoil, drawScene, type SceneLayout } from './scene';
+import type { SceneLayout } from './landscape';
+import { drawScene } from './scene';
 import { defineGradient, mixColors, repeatMarkup } from './svg';
+import { drawEnergy, RARITY_PATHS } from './symbols';
 import { drawText } from './text';
 import { THEMES } from './themes';
 
@@ -16,7 +19,7 @@ const WINDOW_LAYOUT: SceneLayout = {
   width: 534,
   height: 372,
   baseline: 340,
-  subjectScale: 1.17,
+  subjectScale: 1.15,
 };
 const FULL_ART_LAYOUT: SceneLayout = {
   ...CARD_SIZE,
@@ -24,39 +27,6 @@ const FULL_ART_LAYOUT: SceneLayout = {
   subjectScale: 1.62,
 };
 const TRAINER_COLOR = '#8fa0b8';
-
-const ENERGY_PATHS: Record<CardElement, string> = {
-  grass: 'M-7 8C-12 -4 -2 -10 9 -9C10 2 5 10 -4 8L3 -3Z',
-  fire: 'M0 10C-10 9 -10 -1 -5 -5L-3 0Q-4 -8 3 -12Q2 -6 7 -2C10 4 7 10 0 10Z',
-  water: 'M0 -11C4 -4 8 -1 8 3A8 7.5 0 0 1 -8 3C-8 -1 -4 -4 0 -11Z',
-  lightning: 'M4 -12L-8 2H-1L-4 12L8 -3H1Z',
-  psychic: 'M-11 0Q0 -14 11 0Q0 14 -11 0ZM-4 0A4 4 0 1 0 4 0A4 4 0 1 0 -4 0Z',
-  fighting: 'M-11 7L-3 -9L2 0L5 -4L11 7Z',
-  darkness: 'M2 -10A10 10 0 1 0 10 3A8 8 0 0 1 2 -10Z',
-  colorless: 'M0 -11L3 -3L11 0L3 3L0 11L-3 3L-11 0L-3 -3Z',
-};
-
-const STAR_PATH =
-  'l2.4 5.200l5.6 .6l-4.2 3.800l1.2 5.600l-5 -2.900l-5 2.900l1.2 -5.600l-4.2 -3.800l5.6 -.6Z';
-const RARITY_PATHS: Record<Rarity, string> = {
-  common: 'M-6 0A6 6 0 1 0 6 0A6 6 0 1 0 -6 0Z',
-  uncommon: 'M0 -7L7 0L0 7L-7 0Z',
-  rare: `M0 -8${STAR_PATH}`,
-  illustration: `M0 -8${STAR_PATH}M18 -8${STAR_PATH}`,
-};
-
-function drawEnergy(
-  element: CardElement,
-  x: number,
-  y: number,
-  radius: number,
-): string {
-  return `<g transform="translate(${x} ${y}) scale(${radius / 16})">
-    <circle cy="1" r="17.5" fill="#0004"/>
-    <circle r="16" fill="${mixColors(THEMES[element].color, '#ffffff', 0.2)}" stroke="#fff" stroke-width="2"/>
-    <ellipse cx="-3" cy="-7" rx="9" ry="6" fill="#fff5"/><path d="${ENERGY_PATHS[element]}" fill="#1d1622"/>
-  </g>`;
-}
 
 function drawFramedArt(card: SampleCard): string {
   const color = card.stats ? THEMES[card.element].color : TRAINER_COLOR;
@@ -68,27 +38,27 @@ function drawFramedArt(card: SampleCard): string {
   });
   return `${defineGradient(
     'panel',
-    [0.5, 0.15, 0.66, 0.36].map(ratio => mixColors(color, '#ffffff', ratio)),
+    [0.42, 0, 0.2, 0.6, 0.3].map(ratio => mixColors(color, '#ffffff', ratio)),
   )}
     <rect width="630" height="880" fill="url(#panel)"/><g fill="#fff" fill-opacity=".16">${waves}</g>
     <rect x="45" y="98" width="${width + 12}" height="${height + 12}" rx="9" fill="#0003"/>
     <rect x="42" y="94" width="${width + 12}" height="${height + 12}" rx="9" fill="url(#plate)"/>
     <clipPath id="window"><rect width="${width}" height="${height}"/></clipPath>
     <g transform="translate(48 100)" clip-path="url(#window)">
-      ${drawScene(card, WINDOW_LAYOUT)}${card.rarity === 'rare' ? drawFoil(card, WINDOW_LAYOUT) : ''}
+      ${drawScene(card, WINDOW_LAYOUT, { isFoil: isFoil(card) })}
     </g>
     <path d="M40 472H590L598 483L590 494H40L32 483Z" fill="url(#plate)" stroke="#0004"/>`;
 }
 
 function drawFullArt(card: SampleCard): string {
-  return `${drawScene(card, FULL_ART_LAYOUT)}${drawFoil(card, CARD_SIZE)}
-    ${defineGradient('scrim', ['#140c2800', '#140c2880', '#140c28b0'])}
+  const scrimColor = mixColors(THEMES[card.element].ridgeColor, '#0c0830', 0.5);
+  return `${drawScene(card, FULL_ART_LAYOUT, { isFoil: true })}
+    ${defineGradient('scrim', [`${scrimColor}00`, `${scrimColor}a0`, `${scrimColor}d0`, `${scrimColor}f0`])}
     <rect y="560" width="630" height="320" fill="url(#scrim)"/>`;
 }
 
 function drawBorder(card: SampleCard): string {
-  const isFoil = card.rarity === 'rare' || isFullArt(card);
-  const colors = isFoil
+  const colors = isFoil(card)
     ? [
         '#f6e3a8',
         '#f3c4e0',
@@ -100,7 +70,7 @@ function drawBorder(card: SampleCard): string {
       ]
     : ['#e9ecf0', '#b9bfc9', '#eef0f4', '#aeb5c1', '#dde1e7'];
   return `${defineGradient('border', colors, 'x2="1" y2="1"')}
-    <path fill="url(#border)" fill-rule="evenodd" d="M28 0H602Q630 0 630 28V852Q630 880 602 880H28Q0 880 0 852V28Q0 0 28 0Z
+    <path fill="url(#border)" fill-rule="evenodd" d="M0 0H630V880H0Z
       M34 22H596Q608 22 608 34V846Q608 858 596 858H34Q22 858 22 846V34Q22 22 34 22Z"/>
     <rect x="22" y="22" width="586" height="836" rx="11" fill="none" stroke="#0004" stroke-width="1.5"/>`;
 }

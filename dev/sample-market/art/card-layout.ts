@@ -8,6 +8,10 @@ export function isFullArt(card: SampleCard): boolean {
   return card.rarity === 'illustration';
 }
 
+export function isFoil(card: SampleCard): boolean {
+  return card.rarity === 'rare' || isFullArt(card);
+}
+
 export function getAttackBaseline(
   card: SampleCard,
   attackIndex: number,

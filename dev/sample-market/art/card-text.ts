@@ -77,9 +77,14 @@ export function drawCardText(
   card: SampleCard,
   language: SampleLanguage,
 ): string {
+  // TCGdex writes "Stage1" where a card prints "Stage 1".
+  const stageName = STAGE_NAMES[card.stage][language].replace(
+    'Stage',
+    'Stage ',
+  );
   const caption = `${card.set.names[language]}  ·  ${RARITY_NAMES[card.rarity][language]}`;
   return [
-    drawText(STAGE_NAMES[card.stage][language].toUpperCase(), 68, 67, {
+    drawText(stageName.toUpperCase(), 68, 67, {
       size: 19,
       font: 'italic',
       align: 'center',

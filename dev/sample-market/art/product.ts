@@ -1,6 +1,7 @@
 import { PRODUCT_KIND_NAMES } from '../catalog';
 import type { SampleProduct } from '../types';
-import { drawFoil, drawScene, type SceneLayout } from './scene';
+import type { SceneLayout } from './landscape';
+import { drawScene } from './scene';
 import { defineGradient, mixColors, repeatMarkup, type Size } from './svg';
 import { drawText } from './text';
 import { THEMES } from './themes';
@@ -51,7 +52,7 @@ function drawFront(product: SampleProduct, layout: SceneLayout): string {
   const { width, height } = layout;
   return `${defineGradient('gold', ['#ff9f2e', '#ffe27a', '#fffbe8'])}
     <clipPath id="front"><rect width="${width}" height="${height}"/></clipPath>
-    <g clip-path="url(#front)">${drawScene(product.cover, layout)}${drawFoil(product.cover, layout)}</g>
+    <g clip-path="url(#front)">${drawScene(product.cover, layout, { isFoil: true })}</g>
     <path d="M0 ${height - 84}Q${width / 2} ${height - 54} ${width} ${height - 84}V${height}H0Z" fill="${getDarkColor(product, 0.65)}"/>
     ${drawLogo(product, width / 2, height - 96, 68)}
     ${drawText(PRODUCT_KIND_NAMES[product.kind].toUpperCase(), width / 2, height - 22, { size: 32, color: '#ffffff', align: 'center' })}`;

@@ -52,5 +52,14 @@ export async function renderSampleCard(
     throw new Error(`refId "${refId}" is not a printing of the sample market`);
   }
   const background = await renderCardBackground(card, width);
-  return addCardText(background, card, language).png().toBuffer();
+  const image = await addCardText(background, card, language).png().toBuffer();
+  const cornerMask = createDocument(
+    '<rect width="100%" height="100%" rx="28"/>',
+    CARD_SIZE,
+    width,
+  );
+  return sharp(image)
+    .composite([{ input: cornerMask, blend: 'dest-in' }])
+    .png()
+    .toBuffer();
 }

@@ -1,236 +1,45 @@
 import { Random } from '../random';
 import type { Subject } from '../types';
-import { defineSprite, getSprite } from './sprites';
+import { drawFoilSheen, drawLightArcs, drawSparkles } from './foil';
+import {
+  drawForeground,
+  drawLandscape,
+  type Scene,
+  type SceneLayout,
+} from './landscape';
+import { defineSprite } from './sprites';
 import { drawSubject } from './subject';
-import { defineGradient, mixColors, repeatMarkup, type Size } from './svg';
-import { type SpriteGroup, type Theme, THEMES } from './themes';
+import { THEMES } from './themes';
 
-export interface SceneLayout extends Size {
-  /** The y coordinate on which the subject stands. */
-  baseline: number;
-  subjectScale: number;
+function defineGlow(id: string, color: string): string {
+  return `<radialGradient id="${id}"><stop stop-color="${color}e0"/><stop offset="1" stop-color="${color}00"/></radialGradient>`;
 }
 
-interface Scene extends SceneLayout {
-  random: Random;
-  theme: Theme;
-  horizon: number;
-  zenithColor: string;
-  horizonColor: string;
-}
-
-type Range = [minimum: number, maximum: number];
-
-function drawSprite(
-  { random }: Scene,
-  group: SpriteGroup,
-  x: number,
-  y: number,
-  scale: number,
-  maximumTilt = 5,
-): string {
-  const color = random.pickItem(group.colors);
-  const tilt = random.getNumber(-maximumTilt, maximumTilt);
-  const scaleX =
-    scale * random.pickItem([-1, 1]) * random.getNumber(0.88, 1.12);
-  return `<g fill="${color}" color="${color}" transform="translate(${x} ${y}) rotate(${tilt}) scale(${scaleX} ${scale})">
-    ${getSprite(random.pickItem(group.spriteIds))}</g>`;
-}
-
-/** Draws one sprite at a random position in each of `count` equal columns. */
-function scatterSprites(
-  scene: Scene,
-  group: SpriteGroup,
-  count: number,
-  yRange: Range,
-  scaleRange: Range,
-  maximumTilt?: number,
-): string {
-  const { random, width } = scene;
-  return repeatMarkup(count, index => {
-    const x = (random.getNumber(index, index + 1) * width) / count;
-    return drawSprite(
-      scene,
-      group,
-      x,
-      random.getNumber(...yRange),
-      random.getNumber(...scaleRange),
-      maximumTilt,
-    );
-  });
-}
-
-function drawSky(scene: Scene): string {
-  const { random, width, horizon } = scene;
-  const sunX = width * random.pickItem([0.14, 0.22, 0.78, 0.86]);
-  const rays = repeatMarkup(
-    12,
-    index =>
-      `<path d="M0 0L900 0L900 ${random.getNumber(70, 220)}Z" transform="rotate(${index * 30 + random.getNumber(0, 12)})"/>`,
-  );
-  const stars = repeatMarkup(
-    50,
-    () => `M${random.getNumber(0, width)} ${random.getNumber(0, horizon)}h.1`,
-  );
-  return `${defineGradient('sky', [scene.zenithColor, scene.horizonColor])}
-    <rect width="${width}" height="${horizon + 30}" fill="url(#sky)"/>
-    <path d="${stars}" stroke="#fff" stroke-opacity=".6" stroke-width="2"/>
-    <g transform="translate(${sunX} ${horizon * random.getNumber(0.22, 0.4)})">
-      <g fill="#fff" fill-opacity=".08">${rays}</g>
-      <circle r="110" fill="url(#glow)"/><circle r="${random.getNumber(22, 34)}" fill="#fffbe2"/>
-    </g>
-    ${scatterSprites(scene, scene.theme.skyObjects, 6, [30, horizon * 0.65], [0.5, 1.2])}`;
-}
-
-/** Draws a mountain range; `hazeRatio` fades it into the horizon color. */
-function drawRidge(
-  { random, width, horizon, theme, horizonColor }: Scene,
-  maximumHeight: number,
-  hazeRatio: number,
-): string {
-  const color = mixColors(theme.ridgeColor, horizonColor, hazeRatio);
-  return repeatMarkup(6, index => {
-    const x = (random.getNumber(index - 0.4, index + 0.4) * width) / 5;
-    const scale = (maximumHeight * random.getNumber(0.55, 1)) / 100;
-    const getJitter = (): number => random.getNumber(-10, 10);
-    const litSlope = `M-130 10L${-62 + getJitter()} -46L${-40 + getJitter()} -54L0 -100`;
-    return `<g transform="translate(${x} ${horizon + 10}) scale(${scale})">
-      <path fill="${color}" d="${litSlope}L${34 + getJitter()} -66L${56 + getJitter()} -58L130 10Z"/>
-      <path fill="${mixColors(color, '#ffffff', 0.2)}" d="${litSlope}L${getJitter()} -70L${-18 + getJitter()} -52L${getJitter()} -34L-40 10Z"/>
-    </g>`;
-  });
-}
-
-function drawGround({
-  random,
-  width,
-  height,
-  horizon,
-  theme,
-  horizonColor,
-}: Scene): string {
-  const shadowColor = mixColors(theme.groundColor, '#14143c', 0.4);
-  const slopes = repeatMarkup(3, index => {
-    const getY = (): number => horizon + index * 38 + random.getNumber(-14, 14);
-    return `<path fill="url(#ground)" d="M0 ${getY()}C${width * 0.3} ${getY() - 14} ${width * 0.6} ${getY() + 10} ${width} ${getY()}V${height}H0Z"/>`;
-  });
-  const tufts = repeatMarkup(60, () => {
-    const bladeHeight = random.getNumber(4, 12);
-    return `M${random.getNumber(0, width)} ${random.getNumber(horizon + 24, height)}l-4 ${-bladeHeight}l6 ${bladeHeight - 2}l${random.getNumber(1, 7)} ${-bladeHeight - 2}l-1 ${bladeHeight + 4}Z`;
-  });
-  return `${defineGradient('ground', [mixColors(theme.groundColor, horizonColor, 0.35), theme.groundColor, shadowColor])}
-    ${slopes}<path d="${tufts}" fill="${shadowColor}" fill-opacity=".6"/>`;
-}
-
-function drawPosedSubject(
-  { random, width, baseline, subjectScale }: Scene,
-  subject: Subject,
-): string {
-  const direction = random.pickItem([-1, 1]);
-  return `<g transform="translate(${width / 2} ${baseline}) scale(${direction * subjectScale} ${subjectScale})">
-    <circle cy="-125" r="185" fill="url(#glow)" fill-opacity=".75"/>
-    <ellipse rx="104" ry="15" fill="#14143c" fill-opacity=".3"/>
-    <g transform="translate(-8) rotate(${random.getNumber(-3, 3)})">${drawSubject(subject)}</g>
-  </g>`;
-}
-
-function drawForeground(scene: Scene): string {
-  const { random, width, height, theme } = scene;
-  return [0.02, 0.13, 0.88, 0.99]
-    .map(ratio =>
-      drawSprite(
-        scene,
-        theme.foreground,
-        width * ratio,
-        height + 8,
-        random.getNumber(0.7, 1.35),
-        16,
-      ),
-    )
-    .join('');
+function createScene(subject: Subject, layout: SceneLayout): Scene {
+  const random = new Random(`${subject.names.en} ${layout.height}`);
+  const theme = THEMES[subject.element];
+  const [zenithColor, horizonColor] = random.pickItem(theme.skies);
+  const horizon = layout.baseline - random.getNumber(70, 100);
+  return { ...layout, random, theme, horizon, zenithColor, horizonColor };
 }
 
 /** Draws a subject in its element's scenery. Reprints get the same picture. */
-export function drawScene(subject: Subject, layout: SceneLayout): string {
-  const { height, baseline, subjectScale } = layout;
-  const random = new Random(`${subject.names.en} ${height}`);
-  const theme = THEMES[subject.element];
-  const [zenithColor, horizonColor] = random.pickItem(theme.skies);
-  const horizon = baseline - random.getNumber(70, 100);
-  const scene = {
-    ...layout,
-    random,
-    theme,
-    horizon,
-    zenithColor,
-    horizonColor,
-  };
-  return [
-    '<radialGradient id="glow"><stop stop-color="#fffbe0" stop-opacity=".9"/><stop offset="1" stop-color="#fffbe0" stop-opacity="0"/></radialGradient>',
-    defineSprite('blossom'),
-    defineSprite('cloud'),
-    drawSky(scene),
-    drawRidge(scene, 125 * subjectScale, 0.58),
-    drawRidge(scene, 75 * subjectScale, 0.25),
-    scatterSprites(
-      scene,
-      theme.landmarks,
-      11,
-      [horizon + 8, horizon + 14],
-      [0.3, 0.6],
-    ),
-    drawGround(scene),
-    scatterSprites(
-      scene,
-      theme.landmarks,
-      5,
-      [horizon + 18, horizon + 40],
-      [0.7 * subjectScale, 1.15 * subjectScale],
-    ),
-    scatterSprites(
-      scene,
-      theme.groundObjects,
-      10,
-      [horizon + 40, baseline - 10],
-      [0.4, 0.7],
-    ),
-    scatterSprites(scene, theme.particles, 18, [10, baseline], [0.25, 0.7], 50),
-    scatterSprites(
-      scene,
-      theme.groundObjects,
-      6,
-      [baseline - 14, baseline],
-      [0.7, 1],
-    ),
-    drawPosedSubject(scene, subject),
-    scatterSprites(
-      scene,
-      theme.groundObjects,
-      7,
-      [baseline + 36, baseline + 60],
-      [0.6, 0.9],
-    ),
-    drawForeground(scene),
-  ].join('');
-}
-
-/** Draws diagonal rainbow bands and sparkles over an area at the origin. */
-export function drawFoil(subject: Subject, { width, height }: Size): string {
-  const random = new Random(`${subject.names.en} foil`);
-  const bands = [
-    '#ff5ac800',
-    '#ff5ac826',
-    '#ffee5a30',
-    '#ffffff48',
-    '#5affd828',
-    '#5a8cff20',
-    '#b45aff00',
-  ];
-  const sparkles = repeatMarkup(
-    22,
-    () =>
-      `<g transform="translate(${random.getNumber(0, width)} ${random.getNumber(0, Math.min(height, 540))}) scale(${random.getNumber(0.15, 0.7)})">${getSprite('sparkle')}</g>`,
-  );
-  return `${defineGradient('foil', [...bands, '#ffffff00', '#ffffff00', ...bands], 'x2="1" y2="1"')}
-    <rect width="${width}" height="${height}" fill="url(#foil)"/><g fill="#fff" fill-opacity=".9">${sparkles}</g>`;
+export function drawScene(
+  subject: Subject,
+  layout: SceneLayout,
+  { isFoil }: { isFoil: boolean },
+): string {
+  const scene = createScene(subject, layout);
+  const { random, theme, width, baseline, subjectScale } = scene;
+  const scaleX = subjectScale * random.pickItem([-1, 1]);
+  return `${defineGlow('glow', '#fff3c0')}${defineGlow('aura', theme.auraColor)}
+    ${defineSprite('blossom')}${defineSprite('cloud')}
+    ${drawLandscape(scene)}
+    ${isFoil ? drawFoilSheen(scene) + drawSparkles(scene) : ''}
+    <g transform="translate(${width / 2} ${baseline}) scale(${scaleX} ${subjectScale})">
+      <g transform="translate(0 -135)"><circle r="180" fill="url(#aura)"/>${isFoil ? drawLightArcs(scene) : ''}</g>
+      <ellipse rx="104" ry="15" fill="#14143c" fill-opacity=".3"/>
+      <g transform="rotate(${random.getNumber(-3, 3)})">${drawSubject(subject)}</g>
+    </g>
+    ${drawForeground(scene)}`;
 }

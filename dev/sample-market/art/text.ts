@@ -1,8 +1,16 @@
 import { type Font, openSync } from 'fontkit';
 
+type FontName = keyof typeof FONTS;
+
+/** A line of text in font units. */
+interface TextPath {
+  pathData: string;
+  advance: number;
+}
+
 interface TextStyle {
   size: number;
-  font?: keyof typeof FONTS;
+  font?: FontName;
   color?: string;
   outlineColor?: string;
   align?: keyof typeof ALIGNMENT_RATIOS;
@@ -24,6 +32,27 @@ const FONTS = {
   italic: openFont('700-italic'),
 };
 
+// Layout is slow, and most text repeats from card to card.
+const textPathCache = new Map<string, TextPath>();
+
+function layOutText(text: string, font: Font): TextPath {
+  const { glyphs, positions } = font.layout(text, { liga: false });
+  let advance = 0;
+  let pathData = '';
+  glyphs.forEach((glyph, index) => {
+    pathData += glyph.path.translate(advance, 0).toSVG();
+    advance += positions[index].xAdvance;
+  });
+  return { pathData, advance };
+}
+
+function getTextPath(text: string, fontName: FontName): TextPath {
+  const key = `${fontName} ${text}`;
+  const textPath = textPathCache.get(key) ?? layOutText(text, FONTS[fontName]);
+  textPathCache.set(key, textPath);
+  return textPath;
+}
+
 /** Draws `text` as glyph outlines, so that rendering needs no system font. */
 export function drawText(
   text: string,
@@ -39,13 +68,7 @@ export function drawText(
     align = 'left',
     maximumWidth = Infinity,
   } = style;
-  const { glyphs, positions } = FONTS[font].layout(text, { liga: false });
-  let advance = 0;
-  let pathData = '';
-  glyphs.forEach((glyph, index) => {
-    pathData += glyph.path.translate(advance, 0).toSVG();
-    advance += positions[index].xAdvance;
-  });
+  const { pathData, advance } = getTextPath(text, font);
   const scaleY = size / FONTS[font].unitsPerEm;
   const scaleX = Math.min(scaleY, maximumWidth / advance);
   const left = x - advance * scaleX * ALIGNMENT_RATIOS[align];

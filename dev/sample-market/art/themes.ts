@@ -8,6 +8,7 @@ export interface SpriteGroup {
 export interface Theme {
   /** The color of the card's frame and energy symbol. */
   color: string;
+  auraColor: string;
   /** Alternative skies, each as its zenith and horizon colors. */
   skies: [string, string][];
   ridgeColor: string;
@@ -26,6 +27,7 @@ function createGroup(spriteIds: string[], ...colors: string[]): SpriteGroup {
 export const THEMES: Record<CardElement, Theme> = {
   grass: {
     color: '#58b040',
+    auraColor: '#f6ffb0',
     skies: [
       ['#3fb4e0', '#f2fbc4'],
       ['#2f9c94', '#ffeea0'],
@@ -52,7 +54,8 @@ export const THEMES: Record<CardElement, Theme> = {
     particles: createGroup(['leaf'], '#d4f56a', '#ffd9e4'),
   },
   fire: {
-    color: '#ee5a34',
+    color: '#f65f28',
+    auraColor: '#ffb838',
     skies: [
       ['#4a1c62', '#ffa040'],
       ['#a02454', '#ffd070'],
@@ -68,6 +71,7 @@ export const THEMES: Record<CardElement, Theme> = {
   },
   water: {
     color: '#2f9be0',
+    auraColor: '#b0fff6',
     skies: [
       ['#7ff0ee', '#1478c8'],
       ['#38b6f0', '#2a48b0'],
@@ -93,8 +97,9 @@ export const THEMES: Record<CardElement, Theme> = {
   },
   lightning: {
     color: '#f5c518',
+    auraColor: '#ffe98a',
     skies: [
-      ['#23235f', '#f5c86a'],
+      ['#2a2a9c', '#8fd0ff'],
       ['#3a2a7a', '#f09ac0'],
       ['#123a66', '#b8f0d0'],
     ],
@@ -108,6 +113,7 @@ export const THEMES: Record<CardElement, Theme> = {
   },
   psychic: {
     color: '#b565d0',
+    auraColor: '#ffb8f0',
     skies: [
       ['#35207f', '#ffa8d4'],
       ['#1d2a80', '#a8f0f0'],
@@ -133,6 +139,7 @@ export const THEMES: Record<CardElement, Theme> = {
   },
   fighting: {
     color: '#cf7a3a',
+    auraColor: '#fff0b8',
     skies: [
       ['#2f9fd6', '#ffe6b0'],
       ['#e0646a', '#ffe08a'],
@@ -146,7 +153,8 @@ export const THEMES: Record<CardElement, Theme> = {
     particles: createGroup(['leaf', 'sparkle'], '#fff0c8', '#f2b25a'),
   },
   darkness: {
-    color: '#3f6580',
+    color: '#6f9cb8',
+    auraColor: '#6ab8ff',
     skies: [
       ['#0b1238', '#3f8fa8'],
       ['#170f3d', '#a04f9c'],
@@ -162,6 +170,7 @@ export const THEMES: Record<CardElement, Theme> = {
   },
   colorless: {
     color: '#b5ada0',
+    auraColor: '#ffffff',
     skies: [
       ['#3d9bf0', '#e0f6ff'],
       ['#8a9cf0', '#ffe0d0'],

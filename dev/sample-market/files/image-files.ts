@@ -13,7 +13,6 @@ import type { SampleCard } from '../types';
 import { hasContent } from './sync-directory';
 
 const IMAGE_WIDTH = 600;
-const CARD_BORDER_COLOR = '#cfd4dc';
 
 /** Hashes the generator's source, so that an edit to it invalidates the images. */
 async function hashSourceFiles(): Promise<string> {
@@ -40,8 +39,8 @@ async function writeCardImages(
   const background = await renderCardBackground(card, IMAGE_WIDTH);
   for (const language of card.set.languages) {
     const image = addCardText(background, card, language)
-      .flatten({ background: CARD_BORDER_COLOR })
-      .jpeg({ quality: 90 });
+      .removeAlpha()
+      .jpeg({ quality: 90, optimiseCoding: false });
     await writeImage(
       image,
       path.join(imageDirectory, language, `${card.id}.jpg`),
