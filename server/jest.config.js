@@ -1,4 +1,9 @@
-const ESM_ONLY_PACKAGES = ['jose', 'openid-client', 'oauth4webapi'];
+const ESM_ONLY_PACKAGES = [
+  '@exodus/bytes',
+  'jose',
+  'openid-client',
+  'oauth4webapi',
+];
 
 module.exports = {
   rootDir: '..',

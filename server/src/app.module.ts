@@ -8,14 +8,18 @@ import { ThrottlerGuard } from '@nestjs/throttler';
 import { AccountModule } from './account/account.module';
 import { AuthGuard } from './auth/auth.guard';
 import { AuthModule } from './auth/auth.module';
+import { CatalogModule } from './catalog/catalog.module';
 import type { Clock } from './common/clock';
 import { ConfigModule } from './config/config.module';
 import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
+import { InsightsModule } from './insights/insights.module';
 import { JobsModule } from './jobs/jobs.module';
+import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
+import { VaultModule } from './vault/vault.module';
 
 /** What an entry point injects. */
 export interface ServerOptions {
@@ -32,6 +36,10 @@ export interface ServerOptions {
     ProfilesModule,
     HttpModule,
     AuthModule,
+    CatalogModule,
+    PricesModule,
+    VaultModule,
+    InsightsModule,
     AccountModule,
     HealthModule,
   ],

@@ -18,7 +18,7 @@ export class Card {
   refId!: string;
 
   @Index()
-  @Column('text', { collation: 'C' })
+  @Column({ type: 'text', collation: 'C' })
   marketKey!: string;
 
   @Column('text')

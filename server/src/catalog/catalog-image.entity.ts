@@ -9,7 +9,7 @@ export class CatalogImage {
   refId!: string;
 
   @Index()
-  @Column('text', { collation: 'C' })
+  @Column({ type: 'text', collation: 'C' })
   marketKey!: string;
 
   /** The unmodified image, named by its content hash. */

@@ -34,3 +34,10 @@ export class Market {
   @Column('integer', { nullable: true })
   pricechartingId!: number | null;
 }
+
+export type MarketIdentity = Pick<Market, 'marketKey' | 'finish'>;
+
+/** Returns a string that identifies a market in a Map. */
+export function getMarketId({ marketKey, finish }: MarketIdentity): string {
+  return `${marketKey}|${finish}`;
+}

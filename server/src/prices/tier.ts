@@ -41,9 +41,15 @@ export function getFallbackTiers(tier: Tier): Tier[] {
   return tier === 'sealed' || tier === 'raw_NM' ? [tier] : [tier, 'raw_NM'];
 }
 
-/** Returns the tier of `grade` for each grader that gives it. */
-export function getPooledTiers(grade: number): Tier[] {
-  return GRADERS.filter(grader => GRADES_BY_GRADER[grader].includes(grade)).map(
-    (grader): Tier => `${grader}_${grade}`,
-  );
+const POOLED_PREFIX = 'ANY_';
+
+/** Returns the tiers of a file that fill `tier`: itself and, for a grade, `ANY_<grade>`. */
+export function getFileTiers(tier: Tier): string[] {
+  return isGradedTier(tier)
+    ? [tier, `${POOLED_PREFIX}${tier.split('_')[1]}`]
+    : [tier];
+}
+
+export function isPooledTier(fileTier: string): boolean {
+  return fileTier.startsWith(POOLED_PREFIX);
 }

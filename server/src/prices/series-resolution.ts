@@ -1,0 +1,185 @@
+import type { Market } from '../catalog/market.entity';
+import { isWesternLanguage, splitRefId } from '../catalog/ref-id';
+import type { EpochDay } from '../common/calendar';
+import type { Cents } from '../common/money';
+import {
+  ALL_LANGUAGES,
+  formatSource,
+  getPriceLanguages,
+  type PriceKind,
+  type PriceLayer,
+  selectLayers,
+} from './price-layer';
+import type { EstimateReason, PriceBasis } from './price-quote.dto';
+import type { PriceOrigin, PriceSeries } from './price-series';
+import type { PriceTarget } from './price-target';
+import type { PriceRun } from './series-encoding';
+import { isGradedTier, type Tier } from './tier';
+
+const MAX_CONTINUOUS_GAP_DAYS = 30;
+
+const BASIS_BY_KIND: Record<PriceKind, PriceBasis> = {
+  csv_average: 'sold_average',
+  sales_average: 'sold_average',
+  csv_trend: 'trend',
+  cardmarket: 'trend',
+  pricecharting: 'trend',
+  sales_median: 'sales_median',
+};
+
+export interface SeriesLayer extends PriceLayer {
+  runs: PriceRun[];
+}
+
+interface LayerCursor {
+  runs: PriceRun[];
+  runIndex: number;
+  origin: PriceOrigin;
+  /** A step between different keys is a change of source, not a market move. */
+  sourceKey: string;
+}
+
+function getEstimateReason(
+  target: PriceTarget,
+  market: Market,
+  tier: Tier,
+  layer: PriceLayer,
+): EstimateReason | null {
+  const [ownTier] = target.tiers;
+  if (tier !== ownTier && tier === 'raw_NM') {
+    return isGradedTier(ownTier)
+      ? 'estimated_from_raw'
+      : 'not_adjusted_for_condition';
+  }
+  return layer.kind === 'cardmarket' && market.isSharedFirstEdition
+    ? 'shared_first_edition'
+    : null;
+}
+
+function createCursor(
+  target: PriceTarget,
+  market: Market,
+  tier: Tier,
+  layer: SeriesLayer,
+): LayerCursor {
+  // Individual sales are one source, whichever marketplaces a week's sales came from.
+  const sourceName = layer.kind.startsWith('sales_') ? '' : layer.source;
+  return {
+    runs: layer.runs,
+    runIndex: 0,
+    sourceKey: `${layer.tier}|${layer.language}|${sourceName}`,
+    origin: {
+      tier,
+      estimateReason: getEstimateReason(target, market, tier, layer),
+      source: formatSource(layer),
+      basis: BASIS_BY_KIND[layer.kind],
+      isSharedAcrossLanguages:
+        layer.language === ALL_LANGUAGES &&
+        isWesternLanguage(splitRefId(target.refId).prefix),
+    },
+  };
+}
+
+class SeriesBuilder {
+  readonly series: PriceSeries;
+  private lastCursor?: LayerCursor;
+  private lastCents = 0;
+
+  constructor(linkKey: string) {
+    this.series = {
+      days: [],
+      cents: [],
+      isNewlyPriced: [],
+      origins: [],
+      lastObservedDay: 0,
+      linkKey,
+    };
+  }
+
+  /** Appends the days before `endDay`. On each, the first of `cursors` with a value gives it. */
+  appendLayers(cursors: LayerCursor[], endDay: EpochDay): void {
+    let day = 0;
+    while (day < endDay) {
+      // The next day on which another value or layer can take over.
+      let nextDay = endDay;
+      for (const cursor of cursors) {
+        const { runs } = cursor;
+        while (
+          cursor.runIndex < runs.length &&
+          runs[cursor.runIndex].lastDay < day
+        ) {
+          cursor.runIndex++;
+        }
+        if (cursor.runIndex === runs.length) {
+          continue;
+        }
+        const run = runs[cursor.runIndex];
+        if (run.firstDay <= day) {
+          nextDay = Math.min(nextDay, run.lastDay + 1);
+          this.appendValue(day, nextDay - 1, run.cents, cursor);
+          break;
+        }
+        nextDay = Math.min(nextDay, run.firstDay);
+      }
+      day = nextDay;
+    }
+  }
+
+  private appendValue(
+    firstDay: EpochDay,
+    lastDay: EpochDay,
+    cents: Cents,
+    cursor: LayerCursor,
+  ): void {
+    const { series } = this;
+    const isNewlyPriced =
+      cursor.sourceKey !== this.lastCursor?.sourceKey ||
+      firstDay - series.lastObservedDay > MAX_CONTINUOUS_GAP_DAYS;
+    if (
+      isNewlyPriced ||
+      cents !== this.lastCents ||
+      cursor !== this.lastCursor
+    ) {
+      series.days.push(firstDay);
+      series.cents.push(cents);
+      series.isNewlyPriced.push(isNewlyPriced);
+      series.origins.push(cursor.origin);
+    }
+    series.lastObservedDay = lastDay;
+    this.lastCursor = cursor;
+    this.lastCents = cents;
+  }
+}
+
+/**
+ * Combines the `layers` of `market` into the series of `target`. Prices carry forward, so a
+ * preferred tier or language takes over permanently on the day of its first price.
+ */
+export function resolveSeries(
+  target: PriceTarget,
+  market: Market,
+  layers: readonly SeriesLayer[],
+  newestMarketDay: EpochDay,
+): PriceSeries | null {
+  const languages = getPriceLanguages(target.refId);
+  const periods: { cursors: LayerCursor[]; endDay: EpochDay }[] = [];
+  let endDay = newestMarketDay + 1;
+  for (const tier of target.tiers) {
+    for (const language of languages) {
+      const cursors = selectLayers(layers, market, tier, language).map(layer =>
+        createCursor(target, market, tier, layer),
+      );
+      periods.unshift({ cursors, endDay });
+      endDay = Math.min(endDay, ...cursors.map(({ runs }) => runs[0].firstDay));
+    }
+  }
+  const builder = new SeriesBuilder(
+    [market.cardmarketId, market.usesHoloFields, market.pricechartingId].join(
+      '|',
+    ),
+  );
+  periods.forEach(period =>
+    builder.appendLayers(period.cursors, period.endDay),
+  );
+  return builder.series.days.length > 0 ? builder.series : null;
+}
