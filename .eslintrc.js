@@ -51,6 +51,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   env: { es2022: true },
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['server/dist/', '*.generated.ts', '!.eslintrc.js'],
   rules: {
     curly: 'error',

@@ -32,5 +32,9 @@ export class RefreshDto extends createZodDto(
 ) {}
 
 export class TokensDto extends createZodDto(
-  z.object({ accessToken: z.string(), refreshToken: z.string() }),
+  z.object({
+    profileId: z.string(),
+    accessToken: z.string(),
+    refreshToken: z.string(),
+  }),
 ) {}

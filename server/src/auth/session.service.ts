@@ -31,6 +31,7 @@ export class SessionService {
       expiresAt: this.getExpiry(),
     });
     return {
+      profileId,
       accessToken: await this.tokens.createAccessToken(profileId, id),
       refreshToken,
     };
@@ -71,6 +72,7 @@ export class SessionService {
       );
     }
     return {
+      profileId: session.profileId,
       accessToken: await this.tokens.createAccessToken(
         session.profileId,
         sessionId,

@@ -1,0 +1,81 @@
+import type { FC, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatEntrySubtitle } from '../../i18n/catalogLabels';
+import { SPACING } from '../../theme';
+import type { CatalogEntry } from '../../types/catalog';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import CatalogImage from './CatalogImage';
+import TierBadge from './TierBadge';
+
+const THUMBNAIL_WIDTH = 38;
+
+interface CatalogRowProps {
+  entry: CatalogEntry;
+  finish?: string | null;
+  tier?: string | null;
+  quantity?: number;
+  /** Right-aligned, usually an amount over a caption. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** The row that every list of cards and products uses. */
+const CatalogRow: FC<CatalogRowProps> = ({
+  entry,
+  finish,
+  tier,
+  quantity = 1,
+  trailing,
+  onPress,
+}) => {
+  const { t } = useTranslation();
+  const content = (
+    <>
+      <CatalogImage entry={entry} width={THUMBNAIL_WIDTH} />
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {entry.name}
+          </AppText>
+          {quantity > 1 && (
+            <AppText variant="bodyStrong">{`×${quantity}`}</AppText>
+          )}
+          {tier ? <TierBadge tier={tier} /> : null}
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {formatEntrySubtitle(t, entry, finish)}
+        </AppText>
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  name: { flexShrink: 1 },
+  trailing: { alignItems: 'flex-end', maxWidth: '45%' },
+});
+
+export default CatalogRow;

@@ -1,0 +1,98 @@
+import type { FC } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ColorName, RADIUS, SPACING, useColors } from '../../theme';
+import AppText from '../AppText';
+import Icon, { type IconName } from '../Icon';
+import Touchable from '../Touchable';
+
+const STYLES_BY_TONE = {
+  info: {
+    background: 'primaryMuted',
+    foreground: 'primary',
+    defaultIcon: 'information-outline',
+  },
+  warning: {
+    background: 'warningMuted',
+    foreground: 'warning',
+    defaultIcon: 'alert-outline',
+  },
+  error: {
+    background: 'lossMuted',
+    foreground: 'loss',
+    defaultIcon: 'alert-circle-outline',
+  },
+} satisfies Record<
+  string,
+  { background: ColorName; foreground: ColorName; defaultIcon: IconName }
+>;
+
+interface BannerProps {
+  tone: keyof typeof STYLES_BY_TONE;
+  title?: string;
+  /** With no message, nothing is rendered. */
+  message: string | undefined;
+  icon?: IconName;
+  action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
+}
+
+const Banner: FC<BannerProps> = ({
+  tone,
+  title,
+  message,
+  icon,
+  action,
+  style,
+}) => {
+  const colors = useColors();
+  const { background, foreground, defaultIcon } = STYLES_BY_TONE[tone];
+  if (!message) {
+    return null;
+  }
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon ?? defaultIcon} size={20} color={foreground} />
+      <View style={styles.texts}>
+        {title ? (
+          <AppText variant="captionStrong" color={foreground}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="caption" color={foreground}>
+          {message}
+        </AppText>
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText
+            variant="captionStrong"
+            color={foreground}
+            align="right"
+            style={styles.actionLabel}
+          >
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.md,
+  },
+  texts: { flex: 1, paddingVertical: 10 },
+  action: { justifyContent: 'center', maxWidth: '35%' },
+  actionLabel: { textDecorationLine: 'underline' },
+});
+
+export default Banner;

@@ -1,0 +1,71 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/rootReducer';
+import Banner from './Banner';
+
+const SLOW_REQUEST_THRESHOLD_MS = 3000;
+
+/** The fields of an RTK Query hook result that tell whether its data is current. */
+export interface QueryStatus {
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch(): unknown;
+}
+
+function useStaleReason(
+  queries: QueryStatus[],
+): 'offline' | 'failed' | 'slow' | null {
+  const isOnline = useAppSelector(selectIsOnline);
+  const isFetching = queries.some(query => query.isFetching);
+  const isSlow =
+    useDebouncedValue(isFetching, SLOW_REQUEST_THRESHOLD_MS, false) &&
+    isFetching;
+  if (!isOnline) {
+    return 'offline';
+  }
+  if (queries.some(query => query.error)) {
+    return 'failed';
+  }
+  return isSlow ? 'slow' : null;
+}
+
+interface StaleDataBannerProps {
+  queries: QueryStatus[];
+}
+
+/** Says when a screen's cached data was fetched, while it cannot be refreshed. */
+const StaleDataBanner: FC<StaleDataBannerProps> = ({ queries }) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const reason = useStaleReason(queries);
+  const fetchTimes = queries.flatMap(query => query.fulfilledTimeStamp ?? []);
+  if (!reason || fetchTimes.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      title={t(`common.stale.${reason}`)}
+      message={t('common.stale.lastUpdated', {
+        time: formatter.formatDateTime(Math.min(...fetchTimes)),
+      })}
+      action={{
+        label: t('common.retry'),
+        onPress: () => queries.forEach(query => query.refetch()),
+      }}
+      style={styles.banner}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: 0 },
+});
+
+export default StaleDataBanner;

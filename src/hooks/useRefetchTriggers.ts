@@ -1,0 +1,32 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useAppDispatch } from '../store/hooks';
+import { useServices } from './useServices';
+
+/** Tells the query cache when the app returns to the foreground or the network returns. */
+export function useRefetchTriggers(): void {
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+
+  useEffect(
+    () =>
+      setupListeners(
+        dispatch,
+        (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+          const appStateSubscription = AppState.addEventListener(
+            'change',
+            state => dispatch(state === 'active' ? onFocus() : onFocusLost()),
+          );
+          const unsubscribeFromConnectivity = device.subscribeToConnectivity(
+            isOnline => dispatch(isOnline ? onOnline() : onOffline()),
+          );
+          return () => {
+            appStateSubscription.remove();
+            unsubscribeFromConnectivity();
+          };
+        },
+      ),
+    [dispatch, device],
+  );
+}

@@ -1,0 +1,11 @@
+import type { FC } from 'react';
+import { useGetAccountQuery } from '../store/accountApi';
+
+/** Runs the hooks that must stay active on every screen while the user is signed in. */
+const BackgroundTasks: FC = () => {
+  // An invalidated query with no subscriber is evicted, and would be missing offline.
+  useGetAccountQuery();
+  return null;
+};
+
+export default BackgroundTasks;

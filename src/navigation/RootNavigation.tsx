@@ -1,0 +1,58 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type FC, useContext } from 'react';
+import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
+import EnterCodeScreen from '../screens/auth/EnterCodeScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectIsSignedIn } from '../store/sessionSlice';
+import { ColorSchemeContext, useColors } from '../theme';
+import type { StackRoutes } from '../types/routes';
+import BottomTabs from './BottomTabs';
+import { LINKING } from './linking';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function useNavigationTheme(): Theme {
+  const { primary, background, surface, text, divider, loss } = useColors();
+  return {
+    dark: useContext(ColorSchemeContext) === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary,
+      background,
+      text,
+      card: surface,
+      border: divider,
+      notification: loss,
+    },
+  };
+}
+
+const RootNavigation: FC = () => {
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const theme = useNavigationTheme();
+  useRefetchTriggers();
+  return (
+    <NavigationContainer linking={LINKING} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={BottomTabs} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigation;

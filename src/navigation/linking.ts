@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from '../types/routes';
+
+export const LINKING: LinkingOptions<StackRoutes> = {
+  prefixes: ['foilworth://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Search: 'search',
+          Scan: 'scan',
+          Vault: 'vault',
+          Feed: 'feed',
+        },
+      },
+      SignIn: 'sign-in',
+      CardDetail: 'card/:refId',
+      AddItem: 'card/:refId/add',
+      EditItem: 'vault/items/:itemId',
+      Import: 'import',
+      Insights: 'insights',
+      Alerts: 'alerts',
+      Paywall: 'pro',
+      SharePull: 'share',
+      MyProfile: 'me',
+      Settings: 'settings',
+    },
+  },
+};

@@ -1,0 +1,4 @@
+import type { Schemas } from './api';
+
+export type CatalogEntry = Schemas['CatalogEntryDto'];
+export type CardLanguage = NonNullable<CatalogEntry['language']>;

@@ -1,0 +1,47 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Search: undefined;
+  Scan: undefined;
+  Vault: undefined;
+  Feed: undefined;
+};
+
+/** A card or sealed product, optionally narrowed to one finish and price tier. */
+export type CatalogSelection = {
+  refId: string;
+  finish?: string;
+  tier?: string;
+};
+
+export type PaywallReason = 'scans' | 'vault' | 'alerts' | 'insights';
+
+export type StackRoutes = {
+  SignIn: undefined;
+  EnterCode: { email: string };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CardDetail: CatalogSelection;
+  AddItem: CatalogSelection;
+  EditItem: { itemId: string };
+  Import: undefined;
+  Insights: undefined;
+  Alerts: undefined;
+  Paywall: { reason?: PaywallReason } | undefined;
+  SharePull: { itemId?: string } | undefined;
+  MyProfile: undefined;
+  Settings: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
