@@ -1,0 +1,24 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Services } from '../../../src/services/Services';
+import { API_URL } from '../devApi';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { browserDevice } from './browserDevice';
+import { browserFiles } from './browserFiles';
+import BrowserGradient from './BrowserGradient';
+import { browserImageStore } from './browserImageStore';
+import { browserSharing } from './browserSharing';
+import { browserTokenStore } from './browserTokenStore';
+import { browserViewCapture } from './browserViewCapture';
+
+export const browserServices: Services = {
+  apiUrl: API_URL,
+  device: browserDevice,
+  files: browserFiles,
+  imageStore: browserImageStore,
+  sharing: browserSharing,
+  storage: createAsyncStorage('foilworth'),
+  tokenStore: browserTokenStore,
+  viewCapture: browserViewCapture,
+  DateTimePicker: BrowserDateTimePicker,
+  Gradient: BrowserGradient,
+};
