@@ -17,6 +17,7 @@ import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
 import { InsightsModule } from './insights/insights.module';
 import { JobsModule } from './jobs/jobs.module';
+import { MarketLoadModule } from './market-load/market-load.module';
 import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { VaultModule } from './vault/vault.module';
@@ -40,6 +41,7 @@ export interface ServerOptions {
     PricesModule,
     VaultModule,
     InsightsModule,
+    MarketLoadModule,
     AccountModule,
     HealthModule,
   ],

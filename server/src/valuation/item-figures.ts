@@ -1,0 +1,34 @@
+import type { Cents } from '../common/money';
+import { getPriceOnDay, type PriceSeries } from '../prices/price-series';
+import type { ItemFigures } from './item-columns';
+import { getPeriodMove, valueItem } from './item-value';
+import { PERIOD_DAY_COUNTS, type ValuationContext } from './valuation-context';
+import type { ItemFields } from './vault-item.entity';
+
+export interface PricedItem {
+  item: ItemFields;
+  series: PriceSeries | null;
+  psa10Series: PriceSeries | null;
+}
+
+/** Returns the figures that are cached in the item's row. */
+export function getItemFigures(
+  { item, series, psa10Series }: PricedItem,
+  { day, periodEndDay }: ValuationContext,
+): ItemFigures {
+  const value = valueItem(item, series, day);
+  const psa10Cents = psa10Series && getPriceOnDay(psa10Series, day);
+  const getMoveCents = (dayCount: number): Cents | null =>
+    getPeriodMove(item, series, periodEndDay, dayCount)?.cents ?? null;
+  // Raw sales say nothing about how often a graded or played copy sells.
+  const hasOwnTier = series?.origins.at(-1)?.tier === item.tier;
+  return {
+    valueCents: value.valueCents,
+    profitCents: value.profitCents,
+    isEstimated: value.isEstimated,
+    psa10ValueCents: psa10Cents && psa10Cents * item.quantity,
+    weekMoveCents: getMoveCents(PERIOD_DAY_COUNTS['7d']),
+    monthMoveCents: getMoveCents(PERIOD_DAY_COUNTS['30d']),
+    weeklySalesCount: hasOwnTier ? series.salesCount7d : null,
+  };
+}

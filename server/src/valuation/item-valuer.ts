@@ -1,0 +1,100 @@
+import { Injectable } from '@nestjs/common';
+import type { CatalogEntry } from '../catalog/catalog-entry.dto';
+import { CatalogService } from '../catalog/catalog.service';
+import { getCurrentQuote, type PriceQuote } from '../prices/price-quote';
+import { findStepIndex, type PriceSeries } from '../prices/price-series';
+import type { PriceTarget } from '../prices/price-target';
+import { PriceService } from '../prices/price.service';
+import { getFallbackTiers } from '../prices/tier';
+import type { PricedItem } from './item-figures';
+import { type ItemValue, valueItem } from './item-value';
+import type { ValuationContext } from './valuation-context';
+import type { ItemFields } from './vault-item.entity';
+
+export interface ValuedItem {
+  item: ItemFields;
+  entry: CatalogEntry;
+  series: PriceSeries | null;
+  value: ItemValue & { price: PriceQuote | null };
+}
+
+/** West of the market, the newest price can be dated after `context.day`. It does not apply yet. */
+function getQuoteOnDay(
+  series: PriceSeries,
+  { day, newestMarketDay }: ValuationContext,
+): PriceQuote | null {
+  const quote = getCurrentQuote(series, newestMarketDay);
+  if (quote.day <= day) {
+    return quote;
+  }
+  const index = findStepIndex(series, day);
+  return index < 0
+    ? null
+    : {
+        ...series.origins[index],
+        cents: series.cents[index],
+        day: series.days[index],
+        isOld: false,
+      };
+}
+
+export function toPriceTarget(
+  item: Pick<ItemFields, 'refId' | 'finish' | 'tier'>,
+): PriceTarget {
+  const { refId, finish, tier } = item;
+  return { refId, finish, tiers: getFallbackTiers(tier) };
+}
+
+export function toValuedItem(
+  { item, series }: Pick<PricedItem, 'item' | 'series'>,
+  entries: Map<string, CatalogEntry>,
+  context: ValuationContext,
+): ValuedItem {
+  const price = series && getQuoteOnDay(series, context);
+  const value = { price, ...valueItem(item, series, context.day) };
+  // The catalog never deletes an entry.
+  return { item, entry: entries.get(item.refId)!, series, value };
+}
+
+/** Loads the prices of items and applies the valuation rule. Results keep the order of `items`. */
+@Injectable()
+export class ItemValuer {
+  constructor(
+    private readonly catalog: CatalogService,
+    private readonly prices: PriceService,
+  ) {}
+
+  async valueItems(
+    items: readonly ItemFields[],
+    context: ValuationContext,
+  ): Promise<ValuedItem[]> {
+    const entries = await this.loadEntries(items);
+    const seriesList = await this.prices.loadSeries(items.map(toPriceTarget));
+    return items.map((item, index) =>
+      toValuedItem({ item, series: seriesList[index] }, entries, context),
+    );
+  }
+
+  loadEntries(
+    items: readonly Pick<ItemFields, 'refId'>[],
+  ): Promise<Map<string, CatalogEntry>> {
+    return this.catalog.getEntries(items.map(item => item.refId));
+  }
+
+  /** Requests both series in one call, which reads each market once. */
+  async loadPrices(items: readonly ItemFields[]): Promise<PricedItem[]> {
+    const seriesList = await this.prices.loadSeries([
+      ...items.map(toPriceTarget),
+      ...items.map(({ refId, finish }): PriceTarget => ({
+        refId,
+        finish,
+        tiers: ['PSA_10'],
+      })),
+    ]);
+    return items.map((item, index) => ({
+      item,
+      series: seriesList[index],
+      psa10Series: seriesList[items.length + index],
+    }));
+  }
+}

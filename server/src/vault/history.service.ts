@@ -1,0 +1,98 @@
+import { Injectable } from '@nestjs/common';
+import { type EpochDay, toCalendarDate, toEpochDay } from '../common/calendar';
+import { formatEuros } from '../common/money';
+import { SnapshotStore } from '../valuation/snapshot-store';
+import { getPeriodRange, type Period } from '../valuation/valuation-context';
+import {
+  type DailyValue,
+  getTotalChange,
+  sumPeriod,
+  type ChangeParts,
+} from '../valuation/value-history';
+import {
+  VaultCacheService,
+  type VaultOwner,
+} from '../valuation/vault-cache.service';
+import { toPercent } from './percent';
+import type { ChangePartsDto, VaultHistoryDto } from './report.dto';
+
+const EMPTY_DAY: Omit<DailyValue, 'date'> = {
+  totalCents: 0,
+  costCents: 0,
+  marketMoveCents: 0,
+  moveBaseCents: 0,
+  addedCents: 0,
+  removedCents: 0,
+  newlyPricedCents: 0,
+  unitCount: 0,
+  addedUnitCount: 0,
+  removedUnitCount: 0,
+};
+
+/** Adds the days after the first snapshot on which the vault was empty. */
+function fillEmptyDays(
+  snapshots: DailyValue[],
+  lastDay: EpochDay,
+): DailyValue[] {
+  if (snapshots.length === 0) {
+    return [];
+  }
+  const firstDay = toEpochDay(snapshots[0].date);
+  const snapshotsByDay = new Map(
+    snapshots.map(snapshot => [toEpochDay(snapshot.date), snapshot]),
+  );
+  const dailyValues: DailyValue[] = [];
+  for (let day = firstDay; day <= lastDay; day++) {
+    dailyValues.push(
+      snapshotsByDay.get(day) ?? { date: toCalendarDate(day), ...EMPTY_DAY },
+    );
+  }
+  return dailyValues;
+}
+
+function toChangePartsDto(parts: ChangeParts): ChangePartsDto {
+  return {
+    marketMoveEur: formatEuros(parts.marketMoveCents),
+    addedEur: formatEuros(parts.addedCents),
+    removedEur: formatEuros(parts.removedCents),
+    newlyPricedEur: formatEuros(parts.newlyPricedCents),
+  };
+}
+
+@Injectable()
+export class HistoryService {
+  constructor(
+    private readonly snapshots: SnapshotStore,
+    private readonly caches: VaultCacheService,
+  ) {}
+
+  async getHistory(
+    owner: VaultOwner,
+    period: Period,
+  ): Promise<VaultHistoryDto> {
+    const { day } = await this.caches.refreshVault(owner);
+    const dailyValues = fillEmptyDays(
+      await this.snapshots.listSnapshots(owner.id, getPeriodRange(period, day)),
+      day,
+    );
+    const change = sumPeriod(dailyValues);
+    const endTotalCents = dailyValues.at(-1)?.totalCents ?? 0;
+    return {
+      points: dailyValues.map(value => ({
+        date: value.date,
+        totalEur: formatEuros(value.totalCents),
+        costEur: formatEuros(value.costCents),
+        profitEur: formatEuros(value.totalCents - value.costCents),
+        addedUnitCount: value.addedUnitCount,
+        removedUnitCount: value.removedUnitCount,
+        ...toChangePartsDto(value),
+      })),
+      period: {
+        startTotalEur: formatEuros(endTotalCents - getTotalChange(change)),
+        endTotalEur: formatEuros(endTotalCents),
+        marketMovePercent: toPercent(change.marketMoveRatio),
+        ...toChangePartsDto(change),
+      },
+    };
+  }
+}
