@@ -1,10 +1,12 @@
 import type { FC } from 'react';
+import { useVaultSync } from '../hooks/useVaultSync';
 import { useGetAccountQuery } from '../store/accountApi';
 
 /** Runs the hooks that must stay active on every screen while the user is signed in. */
 const BackgroundTasks: FC = () => {
   // An invalidated query with no subscriber is evicted, and would be missing offline.
   useGetAccountQuery();
+  useVaultSync();
   return null;
 };
 

@@ -5,11 +5,13 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api, type ThunkDependencies } from './api';
+import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 
 /** Each of these slices is stored on the device under its name. */
 export const persistedReducers = {
   session: sessionSlice.reducer,
+  outbox: outboxSlice.reducer,
 };
 
 const combinedReducer = combineReducers({

@@ -1,0 +1,66 @@
+import { type FC, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatItemValue, formatProfit } from '../../i18n/vaultLabels';
+import type { VaultItem } from '../../types/vault';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import CatalogRow from '../catalog/CatalogRow';
+import { getChangeColor } from '../ChangeText';
+
+interface VaultItemRowProps {
+  item: VaultItem;
+  /** The outbox holds a write to this item. */
+  isPending?: boolean;
+  /** Keep this stable, so that a row renders only when its item changes. */
+  onPress?(item: VaultItem): void;
+}
+
+const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+
+  const getStatusText = (): string | undefined => {
+    if (item.disposedAt) {
+      return t(item.state === 'sold' ? 'vault.soldOn' : 'vault.openedOn', {
+        date: formatter.formatDate(item.disposedAt),
+      });
+    }
+    return item.price ? undefined : t('catalog.noPrice');
+  };
+  const statusText = getStatusText();
+
+  return (
+    <CatalogRow
+      entry={item.entry}
+      finish={item.finish}
+      tier={item.state === 'opened' ? null : item.tier}
+      quantity={item.quantity}
+      onPress={onPress && (() => onPress(item))}
+      trailing={
+        <>
+          <AppText variant="bodyStrong">
+            {formatItemValue(formatter, item)}
+          </AppText>
+          {item.profitEur !== null && (
+            <AppText
+              variant="footnote"
+              align="right"
+              color={getChangeColor(item.profitEur)}
+            >
+              {formatProfit(formatter, item)}
+            </AppText>
+          )}
+          {statusText ? (
+            <AppText variant="footnote" align="right" color="textSecondary">
+              {statusText}
+            </AppText>
+          ) : null}
+          {isPending && <Badge tone="warning" label={t('outbox.pending')} />}
+        </>
+      }
+    />
+  );
+};
+
+export default memo(VaultItemRow);

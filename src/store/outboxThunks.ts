@@ -1,0 +1,118 @@
+import type { ApiClient } from '../services/ApiClient';
+import { isTransientFailure, toApiFailure } from '../services/ApiFailure';
+import type { VaultWrite } from '../types/vault';
+import { api } from './api';
+import { createWriteRequest } from './outboxRequest';
+import {
+  selectNextPendingEntry,
+  selectOutboxEntry,
+  writeAttempted,
+  writeQueued,
+  writeRefused,
+  writeRemoved,
+} from './outboxSlice';
+import { type AppThunk, selectIsOnline } from './rootReducer';
+
+/** How long a form waits for the server before it leaves its write to the background. */
+export const SUBMIT_TIMEOUT_MS = 5000;
+
+export interface SubmitResult {
+  key: string;
+  /** False if the write is still in the outbox. */
+  isSent: boolean;
+}
+
+// One flush at a time for each store keeps the writes in order.
+const activeFlushes = new WeakMap<ApiClient, Promise<void>>();
+
+function sendPendingWrites(): AppThunk {
+  return async (dispatch, getState, { apiClient }) => {
+    let hasResponse = false;
+    let entry = selectNextPendingEntry(getState());
+    while (entry) {
+      const { key, write } = entry;
+      dispatch(writeAttempted(key));
+      try {
+        await apiClient.sendRequest({
+          ...createWriteRequest(write),
+          idempotencyKey: key,
+        });
+        dispatch(writeRemoved(key));
+      } catch (error) {
+        const failure = toApiFailure(error);
+        // After a 401, the write waits for the same user to sign in again.
+        if (isTransientFailure(failure) || failure.statusCode === 401) {
+          break;
+        }
+        dispatch(writeRefused({ key, refusal: failure }));
+      }
+      hasResponse = true;
+      entry = selectNextPendingEntry(getState());
+    }
+    // A refusal counts too: it can mean that another device changed the item.
+    if (hasResponse) {
+      dispatch(api.util.invalidateTags(['Vault']));
+    }
+  };
+}
+
+/** Sends the pending writes in order, up to the first that gets no definite answer. Never rejects. */
+export function flushOutbox(): AppThunk {
+  return (dispatch, _getState, { apiClient }) => {
+    const flush =
+      activeFlushes.get(apiClient) ??
+      dispatch(sendPendingWrites()).finally(() =>
+        activeFlushes.delete(apiClient),
+      );
+    activeFlushes.set(apiClient, flush);
+    return flush;
+  };
+}
+
+function waitWithTimeout(
+  task: Promise<void>,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void task.then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/**
+ * Stores `write` in the outbox and sends it if the device is online. If the server refuses it
+ * within SUBMIT_TIMEOUT_MS, it leaves the outbox and the thunk rejects with the ApiFailure, since
+ * the caller still has the user's input.
+ */
+export function submitVaultWrite(write: VaultWrite): AppThunk<SubmitResult> {
+  return async (dispatch, getState) => {
+    const { key } = dispatch(writeQueued(write)).payload;
+    if (selectIsOnline(getState())) {
+      await waitWithTimeout(dispatch(flushOutbox()), SUBMIT_TIMEOUT_MS);
+    }
+    const entry = selectOutboxEntry(getState(), key);
+    if (entry?.refusal) {
+      dispatch(writeRemoved(key));
+      throw entry.refusal;
+    }
+    return { key, isSent: !entry };
+  };
+}
+
+/** Cancels the write with `key` if the server cannot have it yet, and else queues `inverseWrite`. */
+export function undoVaultWrite(
+  key: string,
+  inverseWrite: VaultWrite,
+): AppThunk {
+  return async (dispatch, getState) => {
+    const entry = selectOutboxEntry(getState(), key);
+    if (entry && !entry.wasAttempted) {
+      dispatch(writeRemoved(key));
+    } else {
+      dispatch(writeQueued(inverseWrite));
+    }
+  };
+}

@@ -1,0 +1,15 @@
+import { selectOutboxCount } from './outboxSlice';
+import type { RootState } from './rootReducer';
+
+/** One selector for each kind of work that exists only on this device. */
+const UNSENT_COUNT_SELECTORS: Array<(state: RootState) => number> = [
+  selectOutboxCount,
+];
+
+/** Counts what signing out would lose. */
+export function selectUnsentCount(state: RootState): number {
+  return UNSENT_COUNT_SELECTORS.reduce(
+    (sum, selectCount) => sum + selectCount(state),
+    0,
+  );
+}

@@ -1,0 +1,118 @@
+import type { Schemas } from '../types/api';
+import type { paths } from '../types/api.generated';
+import type {
+  HistoryRange,
+  ItemFigures,
+  VaultHistory,
+  VaultItem,
+  VaultListQuery,
+  VaultSummary,
+} from '../types/vault';
+import { api } from './api';
+import type { RootState } from './rootReducer';
+
+// A refetch requests every cached page again, one after the other.
+export const MAX_REFETCHED_PAGE_COUNT = 10;
+// Searches and previews would otherwise fill the stored cache.
+const SHORT_RETENTION_SECONDS = 30;
+
+export const DEFAULT_LIST_QUERY = { sort: 'value', order: 'desc' } as const;
+
+export type PreviewQuery =
+  paths['/vault/preview']['get']['parameters']['query'];
+
+function isRefetch(cacheEntry: {
+  data?: unknown;
+  isFetchingNextPage?: boolean;
+}): boolean {
+  return cacheEntry.data !== undefined && !cacheEntry.isFetchingNextPage;
+}
+
+// Writes go through the outbox: see outboxThunks.ts.
+export const vaultApi = api.injectEndpoints({
+  endpoints: build => ({
+    getVaultSummary: build.query<VaultSummary, void>({
+      query: () => ({ url: '/vault/summary' }),
+      providesTags: ['Vault'],
+    }),
+    getVaultHistory: build.query<VaultHistory, HistoryRange>({
+      query: range => ({ url: '/vault/history', params: { range } }),
+      providesTags: ['Vault'],
+    }),
+    getVaultMovers: build.query<Schemas['MoversDto'], void>({
+      query: () => ({ url: '/vault/movers' }),
+      providesTags: ['Vault'],
+    }),
+    getVaultSets: build.query<Schemas['VaultSetsDto'], void>({
+      query: () => ({ url: '/vault/sets' }),
+      providesTags: ['Vault'],
+    }),
+    getAllPsa10: build.query<Schemas['AllPsa10Dto'], void>({
+      query: () => ({ url: '/vault/all-psa10' }),
+      providesTags: ['Vault'],
+    }),
+    listVaultItems: build.infiniteQuery<
+      Schemas['VaultItemPageDto'],
+      VaultListQuery,
+      string | null
+    >({
+      query: ({ queryArg, pageParam }) => ({
+        url: '/vault/items',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+      },
+      onQueryStarted: (_query, { getCacheEntry, updateCachedData }) => {
+        if (isRefetch(getCacheEntry())) {
+          updateCachedData(({ pages, pageParams }) => {
+            pages.splice(MAX_REFETCHED_PAGE_COUNT);
+            pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
+          });
+        }
+      },
+      keepUnusedDataFor: SHORT_RETENTION_SECONDS,
+      providesTags: ['Vault'],
+    }),
+    getVaultItem: build.query<VaultItem, string>({
+      query: itemId => ({ url: `/vault/items/${encodeURIComponent(itemId)}` }),
+      providesTags: ['Vault'],
+    }),
+    getItemHistory: build.query<Schemas['ItemHistoryDto'], string>({
+      query: itemId => ({ url: `/vault/items/${itemId}/history` }),
+      keepUnusedDataFor: SHORT_RETENTION_SECONDS,
+      providesTags: ['Vault'],
+    }),
+    getItemPreview: build.query<ItemFigures, PreviewQuery>({
+      query: params => ({ url: '/vault/preview', params }),
+      keepUnusedDataFor: SHORT_RETENTION_SECONDS,
+    }),
+  }),
+});
+
+export const {
+  useGetVaultSummaryQuery,
+  useGetVaultHistoryQuery,
+  useGetVaultMoversQuery,
+  useGetVaultSetsQuery,
+  useGetAllPsa10Query,
+  useListVaultItemsInfiniteQuery,
+  useGetVaultItemQuery,
+  useGetItemHistoryQuery,
+  useGetItemPreviewQuery,
+} = vaultApi;
+
+/** Finds an item in any cached list, so that it opens at once, and offline. */
+export function selectListedItem(
+  state: RootState,
+  itemId: string,
+): VaultItem | undefined {
+  const { endpoints, util } = vaultApi;
+  return util
+    .selectCachedArgsForQuery(state, 'listVaultItems')
+    .flatMap(
+      query => endpoints.listVaultItems.select(query)(state).data?.pages ?? [],
+    )
+    .flatMap(page => page.items.filter(item => item.id === itemId))[0];
+}
