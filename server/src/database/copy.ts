@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import type { Database } from './database';
 
-/** An object or array is written as JSON. */
+/** An object or array, other than a Date, is written as JSON. */
 export type CopyValue = string | number | boolean | object | null;
 export type CopyRows = Iterable<CopyValue[]> | AsyncIterable<CopyValue[]>;
 
@@ -21,6 +21,9 @@ function encodeValue(value: CopyValue): string {
   }
   if (typeof value === 'number' || typeof value === 'boolean') {
     return String(value);
+  }
+  if (value instanceof Date) {
+    return value.toISOString();
   }
   const text = typeof value === 'string' ? value : JSON.stringify(value);
   return text.replace(/[\\\t\n\r]/g, character => ESCAPES[character]);

@@ -3,23 +3,26 @@ import { ApiOkResponse } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import { Public } from '../auth/auth.guard';
 import { ApiError } from '../common/api-error';
-import { Database } from '../database/database';
+import { toCalendarDate } from '../common/calendar';
+import { PriceService } from '../prices/price.service';
 import { HealthDto } from './health.dto';
 
 @Controller('health')
 export class HealthController {
-  constructor(private readonly database: Database) {}
+  constructor(private readonly prices: PriceService) {}
 
   @Get()
   @Public()
   @SkipThrottle()
   @ApiOkResponse({ type: HealthDto })
   async getHealth(): Promise<HealthDto> {
-    try {
-      await this.database.query('SELECT 1');
-    } catch {
+    const { newestMarketDay } = await this.prices.getState().catch(() => {
       throw new ApiError(503, 'server_error', 'The database is unreachable.');
-    }
-    return { status: 'ok' };
+    });
+    return {
+      status: 'ok',
+      newestMarketDay:
+        newestMarketDay === null ? null : toCalendarDate(newestMarketDay),
+    };
   }
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { PricesModule } from '../prices/prices.module';
 import { HealthController } from './health.controller';
 
-@Module({ controllers: [HealthController] })
+@Module({ imports: [PricesModule], controllers: [HealthController] })
 export class HealthModule {}

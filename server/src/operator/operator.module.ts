@@ -4,14 +4,28 @@ import { ConfigModule } from '../config/config.module';
 import type { Settings } from '../config/settings';
 import { DatabaseModule } from '../database/database.module';
 import { JobsModule } from '../jobs/jobs.module';
+import { MarketLoadModule } from '../market-load/market-load.module';
 import { PlansModule } from '../plans/plans.module';
 import { ProfilesModule } from '../profiles/profiles.module';
+import { DoubtfulLinksCommand } from './doubtful-links.command';
 import { GrantProCommand } from './grant-pro.command';
+import { LoadCommand } from './load.command';
 import { MigrateCommand } from './migrate.command';
 
 @Module({
-  imports: [DatabaseModule, JobsModule, ProfilesModule, PlansModule],
-  providers: [GrantProCommand, MigrateCommand],
+  imports: [
+    DatabaseModule,
+    JobsModule,
+    ProfilesModule,
+    PlansModule,
+    MarketLoadModule,
+  ],
+  providers: [
+    DoubtfulLinksCommand,
+    GrantProCommand,
+    LoadCommand,
+    MigrateCommand,
+  ],
 })
 export class OperatorModule {
   static forRoot(settings: Settings, clock: Clock): DynamicModule {

@@ -1,12 +1,12 @@
 import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import type { CalendarDate } from '../common/calendar';
 import type { Cents } from '../common/money';
-import { CsvRecord } from './csv-record';
+import { ConvertedCsvRecord } from './csv-record';
 
 /** One row of the sales CSV. `finish`, `language` and `tier` are as in a price point. */
 @Entity('market_sales')
 @Index(['fileId'])
-export class MarketSale extends CsvRecord {
+export class MarketSale extends ConvertedCsvRecord {
   /** The sale id, or else the card, tier, date, price and finish, with the finish last. */
   @PrimaryColumn('text', { collation: 'C' })
   saleKey!: string;

@@ -1,12 +1,12 @@
 import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import type { CalendarDate } from '../common/calendar';
 import type { Cents } from '../common/money';
-import { CsvRecord } from './csv-record';
+import { ConvertedCsvRecord } from './csv-record';
 
 /** One row of the price CSV, or one price of PriceCharting's guide. */
 @Entity('price_points')
 @Index(['fileId'])
-export class PricePoint extends CsvRecord {
+export class PricePoint extends ConvertedCsvRecord {
   /** A catalog market key, or `pricecharting:<id>`. */
   @PrimaryColumn('text', { collation: 'C' })
   marketKey!: string;

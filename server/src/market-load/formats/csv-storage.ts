@@ -1,0 +1,126 @@
+import type { EntityTarget } from 'typeorm';
+import type { EpochDay } from '../../common/calendar';
+import { stageRows, upsertStagedRows } from '../../database/staged-rows';
+import { refreshStatistics } from '../../database/statistics';
+import { MarketSale } from '../../prices/market-sale.entity';
+import { PricePoint } from '../../prices/price-point.entity';
+import type { FileContext } from '../load-context';
+import { assertNoPriceJump } from './price-jump';
+
+const PROVENANCE_COLUMNS = ['file_id', 'line', 'file_modified_at'];
+
+interface MarketChange {
+  marketKey: string;
+  firstDay: EpochDay;
+  rowCount: number;
+}
+
+/** Returns an SQL condition that is true if the row `alias` may replace the row `stored`. */
+export function getReplaceCondition(alias: string): string {
+  return `(${alias}.file_id = stored.file_id OR ${alias}.file_modified_at >= stored.file_modified_at)`;
+}
+
+function listColumns(alias: string, columnNames: readonly string[]): string {
+  return columnNames.map(name => `${alias}.${name}`).join(', ');
+}
+
+// A row that an edit removed from its file is deleted. Rows are kept if the file has moved on to
+// other dates or cards, or if they lay beyond its new end, as they do when it is truncated.
+function createDeleteQuery(tableName: string, keyCondition: string): string {
+  return `
+    DELETE FROM ${tableName} AS stored
+    WHERE file_id = $1 AND date IN (SELECT date FROM staged_rows)
+      AND NOT EXISTS (SELECT FROM staged_rows AS staged WHERE ${keyCondition})
+      AND EXISTS (SELECT FROM ${tableName} WHERE file_id = $1
+        AND market_key IN (SELECT market_key FROM staged_rows))
+      AND line <= (SELECT max(greatest(staged.line, stored.line)) FROM staged_rows AS staged
+        LEFT JOIN ${tableName} AS stored ON ${keyCondition} AND stored.file_id = $1)
+    RETURNING market_key AS "marketKey", date - DATE 'epoch' AS "firstDay", 1 AS "rowCount"`;
+}
+
+/** Merges the rows of one file into the table of `entity`, and returns what changed. */
+async function mergeRecords<Row extends PricePoint | MarketSale>(
+  { database, fileId }: FileContext,
+  entity: EntityTarget<Row>,
+  rows: AsyncIterable<Row>,
+): Promise<MarketChange[]> {
+  const { tableName, columns, primaryColumns } =
+    database.manager.getRepository(entity).metadata;
+  const keyNames = primaryColumns.map(column => column.databaseName);
+  const valueNames = columns
+    .map(column => column.databaseName)
+    .filter(name => !PROVENANCE_COLUMNS.includes(name));
+  const centsNames = valueNames.filter(name => name.endsWith('_cents'));
+  const keyCondition = `(${listColumns('stored', keyNames)}) = (${listColumns('staged', keyNames)})`;
+
+  await stageRows(database, entity, rows);
+  // An amount is converted once: a rate loaded since then does not change it.
+  await database.query(
+    `UPDATE staged_rows AS staged SET (${centsNames.join(', ')}) = ROW(${listColumns('stored', centsNames)})
+     FROM ${tableName} AS stored
+     WHERE ${keyCondition} AND stored.original_amounts = staged.original_amounts`,
+  );
+  const deletions = await database.query<MarketChange>(
+    createDeleteQuery(tableName, keyCondition),
+    [fileId],
+  );
+  // A corrected sale can move to another card or date, which changes its former market too.
+  const updates = await database.query<MarketChange>(
+    `SELECT changed.market_key AS "marketKey", min(changed.date) - DATE 'epoch' AS "firstDay",
+       sum(changed.row_count) AS "rowCount"
+     FROM staged_rows AS staged
+     LEFT JOIN ${tableName} AS stored ON ${keyCondition},
+     LATERAL (VALUES (staged.market_key, staged.date, 1), (stored.market_key, stored.date, 0))
+       AS changed (market_key, date, row_count)
+     WHERE (${listColumns('stored', valueNames)}) IS DISTINCT FROM (${listColumns('staged', valueNames)})
+       AND ${getReplaceCondition('staged')} IS NOT FALSE AND changed.market_key IS NOT NULL
+     GROUP BY changed.market_key`,
+  );
+  await upsertStagedRows(database, entity, getReplaceCondition('excluded'));
+  await refreshStatistics(database, [tableName]);
+  return [...deletions, ...updates];
+}
+
+function recordChanges(
+  { changes, report }: FileContext,
+  marketChanges: readonly MarketChange[],
+): void {
+  for (const { marketKey, firstDay, rowCount } of marketChanges) {
+    changes.addMarketChange(marketKey, firstDay);
+    report.changedRowCount += rowCount;
+  }
+}
+
+export async function storeSales(
+  context: FileContext,
+  sales: AsyncIterable<MarketSale>,
+): Promise<void> {
+  recordChanges(context, await mergeRecords(context, MarketSale, sales));
+}
+
+export async function storePricePoints(
+  context: FileContext,
+  points: AsyncIterable<PricePoint>,
+): Promise<void> {
+  const marketChanges = await mergeRecords(context, PricePoint, points);
+  if (marketChanges.length > 0) {
+    await assertNoPriceJump(
+      context,
+      `SELECT staged.date, coalesce(trend_cents, sold_average_cents) AS cents, reference_cents
+       FROM staged_rows AS staged, LATERAL (
+         SELECT coalesce(trend_cents, sold_average_cents) AS reference_cents FROM price_points
+         WHERE date < staged.date AND (market_key, finish, language, tier, source)
+           = (staged.market_key, staged.finish, staged.language, staged.tier, staged.source)
+         ORDER BY date DESC LIMIT 1
+       ) AS previous
+       WHERE staged.date >= DATE 'epoch' + $1::integer`,
+      [
+        marketChanges.reduce(
+          (day, change) => Math.min(day, change.firstDay),
+          Infinity,
+        ),
+      ],
+    );
+  }
+  recordChanges(context, marketChanges);
+}

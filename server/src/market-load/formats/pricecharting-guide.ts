@@ -1,0 +1,101 @@
+import { NO_FINISH } from '../../catalog/market.entity';
+import { parseDate } from '../../common/date-parsing';
+import { InputError } from '../../common/input-error';
+import { upsertRows } from '../../database/staged-rows';
+import {
+  ALL_LANGUAGES,
+  getPricechartingKey,
+  PRICECHARTING_SOURCE,
+} from '../../prices/price-layer';
+import type { PricePoint } from '../../prices/price-point.entity';
+import { readCsvTable, type TableRow } from '../files/csv-table';
+import { PricechartingProduct } from '../linking/pricecharting-product.entity';
+import type { FileContext } from '../load-context';
+import {
+  checkMarketDate,
+  createAmountReader,
+  getCsvRecord,
+  parseOptionalWholeNumber,
+  parseRequiredText,
+  parseWholeNumber,
+} from './csv-fields';
+import { storePricePoints } from './csv-storage';
+
+const REQUIRED_COLUMNS = ['id', 'console-name', 'product-name'];
+
+// The guide reuses its video game columns for grades.
+const TIER_BY_COLUMN = {
+  loose_price: 'raw_NM',
+  cib_price: 'ANY_7',
+  new_price: 'ANY_8',
+  graded_price: 'ANY_9',
+  box_only_price: 'ANY_9.5',
+  manual_only_price: 'PSA_10',
+  bgs_10_price: 'BGS_10',
+  condition_17_price: 'CGC_10',
+};
+
+/** Stores prices under PriceCharting's own ids, so that cards can be linked to them later. */
+export async function loadPricechartingGuide(
+  text: string,
+  context: FileContext,
+): Promise<void> {
+  const { database, report, changes } = context;
+  const dateMatch = /pricecharting[_-](\d{4}-?\d\d-?\d\d)[^/]*$/i.exec(
+    report.name,
+  );
+  if (!dateMatch) {
+    throw new InputError(
+      'The guide has no date column, so its name must be pricecharting_YYYY-MM-DD.csv.',
+    );
+  }
+  const date = checkMarketDate(parseDate(dateMatch[1]), context);
+  const readAmounts = await createAmountReader(context);
+  const products: PricechartingProduct[] = [];
+
+  function parsePoints(row: TableRow): PricePoint[] {
+    const product: PricechartingProduct = {
+      id: row.parseCell('id', parseWholeNumber),
+      setName: row.parseCell('console_name', parseRequiredText),
+      name: row.parseCell('product_name', parseRequiredText),
+      tcgplayerId: row.parseCell('tcg_id', parseOptionalWholeNumber),
+      date,
+    };
+    const points = Object.entries(TIER_BY_COLUMN).map(
+      ([columnName, tier]): PricePoint => {
+        const { cents, originalAmounts } = readAmounts(row, [columnName], {
+          currency: 'USD',
+          date,
+        });
+        return {
+          marketKey: getPricechartingKey(product.id),
+          date,
+          finish: NO_FINISH,
+          language: ALL_LANGUAGES,
+          tier,
+          source: PRICECHARTING_SOURCE,
+          askLowCents: null,
+          trendCents: cents[0],
+          soldAverageCents: null,
+          salesCount: null,
+          originalAmounts,
+          ...getCsvRecord(row, context),
+        };
+      },
+    );
+    products.push(product);
+    return points.filter(point => point.trendCents !== null);
+  }
+
+  await storePricePoints(
+    context,
+    readCsvTable(text, REQUIRED_COLUMNS, report, parsePoints),
+  );
+  const changedProductCount = await upsertRows(
+    database,
+    PricechartingProduct,
+    products,
+    'excluded.date >= stored.date',
+  );
+  changes.haveProductsChanged ||= changedProductCount > 0;
+}

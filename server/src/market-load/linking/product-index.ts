@@ -1,0 +1,99 @@
+import type { CardSet } from '../../catalog/card-set.entity';
+import { groupBy } from '../../common/collections';
+import {
+  CARDMARKET_CATEGORIES,
+  type CardmarketProduct,
+} from './cardmarket-product.entity';
+import { getSetKey, type LinkCard } from './link-card';
+import {
+  compareProductName,
+  getNameKey,
+  getProductNameKeys,
+} from './product-names';
+
+/** Cardmarket's products, and the expansion that each set corresponds to. */
+export class ProductIndex {
+  /** A set's own id is sometimes wrong or missing, so the products of its cards decide first. */
+  readonly expansionBySetKey = new Map<string, number>();
+
+  private readonly productsById: Map<number, CardmarketProduct>;
+  private readonly singlesByExpansion: Map<number | null, CardmarketProduct[]>;
+  private readonly nameKeysByProduct = new Map<CardmarketProduct, string[]>();
+
+  constructor(
+    products: readonly CardmarketProduct[],
+    cards: readonly LinkCard[],
+    sets: readonly CardSet[],
+  ) {
+    this.productsById = new Map(products.map(product => [product.id, product]));
+    this.singlesByExpansion = groupBy(
+      products.filter(
+        product => product.categoryId === CARDMARKET_CATEGORIES.single,
+      ),
+      product => product.expansionId,
+    );
+    for (const set of sets) {
+      if (set.cardmarketExpansionId !== null) {
+        this.expansionBySetKey.set(
+          getSetKey(set.language, set.id),
+          set.cardmarketExpansionId,
+        );
+      }
+    }
+    for (const [setKey, setCards] of groupBy(cards, card => card.setKey)) {
+      const expansionId = this.findMajorityExpansion(setCards);
+      if (expansionId !== undefined) {
+        this.expansionBySetKey.set(setKey, expansionId);
+      }
+    }
+  }
+
+  findProduct(productId: number | null): CardmarketProduct | undefined {
+    return productId === null ? undefined : this.productsById.get(productId);
+  }
+
+  /** Returns whether `product` can be `card`. Only English names can be compared. */
+  canDescribe(product: CardmarketProduct, card: LinkCard): boolean {
+    return (
+      product.categoryId === CARDMARKET_CATEGORIES.single &&
+      (card.language !== 'en' ||
+        compareProductName(card, product.name) !== 'different')
+    );
+  }
+
+  /** Lists the singles in the expansion of an English card that have its name and attacks, by id. */
+  listExactMatches(card: LinkCard): CardmarketProduct[] {
+    const expansionId = this.expansionBySetKey.get(card.setKey);
+    if (card.language !== 'en' || expansionId === undefined) {
+      return [];
+    }
+    const nameKey = getNameKey(card.name);
+    return (this.singlesByExpansion.get(expansionId) ?? []).filter(
+      product =>
+        this.getNameKeys(product).includes(nameKey) &&
+        compareProductName(card, product.name) === 'exact',
+    );
+  }
+
+  private getNameKeys(product: CardmarketProduct): string[] {
+    let nameKeys = this.nameKeysByProduct.get(product);
+    if (!nameKeys) {
+      nameKeys = getProductNameKeys(product.name);
+      this.nameKeysByProduct.set(product, nameKeys);
+    }
+    return nameKeys;
+  }
+
+  private findMajorityExpansion(
+    cards: readonly LinkCard[],
+  ): number | undefined {
+    const expansionIds = cards.flatMap(card => {
+      const product = this.findProduct(card.links[0].productId);
+      return product?.expansionId && this.canDescribe(product, card)
+        ? [product.expansionId]
+        : [];
+    });
+    const groups = [...groupBy(expansionIds, id => id).values()];
+    return groups.find(group => group.length * 2 > expansionIds.length)?.[0];
+  }
+}

@@ -1,0 +1,117 @@
+import { InputError } from '../common/input-error';
+import { PRICECHARTING_KEY_PREFIX } from '../prices/price-layer';
+import { type MarketFile, readMarketText } from './files/market-files';
+import { findFileLoader } from './formats/file-formats';
+import type { FileContext, FileLoader, LoadContext } from './load-context';
+import { FileReport } from './load-report';
+import { LoadedFile } from './loaded-file.entity';
+
+const MAX_LISTED_PENDING_ROWS = 10;
+
+/** Compressing a file does not make it another file. */
+function getStoredPath(file: MarketFile): string {
+  return file.absolutePath.replace(/\.gz$/i, '');
+}
+
+async function storeFile(
+  file: MarketFile,
+  loadFile: FileLoader,
+  report: FileReport,
+  context: LoadContext,
+): Promise<void> {
+  const { database } = context;
+  const [{ id }] = await database.query<{ id: number }>(
+    `INSERT INTO loaded_files (path, version) VALUES ($1, $2)
+     ON CONFLICT (path) DO UPDATE SET version = $2 RETURNING id`,
+    [getStoredPath(file), file.version],
+  );
+  const fileContext: FileContext = {
+    ...context,
+    report,
+    fileId: id,
+    fileModifiedAt: file.modifiedAt,
+    hasUnconvertedRows: false,
+  };
+  await loadFile(await readMarketText(file), fileContext);
+  if (fileContext.hasUnconvertedRows) {
+    await database.manager.update(LoadedFile, id, { version: null });
+  } else {
+    report.assertSomeRowsValid();
+  }
+  report.fileId = id;
+}
+
+/** Stores each new or changed file. A file that fails leaves nothing, and the others still load. */
+export async function loadTextFiles(
+  files: readonly MarketFile[],
+  context: LoadContext,
+): Promise<FileReport[]> {
+  const { database } = context;
+  const loadedFiles = await database.manager.find(LoadedFile);
+  const versionByPath = new Map(
+    loadedFiles.map(({ path, version }) => [path, version]),
+  );
+  const reports: FileReport[] = [];
+  for (const file of files) {
+    const report = new FileReport(file.name);
+    reports.push(report);
+    const loadFile = findFileLoader(file.name);
+    if (!loadFile) {
+      report.status = 'ignored';
+      report.error = 'The name matches no supported format or language.';
+    } else if (versionByPath.get(getStoredPath(file)) === file.version) {
+      report.status = 'unchanged';
+    } else {
+      context.reportProgress(`Reading ${file.name}`);
+      await database.query('SAVEPOINT market_file');
+      try {
+        await storeFile(file, loadFile, report, context);
+      } catch (error) {
+        if (!(error instanceof InputError)) {
+          throw error;
+        }
+        await database.query('ROLLBACK TO SAVEPOINT market_file');
+        report.status = 'failed';
+        report.error = error.message;
+      }
+      await database.query('RELEASE SAVEPOINT market_file');
+    }
+  }
+  return reports;
+}
+
+/** Adds to `reports` the stored rows that price nothing yet, since their card or finish is unknown. */
+export async function reportPendingRows(
+  reports: readonly FileReport[],
+  { database }: LoadContext,
+): Promise<void> {
+  for (const report of reports) {
+    if (report.fileId === null || !/\.csv/i.test(report.name)) {
+      continue;
+    }
+    const rows = await database.query<{
+      line: number;
+      marketKey: string;
+      finish: string;
+      rowCount: number;
+    }>(
+      `SELECT line, market_key AS "marketKey", finish, count(*) OVER () AS "rowCount"
+       FROM (
+         SELECT file_id, line, market_key, finish FROM price_points
+         UNION ALL SELECT file_id, line, market_key, finish FROM market_sales
+         UNION ALL SELECT file_id, line, market_key, finish FROM operator_links
+       ) AS stored
+       WHERE file_id = $1 AND NOT starts_with(market_key, $2) AND NOT EXISTS (
+         SELECT FROM markets WHERE market_key = stored.market_key AND stored.finish IN (finish, ''))
+       ORDER BY line LIMIT ${MAX_LISTED_PENDING_ROWS}`,
+      [report.fileId, PRICECHARTING_KEY_PREFIX],
+    );
+    for (const { line, marketKey, finish, rowCount } of rows) {
+      report.pendingRowCount = rowCount;
+      report.problems.push({
+        location: `line ${line}`,
+        message: `The catalog has no ${marketKey}${finish && ` with finish "${finish}"`}. The row is kept until it does.`,
+      });
+    }
+  }
+}
