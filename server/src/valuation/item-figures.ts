@@ -9,19 +9,19 @@ export interface PricedItem {
   item: ItemFields;
   series: PriceSeries | null;
   psa10Series: PriceSeries | null;
+  /** Of the item's own tier: raw sales say nothing about how often a graded copy sells. */
+  weeklySalesCount: number | null;
 }
 
 /** Returns the figures that are cached in the item's row. */
 export function getItemFigures(
-  { item, series, psa10Series }: PricedItem,
+  { item, series, psa10Series, weeklySalesCount }: PricedItem,
   { day, periodEndDay }: ValuationContext,
 ): ItemFigures {
   const value = valueItem(item, series, day);
   const psa10Cents = psa10Series && getPriceOnDay(psa10Series, day);
   const getMoveCents = (dayCount: number): Cents | null =>
     getPeriodMove(item, series, periodEndDay, dayCount)?.cents ?? null;
-  // Raw sales say nothing about how often a graded or played copy sells.
-  const hasOwnTier = series?.origins.at(-1)?.tier === item.tier;
   return {
     valueCents: value.valueCents,
     profitCents: value.profitCents,
@@ -29,6 +29,6 @@ export function getItemFigures(
     psa10ValueCents: psa10Cents && psa10Cents * item.quantity,
     weekMoveCents: getMoveCents(PERIOD_DAY_COUNTS['7d']),
     monthMoveCents: getMoveCents(PERIOD_DAY_COUNTS['30d']),
-    weeklySalesCount: hasOwnTier ? series.salesCount7d : null,
+    weeklySalesCount,
   };
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
 import { CatalogService } from '../catalog/catalog.service';
+import { MarketActivityService } from '../prices/market-activity.service';
 import { getCurrentQuote, type PriceQuote } from '../prices/price-quote';
 import { findStepIndex, type PriceSeries } from '../prices/price-series';
 import type { PriceTarget } from '../prices/price-target';
@@ -62,6 +63,7 @@ export class ItemValuer {
   constructor(
     private readonly catalog: CatalogService,
     private readonly prices: PriceService,
+    private readonly activity: MarketActivityService,
   ) {}
 
   async valueItems(
@@ -83,8 +85,10 @@ export class ItemValuer {
 
   /** Requests both series in one call, which reads each market once. */
   async loadPrices(items: readonly ItemFields[]): Promise<PricedItem[]> {
+    const targets = items.map(toPriceTarget);
+    const salesCounts = await this.activity.getWeeklySalesCounts(targets);
     const seriesList = await this.prices.loadSeries([
-      ...items.map(toPriceTarget),
+      ...targets,
       ...items.map(({ refId, finish }): PriceTarget => ({
         refId,
         finish,
@@ -95,6 +99,7 @@ export class ItemValuer {
       item,
       series: seriesList[index],
       psa10Series: seriesList[items.length + index],
+      weeklySalesCount: salesCounts[index],
     }));
   }
 }
