@@ -4,12 +4,13 @@ import { MarketLoadModule } from '../../server/src/market-load/market-load.modul
 import { PlansModule } from '../../server/src/plans/plans.module';
 import { DevController, MAIL_CATCHER } from './dev.controller';
 import type { MailCatcher } from './mail-catcher';
+import { SamplePhotoController } from './sample-photo.controller';
 import { SettableClock } from './settable-clock';
 import { TestLoginController } from './test-login.controller';
 
 @Module({
   imports: [AuthModule, MarketLoadModule, PlansModule],
-  controllers: [DevController, TestLoginController],
+  controllers: [DevController, SamplePhotoController, TestLoginController],
 })
 export class DevModule {
   static forRoot(

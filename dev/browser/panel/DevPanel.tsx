@@ -1,5 +1,6 @@
 import type { FC } from 'react';
 import { hasStoredTokens } from '../services/browserTokenStore';
+import CameraSources from './CameraSources';
 import MailInbox from './MailInbox';
 import TestLogins from './TestLogins';
 import './panel.css';
@@ -10,6 +11,7 @@ const DevPanel: FC = () => (
   <details className="dev-panel" open={isDesktop || !hasStoredTokens()}>
     <summary>Dev</summary>
     <TestLogins />
+    <CameraSources />
     <MailInbox />
   </details>
 );

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../../src/services/Services';
+import { browserCamera } from '../camera/browserCamera';
 import { API_URL } from '../devApi';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserDevice } from './browserDevice';
@@ -12,6 +13,7 @@ import { browserViewCapture } from './browserViewCapture';
 
 export const browserServices: Services = {
   apiUrl: API_URL,
+  camera: browserCamera,
   device: browserDevice,
   files: browserFiles,
   imageStore: browserImageStore,
