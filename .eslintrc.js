@@ -14,6 +14,7 @@ const SERVER_LAYERS = [
   'catalog',
   'prices',
   'search',
+  'card-prices',
   'recognition',
   'valuation',
   'scans',

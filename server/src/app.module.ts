@@ -8,6 +8,7 @@ import { ThrottlerGuard } from '@nestjs/throttler';
 import { AccountModule } from './account/account.module';
 import { AuthGuard } from './auth/auth.guard';
 import { AuthModule } from './auth/auth.module';
+import { CardPricesModule } from './card-prices/card-prices.module';
 import { CatalogModule } from './catalog/catalog.module';
 import type { Clock } from './common/clock';
 import { ConfigModule } from './config/config.module';
@@ -20,6 +21,7 @@ import { JobsModule } from './jobs/jobs.module';
 import { MarketLoadModule } from './market-load/market-load.module';
 import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
+import { SearchModule } from './search/search.module';
 import { VaultModule } from './vault/vault.module';
 
 /** What an entry point injects. */
@@ -39,6 +41,8 @@ export interface ServerOptions {
     AuthModule,
     CatalogModule,
     PricesModule,
+    SearchModule,
+    CardPricesModule,
     VaultModule,
     InsightsModule,
     MarketLoadModule,

@@ -6,6 +6,7 @@ import { Logger } from 'nestjs-pino';
 import { DataSource } from 'typeorm';
 import { AppModule, type ServerOptions } from './app.module';
 import { JobRunner } from './jobs/job-runner';
+import { SearchIndexService } from './search/search-index.service';
 
 /** Keeps private responses out of HTTP caches. A route with cacheable content overrides it. */
 function disableCaching(
@@ -46,6 +47,7 @@ export async function startServer(
 ): Promise<NestExpressApplication> {
   const app = await createServer(options);
   await app.init();
+  await app.get(SearchIndexService).startRefreshTimer();
   await app.get(JobRunner).startWorkers();
   await app.listen(options.settings.PORT, options.settings.HOST);
   return app;

@@ -4,6 +4,8 @@ import chart from './chart.json';
 import common from './common.json';
 import errors from './errors.json';
 import outbox from './outbox.json';
+import price from './price.json';
+import search from './search.json';
 import vault from './vault.json';
 
 export default {
@@ -13,5 +15,7 @@ export default {
   common,
   errors,
   outbox,
+  price,
+  search,
   vault,
 };

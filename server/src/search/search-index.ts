@@ -1,0 +1,112 @@
+import type { CardLanguage, ProductType } from '../catalog/catalog-entry.dto';
+import type { SearchField } from './search-fields';
+import { MATCH_QUALITY, type TermMatcher } from './term-matching';
+import { tokenizeText } from './tokenizer';
+
+/** One search result: a card with all its western printings, a Japanese card or a sealed product. */
+export interface SearchDocument {
+  marketKey: string;
+  setKey: string | null;
+  /** Null for a card. */
+  productType: ProductType | null;
+  languages: CardLanguage[];
+}
+
+export interface FieldValue {
+  field: SearchField;
+  text: string | null | undefined;
+  /** Set where the text belongs to the printing in one language. */
+  language?: CardLanguage;
+}
+
+/** The documents that have one text in one field and language. */
+export interface PostingList {
+  field: SearchField;
+  language?: CardLanguage;
+  /** The score of an exact match with one of the text's terms. */
+  termWeight: number;
+  /** Strictly ascending. */
+  documentIndexes: number[];
+}
+
+/** The match quality of each posting list that one token matches. */
+export type TokenMatches = Map<PostingList, number>;
+
+/** An inverted index. Each distinct text is tokenized and stored once, however many cards have it. */
+export class SearchIndex {
+  readonly documents: SearchDocument[] = [];
+  private readonly listsByTerm = new Map<string, PostingList[]>();
+  private readonly listsByField = new Map<
+    SearchField,
+    Map<string, PostingList>
+  >();
+
+  addDocument(document: SearchDocument, values: FieldValue[]): void {
+    const documentIndex = this.documents.push(document) - 1;
+    for (const { field, text, language } of values) {
+      if (text) {
+        const { documentIndexes } = this.getPostingList(field, text, language);
+        if (documentIndexes.at(-1) !== documentIndex) {
+          documentIndexes.push(documentIndex);
+        }
+      }
+    }
+  }
+
+  /** Scans the whole vocabulary, which stays small because card names repeat. */
+  findMatches(matchTerm: TermMatcher): TokenMatches {
+    const matches: TokenMatches = new Map();
+    this.listsByTerm.forEach((lists, term) => {
+      const quality = matchTerm(term);
+      if (quality === MATCH_QUALITY.none) {
+        return;
+      }
+      for (const list of lists) {
+        if (quality === MATCH_QUALITY.exact || !list.field.requiresExactMatch) {
+          matches.set(list, Math.max(quality, matches.get(list) ?? 0));
+        }
+      }
+    });
+    return matches;
+  }
+
+  private getPostingList(
+    field: SearchField,
+    text: string,
+    language?: CardLanguage,
+  ): PostingList {
+    let lists = this.listsByField.get(field);
+    if (!lists) {
+      lists = new Map();
+      this.listsByField.set(field, lists);
+    }
+    const key = language ? `${language}:${text}` : text;
+    let list = lists.get(key);
+    if (!list) {
+      list = this.createPostingList(field, text, language);
+      lists.set(key, list);
+    }
+    return list;
+  }
+
+  private createPostingList(
+    field: SearchField,
+    text: string,
+    language?: CardLanguage,
+  ): PostingList {
+    const { getTerms = tokenizeText, weight, coverageWeight = 0 } = field;
+    const terms = new Set(getTerms(text));
+    const list: PostingList = {
+      field,
+      language,
+      termWeight: weight + Math.floor(coverageWeight / terms.size),
+      documentIndexes: [],
+    };
+    for (const term of terms) {
+      const termLists = this.listsByTerm.get(term) ?? [];
+      termLists.push(list);
+      this.listsByTerm.set(term, termLists);
+    }
+    return list;
+  }
+}

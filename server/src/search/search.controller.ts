@@ -1,0 +1,36 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { CurrentProfile } from '../http/request-context';
+import { Profile } from '../profiles/profile.entity';
+import {
+  SearchPageDto,
+  SearchQueryDto,
+  SearchSetsDto,
+  SearchSetsQueryDto,
+} from './search.dto';
+import { SearchService } from './search.service';
+
+@Controller('search')
+export class SearchController {
+  constructor(private readonly search: SearchService) {}
+
+  @Get()
+  @ApiOkResponse({ type: SearchPageDto })
+  searchCatalog(
+    @CurrentProfile() profile: Profile,
+    @Query() query: SearchQueryDto,
+  ): Promise<SearchPageDto> {
+    const language = query.preferredLanguage ?? profile.language;
+    return this.search.searchCatalog(query, language);
+  }
+
+  @Get('sets')
+  @ApiOkResponse({ type: SearchSetsDto })
+  async listSets(
+    @CurrentProfile() profile: Profile,
+    @Query() query: SearchSetsQueryDto,
+  ): Promise<SearchSetsDto> {
+    const language = query.preferredLanguage ?? profile.language;
+    return { sets: await this.search.listSets(language) };
+  }
+}

@@ -1,0 +1,70 @@
+import { Injectable } from '@nestjs/common';
+import type { CardLanguage } from '../catalog/catalog-entry.dto';
+import { CatalogService } from '../catalog/catalog.service';
+import { toPriceQuoteDto } from '../prices/price-quote';
+import { PriceService } from '../prices/price.service';
+import { CatalogSnapshotService } from './catalog-snapshot.service';
+import { selectRefId } from './printing-selection';
+import { rankDocuments } from './ranking';
+import { SearchIndexService } from './search-index.service';
+import type { SearchPageDto, SearchQueryDto, SearchSet } from './search.dto';
+import { listSearchSets } from './set-list';
+
+@Injectable()
+export class SearchService {
+  constructor(
+    private readonly catalog: CatalogService,
+    private readonly prices: PriceService,
+    private readonly snapshots: CatalogSnapshotService,
+    private readonly indexes: SearchIndexService,
+  ) {}
+
+  async searchCatalog(
+    query: SearchQueryDto,
+    preferredLanguage: CardLanguage,
+  ): Promise<SearchPageDto> {
+    const { index, valueOrder } = await this.indexes.getState();
+    const { documentIndexes, queryMatches, isPartialMatch } = rankDocuments(
+      index,
+      valueOrder.documentIndexes,
+      query,
+    );
+    const totalCount = documentIndexes.length;
+    const startOffset = Number(query.cursor ?? 0);
+    const endOffset = startOffset + query.limit;
+    const refIds = documentIndexes
+      .slice(startOffset, endOffset)
+      .map(documentIndex =>
+        selectRefId(index, documentIndex, queryMatches, {
+          language: query.language,
+          preferredLanguage,
+        }),
+      );
+    return {
+      items: await this.loadResults(refIds),
+      totalCount,
+      isPartialMatch: isPartialMatch && totalCount > 0,
+      nextCursor: endOffset < totalCount ? String(endOffset) : null,
+    };
+  }
+
+  async listSets(preferredLanguage: CardLanguage): Promise<SearchSet[]> {
+    return listSearchSets(
+      await this.snapshots.getSnapshot(),
+      preferredLanguage,
+    );
+  }
+
+  private async loadResults(refIds: string[]): Promise<SearchPageDto['items']> {
+    const [entries, quotes] = await Promise.all([
+      this.catalog.getEntries(refIds),
+      this.prices.getDefaultQuotes(refIds),
+    ]);
+    return refIds.flatMap(refId => {
+      const entry = entries.get(refId);
+      const quote = quotes.get(refId);
+      const price = quote ? toPriceQuoteDto(quote) : null;
+      return entry ? [{ refId, entry, price }] : [];
+    });
+  }
+}
