@@ -21,7 +21,7 @@ const CARDMARKET_TIMEZONE = 'Europe/Berlin';
 const ROWS_PER_CHUNK = 2000;
 const JUMP_SAMPLE_SIZE = 500;
 
-const POINT_COLUMNS = [
+export const POINT_COLUMNS = [
   'date',
   'product_id',
   'ask_low_cents',
