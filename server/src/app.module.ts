@@ -22,6 +22,7 @@ import { MarketLoadModule } from './market-load/market-load.module';
 import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { SearchModule } from './search/search.module';
+import { SocialModule } from './social/social.module';
 import { VaultModule } from './vault/vault.module';
 
 /** What an entry point injects. */
@@ -45,6 +46,7 @@ export interface ServerOptions {
     CardPricesModule,
     VaultModule,
     InsightsModule,
+    SocialModule,
     MarketLoadModule,
     AccountModule,
     HealthModule,

@@ -1,13 +1,17 @@
-import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
+import { AccountDeletionService } from './account-deletion.service';
 import { AccountDto, UpdateAccountDto } from './account.dto';
 import { AccountService } from './account.service';
 
 @Controller('me')
 export class AccountController {
-  constructor(private readonly accounts: AccountService) {}
+  constructor(
+    private readonly accounts: AccountService,
+    private readonly deletion: AccountDeletionService,
+  ) {}
 
   @Get()
   @ApiOkResponse({ type: AccountDto })
@@ -22,5 +26,11 @@ export class AccountController {
     @Body() changes: UpdateAccountDto,
   ): Promise<AccountDto> {
     return this.accounts.updateAccount(profile, changes);
+  }
+
+  @Delete()
+  @HttpCode(204)
+  deleteAccount(@CurrentProfile() profile: Profile): Promise<void> {
+    return this.deletion.deleteAccount(profile);
   }
 }

@@ -6,21 +6,18 @@ import {
   timezoneSchema,
   uiLanguageSchema,
 } from '../common/schemas';
+import { handleSchema } from '../follows/follow.dto';
 import { PLANS } from '../profiles/profile.entity';
+import { uploadUrlSchema } from '../social/upload.dto';
 
 const timeOfDaySchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');
 
 const editableFieldsSchema = z.object({
-  handle: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .min(3)
-    .max(20)
-    .regex(/^\w+$/, 'Expected letters, digits and underscores'),
+  handle: handleSchema,
   displayName: z.string().trim().min(1).max(40),
+  avatarUrl: uploadUrlSchema.nullable(),
   bio: z.string().trim().max(160),
   isPrivate: z.boolean(),
   showVaultValue: z.boolean(),
@@ -40,7 +37,6 @@ export class AccountDto extends createZodDto(
   editableFieldsSchema.extend({
     id: z.string(),
     email: z.string(),
-    avatarUrl: z.string().nullable(),
     plan: z.enum(PLANS),
     planExpiresAt: timestampSchema.nullable(),
     remainingScans: z.int().nullable().describe('Null means unlimited.'),

@@ -5,6 +5,7 @@ import { isUniqueViolation } from '../database/sql-state';
 import { PlanService } from '../plans/plan.service';
 import { Profile } from '../profiles/profile.entity';
 import { ProfileService } from '../profiles/profile.service';
+import { UploadService } from '../social/upload.service';
 import type { AccountDto, UpdateAccountDto } from './account.dto';
 
 @Injectable()
@@ -13,6 +14,7 @@ export class AccountService {
     private readonly database: Database,
     private readonly profiles: ProfileService,
     private readonly plans: PlanService,
+    private readonly uploads: UploadService,
   ) {}
 
   getAccount(profile: Profile): AccountDto {
@@ -55,6 +57,13 @@ export class AccountService {
         'quietStart and quietEnd must both be set or both be null.',
       );
     }
+    if (changes.avatarUrl) {
+      await this.uploads.getOwnUploadId(
+        profile.id,
+        changes.avatarUrl,
+        'avatarUrl',
+      );
+    }
     try {
       await this.database.manager.save(Profile, { id: profile.id, ...changes });
     } catch (error) {
@@ -67,6 +76,9 @@ export class AccountService {
         );
       }
       throw error;
+    }
+    if (profile.avatarUrl && profile.avatarUrl !== updatedProfile.avatarUrl) {
+      await this.uploads.deleteUploadIfUnused(profile.avatarUrl);
     }
     return this.getAccount(updatedProfile);
   }

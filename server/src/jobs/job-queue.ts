@@ -25,7 +25,7 @@ export class JobQueue {
     await this.database.query(
       `SELECT 1 FROM graphile_worker.add_job(
          $1, $2::json, job_key => $3, max_attempts => $4, priority => $5,
-         run_at => now() + make_interval(secs => $6))`,
+         run_at => now() + make_interval(secs => $6), flags => $7)`,
       [
         name,
         JSON.stringify(payload),
@@ -33,7 +33,18 @@ export class JobQueue {
         options.maxAttempts,
         options.priority ?? JOB_PRIORITY.normal,
         options.delaySeconds ?? 0,
+        // The queue's public view has each job's flags but not its payload.
+        'profileId' in payload ? [payload.profileId] : null,
       ],
+    );
+  }
+
+  /** Removes the waiting jobs whose payload has this `profileId`. */
+  async deleteProfileJobs(profileId: string): Promise<void> {
+    await this.database.query(
+      `SELECT 1 FROM graphile_worker.complete_jobs(
+         ARRAY(SELECT id FROM graphile_worker.jobs WHERE flags ? $1))`,
+      [profileId],
     );
   }
 }

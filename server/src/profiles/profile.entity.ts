@@ -13,7 +13,8 @@ export class Profile {
   @Column('text', { unique: true })
   email!: string;
 
-  @Column('text', { unique: true })
+  /** The C collation lets a prefix search use the index. */
+  @Column({ type: 'text', unique: true, collation: 'C' })
   handle!: string;
 
   @Column('text')

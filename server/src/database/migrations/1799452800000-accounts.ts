@@ -6,7 +6,7 @@ export class Accounts1799452800000 implements MigrationInterface {
       CREATE TABLE profiles (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         email text NOT NULL UNIQUE,
-        handle text NOT NULL UNIQUE,
+        handle text COLLATE "C" NOT NULL UNIQUE,
         display_name text NOT NULL,
         avatar_url text,
         bio text NOT NULL DEFAULT '',

@@ -1,0 +1,68 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Param,
+  Post,
+  Query,
+} from '@nestjs/common';
+import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { HandleParamsDto } from '../follows/follow.dto';
+import { CurrentProfile } from '../http/request-context';
+import { Profile } from '../profiles/profile.entity';
+import { PostReadService } from './post-read.service';
+import { PostWriteService } from './post-write.service';
+import {
+  CreatePostDto,
+  PostDto,
+  PostPageDto,
+  PostPageQueryDto,
+} from './post.dto';
+import { IdParamsDto } from './upload.dto';
+
+@Controller()
+export class PostsController {
+  constructor(
+    private readonly reads: PostReadService,
+    private readonly writes: PostWriteService,
+  ) {}
+
+  @Get('feed')
+  @ApiOkResponse({ type: PostPageDto })
+  listFeed(
+    @CurrentProfile() profile: Profile,
+    @Query() { cursor }: PostPageQueryDto,
+  ): Promise<PostPageDto> {
+    return this.reads.listFeed(profile.id, cursor);
+  }
+
+  @Get('profiles/:handle/posts')
+  @ApiOkResponse({ type: PostPageDto })
+  listProfilePosts(
+    @CurrentProfile() profile: Profile,
+    @Param() { handle }: HandleParamsDto,
+    @Query() { cursor }: PostPageQueryDto,
+  ): Promise<PostPageDto> {
+    return this.reads.listProfilePosts(profile.id, handle, cursor);
+  }
+
+  @Post('posts')
+  @ApiCreatedResponse({ type: PostDto })
+  createPost(
+    @CurrentProfile() profile: Profile,
+    @Body() body: CreatePostDto,
+  ): Promise<PostDto> {
+    return this.writes.createPost(profile, body);
+  }
+
+  @Delete('posts/:id')
+  @HttpCode(204)
+  deletePost(
+    @CurrentProfile() profile: Profile,
+    @Param() { id }: IdParamsDto,
+  ): Promise<void> {
+    return this.writes.deletePost(profile.id, id);
+  }
+}

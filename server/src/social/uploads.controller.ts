@@ -1,0 +1,48 @@
+import {
+  Controller,
+  Get,
+  Param,
+  Post,
+  StreamableFile,
+  UploadedFile,
+} from '@nestjs/common';
+import {
+  ApiCreatedResponse,
+  ApiOkResponse,
+  ApiProduces,
+} from '@nestjs/swagger';
+import { FileUpload } from '../http/file-upload';
+import { CurrentProfile } from '../http/request-context';
+import { reencodeImage } from '../media/image-encoding';
+import { Profile } from '../profiles/profile.entity';
+import { IdParamsDto, UploadDto } from './upload.dto';
+import { UploadService } from './upload.service';
+
+const MAX_SIDE_PIXELS = 1350;
+
+@Controller('media')
+export class UploadsController {
+  constructor(private readonly uploads: UploadService) {}
+
+  @Post()
+  @FileUpload({ fieldName: 'file', maxMegabytes: 15 })
+  @ApiCreatedResponse({ type: UploadDto })
+  async createUpload(
+    @CurrentProfile() profile: Profile,
+    @UploadedFile() file: { buffer: Buffer },
+  ): Promise<UploadDto> {
+    const jpeg = await reencodeImage(file.buffer, MAX_SIDE_PIXELS);
+    return this.uploads.createUpload(profile.id, jpeg);
+  }
+
+  @Get(':id')
+  @ApiProduces('image/jpeg')
+  @ApiOkResponse({ schema: { type: 'string', format: 'binary' } })
+  async getImage(
+    @CurrentProfile() profile: Profile,
+    @Param() { id }: IdParamsDto,
+  ): Promise<StreamableFile> {
+    const jpeg = await this.uploads.readImage(profile.id, id);
+    return new StreamableFile(jpeg, { type: 'image/jpeg' });
+  }
+}
