@@ -1,6 +1,7 @@
 const ESM_ONLY_PACKAGES = [
   '@exodus/bytes',
   'jose',
+  'oidc-provider',
   'openid-client',
   'oauth4webapi',
 ];

@@ -2,9 +2,12 @@ import type { INestApplication } from '@nestjs/common';
 import { parseSettings } from '../../server/src/config/settings';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { startServer } from '../../server/src/server';
+import { findFreePort } from '../free-port';
 import { DevModule } from './dev.module';
+import { startIdentityProvider } from './identity-provider';
 import { type CaughtMail, startMailCatcher } from './mail-catcher';
 import { SettableClock } from './settable-clock';
+import { SignInPopupModule } from './sign-in-popup.module';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -27,6 +30,10 @@ export async function startDevServer(
 ): Promise<DevServer> {
   await migrateDatabase(options.databaseUrl);
   const mailCatcher = await startMailCatcher({ onMail: options.onMail });
+  const port = options.port || (await findFreePort());
+  const identityProvider = await startIdentityProvider(
+    `http://127.0.0.1:${port}`,
+  );
   const clock = new SettableClock();
   if (options.today) {
     clock.setTime(`${options.today}T12:00:00Z`);
@@ -37,15 +44,18 @@ export async function startDevServer(
     DATABASE_URL: options.databaseUrl,
     MEDIA_DIR: options.mediaDirectory,
     HOST: '127.0.0.1',
-    PORT: String(options.port),
+    PORT: String(port),
     SMTP_URL: mailCatcher.smtpUrl,
     MAIL_FROM: 'Foilworth <mail@foilworth.test>',
     JWT_SECRET: 'development-only-secret-0123456789',
+    SIGN_IN_RETURN_URL:
+      process.env.SIGN_IN_RETURN_URL ?? identityProvider.browserReturnUrl,
+    ...identityProvider.environment,
   });
   const app = await startServer({
     settings,
     clock,
-    modules: [DevModule.forRoot(mailCatcher, clock)],
+    modules: [DevModule.forRoot(mailCatcher, clock), SignInPopupModule],
   });
   return {
     app,
@@ -53,6 +63,7 @@ export async function startDevServer(
     async close() {
       await app.close();
       await mailCatcher.close();
+      await identityProvider.close();
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { AuthBrowser } from './AuthBrowser';
 import type { Camera } from './Camera';
 import type { DateTimePicker } from './DateTimePicker';
 import type { Device } from './Device';
@@ -14,6 +15,7 @@ import type { ViewCapture } from './ViewCapture';
 export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
+  authBrowser: AuthBrowser;
   camera: Camera;
   device: Device;
   files: Files;

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../../src/services/Services';
 import { browserCamera } from '../camera/browserCamera';
 import { API_URL } from '../devApi';
+import { browserAuthBrowser } from './browserAuthBrowser';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserDevice } from './browserDevice';
 import { browserFiles } from './browserFiles';
@@ -13,6 +14,7 @@ import { browserViewCapture } from './browserViewCapture';
 
 export const browserServices: Services = {
   apiUrl: API_URL,
+  authBrowser: browserAuthBrowser,
   camera: browserCamera,
   device: browserDevice,
   files: browserFiles,

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { identityProvidersSchema, secureUrlSchema } from './identity-providers';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 8;
@@ -27,6 +28,9 @@ const settingsSchema = z.object({
   MEDIA_DIR: z.string().transform(directory => path.resolve(directory)),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  OIDC_PROVIDERS: identityProvidersSchema.default([]),
+  PUBLIC_URL: secureUrlSchema.optional(),
+  SIGN_IN_RETURN_URL: z.url().default('foilworth://sign-in'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
@@ -48,12 +52,19 @@ export type RateLimitName = Extract<
 /** Injection token of the validated {@link Settings}. */
 export const SETTINGS = Symbol('SETTINGS');
 
+/** Identity providers redirect to the server's public address. Nothing else needs it. */
+function hasRequiredPublicUrl(settings: Settings): boolean {
+  return settings.OIDC_PROVIDERS.length === 0 || Boolean(settings.PUBLIC_URL);
+}
+
 /** Validates `environment`, and throws an error that names each missing or invalid setting. */
 export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
   const nonEmptyEntries = Object.entries(environment).filter(
     ([, value]) => value,
   );
-  const result = settingsSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = settingsSchema
+    .refine(hasRequiredPublicUrl, { path: ['PUBLIC_URL'] })
+    .safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) {
     return result.data;
   }
