@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useScanQueue } from '../hooks/useScanQueue';
 import { useVaultSync } from '../hooks/useVaultSync';
 import { useGetAccountQuery } from '../store/accountApi';
 
@@ -7,6 +8,7 @@ const BackgroundTasks: FC = () => {
   // An invalidated query with no subscriber is evicted, and would be missing offline.
   useGetAccountQuery();
   useVaultSync();
+  useScanQueue();
   return null;
 };
 

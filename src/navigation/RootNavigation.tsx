@@ -8,6 +8,10 @@ import { type FC, useContext } from 'react';
 import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import EnterCodeScreen from '../screens/auth/EnterCodeScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import CardDetailScreen from '../screens/card/CardDetailScreen';
+import CorrectScanScreen from '../screens/scan/CorrectScanScreen';
+import ReviewStackScreen from '../screens/scan/ReviewStackScreen';
+import ScanSearchScreen from '../screens/scan/ScanSearchScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { ColorSchemeContext, useColors } from '../theme';
@@ -43,6 +47,10 @@ const RootNavigation: FC = () => {
         {isSignedIn ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={BottomTabs} />
+            <Stack.Screen name="ReviewStack" component={ReviewStackScreen} />
+            <Stack.Screen name="CorrectScan" component={CorrectScanScreen} />
+            <Stack.Screen name="ScanSearch" component={ScanSearchScreen} />
+            <Stack.Screen name="CardDetail" component={CardDetailScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>

@@ -1,4 +1,3 @@
-import type { ApiClient } from '../services/ApiClient';
 import { isTransientFailure, toApiFailure } from '../services/ApiFailure';
 import type { VaultWrite } from '../types/vault';
 import { api } from './api';
@@ -12,6 +11,7 @@ import {
   writeRemoved,
 } from './outboxSlice';
 import { type AppThunk, selectIsOnline } from './rootReducer';
+import { createSingleFlightThunk } from './singleFlight';
 
 /** How long a form waits for the server before it leaves its write to the background. */
 export const SUBMIT_TIMEOUT_MS = 5000;
@@ -21,9 +21,6 @@ export interface SubmitResult {
   /** False if the write is still in the outbox. */
   isSent: boolean;
 }
-
-// One flush at a time for each store keeps the writes in order.
-const activeFlushes = new WeakMap<ApiClient, Promise<void>>();
 
 function sendPendingWrites(): AppThunk {
   return async (dispatch, getState, { apiClient }) => {
@@ -57,17 +54,7 @@ function sendPendingWrites(): AppThunk {
 }
 
 /** Sends the pending writes in order, up to the first that gets no definite answer. Never rejects. */
-export function flushOutbox(): AppThunk {
-  return (dispatch, _getState, { apiClient }) => {
-    const flush =
-      activeFlushes.get(apiClient) ??
-      dispatch(sendPendingWrites()).finally(() =>
-        activeFlushes.delete(apiClient),
-      );
-    activeFlushes.set(apiClient, flush);
-    return flush;
-  };
-}
+export const flushOutbox = createSingleFlightThunk(sendPendingWrites);
 
 function waitWithTimeout(
   task: Promise<void>,

@@ -6,12 +6,16 @@ import {
 } from '@reduxjs/toolkit';
 import { api, type ThunkDependencies } from './api';
 import { outboxSlice } from './outboxSlice';
+import { scanStackSlice } from './scanStackSlice';
+import { gradingFeeSlice } from './gradingFeeSlice';
 import { sessionSlice } from './sessionSlice';
 
 /** Each of these slices is stored on the device under its name. */
 export const persistedReducers = {
   session: sessionSlice.reducer,
+  gradingFee: gradingFeeSlice.reducer,
   outbox: outboxSlice.reducer,
+  scanStack: scanStackSlice.reducer,
 };
 
 const combinedReducer = combineReducers({

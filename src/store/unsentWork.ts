@@ -1,9 +1,11 @@
 import { selectOutboxCount } from './outboxSlice';
 import type { RootState } from './rootReducer';
+import { selectStackSize } from './scanStackSlice';
 
 /** One selector for each kind of work that exists only on this device. */
 const UNSENT_COUNT_SELECTORS: Array<(state: RootState) => number> = [
   selectOutboxCount,
+  selectStackSize,
 ];
 
 /** Counts what signing out would lose. */

@@ -4,12 +4,13 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { VaultFlag } from './vault';
 
 export type TabRoutes = {
   Home: undefined;
   Search: undefined;
   Scan: undefined;
-  Vault: undefined;
+  Vault: { filter?: VaultFlag; setId?: string } | undefined;
   Feed: undefined;
 };
 
@@ -18,6 +19,8 @@ export type CatalogSelection = {
   refId: string;
   finish?: string;
   tier?: string;
+  /** The scanned card that this selection came from. Adding it removes it from the scan stack. */
+  stackEntryId?: string;
 };
 
 export type PaywallReason = 'scans' | 'vault' | 'alerts' | 'insights';
@@ -29,6 +32,11 @@ export type StackRoutes = {
   CardDetail: CatalogSelection;
   AddItem: CatalogSelection;
   EditItem: { itemId: string };
+  DisposeItem: { itemId: string; type: 'sell' | 'open' };
+  AllPsa10: undefined;
+  ReviewStack: undefined;
+  CorrectScan: { entryIds: string[] };
+  ScanSearch: { entryId: string };
   Import: undefined;
   Insights: undefined;
   Alerts: undefined;

@@ -5,7 +5,7 @@ import AppText from '../AppText';
 import Icon, { type IconName } from '../Icon';
 
 interface EmptyStateProps extends PropsWithChildren {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message: string;
 }
@@ -20,9 +20,11 @@ const EmptyState: FC<EmptyStateProps> = ({
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={40} color="primary" />
-      </View>
+      {icon && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size={40} color="primary" />
+        </View>
+      )}
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

@@ -1,21 +1,29 @@
 import auth from './auth.json';
+import card from './card.json';
 import catalog from './catalog.json';
 import chart from './chart.json';
 import common from './common.json';
 import errors from './errors.json';
+import home from './home.json';
+import item from './item.json';
 import outbox from './outbox.json';
 import price from './price.json';
+import scan from './scan.json';
 import search from './search.json';
 import vault from './vault.json';
 
 export default {
   auth,
+  card,
   catalog,
   chart,
   common,
   errors,
+  home,
+  item,
   outbox,
   price,
+  scan,
   search,
   vault,
 };

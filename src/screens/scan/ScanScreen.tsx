@@ -1,10 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FC } from 'react';
-import { useTranslation } from 'react-i18next';
-import Screen from '../../components/Screen';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../store/hooks';
+import { selectStackEntries } from '../../store/scanStackSlice';
+import { ColorSchemeContext, DARK_COLORS } from '../../theme';
+import CameraGate from './CameraGate';
+import LimitNotice from './LimitNotice';
+import ResultPanel from './ResultPanel';
+import ScanTopBar from './ScanTopBar';
+import { usePaywallAtLimit } from './usePaywallAtLimit';
+import { useRemainingScans } from './useRemainingScans';
 
 const ScanScreen: FC = () => {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Scan')} />;
+  const isFocused = useIsFocused();
+  const entries = useAppSelector(selectStackEntries);
+  const remainingScans = useRemainingScans();
+  usePaywallAtLimit();
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <ColorSchemeContext value="dark">
+        <View style={styles.cameraArea}>
+          <ScanTopBar entries={entries} remainingScans={remainingScans} />
+          {remainingScans === 0 ? <LimitNotice /> : <CameraGate />}
+        </View>
+      </ColorSchemeContext>
+      {entries.length > 0 && <ResultPanel entries={entries} />}
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: DARK_COLORS.background,
+  },
+  cameraArea: { flex: 1 },
+});
 
 export default ScanScreen;

@@ -1,0 +1,51 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import CatalogRow from '../../components/catalog/CatalogRow';
+import PriceLabel from '../../components/prices/PriceLabel';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { formatPriceAmount } from '../../i18n/priceLabels';
+import type { ScannedCard } from '../../types/scan';
+
+interface CandidateRowProps {
+  entryId: string;
+  card: ScannedCard;
+}
+
+/** A candidate with its price. It opens Card detail. */
+const CandidateRow: FC<CandidateRowProps> = ({ entryId, card }) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useStackNavigation();
+  const { refId, finish, tier, rawPrice } = card;
+  return (
+    <CatalogRow
+      entry={card.entry}
+      finish={finish}
+      tier={tier === 'raw_NM' ? null : tier}
+      trailing={
+        <>
+          <PriceLabel price={card.price} />
+          {rawPrice && (
+            <AppText variant="caption" color="textSecondary">
+              {t('scan.rawPrice', {
+                price: formatPriceAmount(formatter, rawPrice),
+              })}
+            </AppText>
+          )}
+        </>
+      }
+      onPress={() =>
+        navigation.navigate('CardDetail', {
+          refId,
+          finish,
+          tier,
+          stackEntryId: entryId,
+        })
+      }
+    />
+  );
+};
+
+export default CandidateRow;

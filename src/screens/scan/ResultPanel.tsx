@@ -1,0 +1,63 @@
+import { type FC, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import type { StackEntry } from '../../types/scan';
+import EntryActions from './EntryActions';
+import EntryHeader from './EntryHeader';
+import EntryResult from './EntryResult';
+import StackStrip from './StackStrip';
+
+interface ResultPanelProps {
+  entries: StackEntry[];
+}
+
+/** Shows the newest scan, or the one that was tapped in the strip since then. */
+const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
+  const styles = useStyles();
+  const newestEntry = entries[entries.length - 1];
+  const [selection, setSelection] = useState({
+    entryId: '',
+    newestEntryId: '',
+  });
+  const selectedEntry =
+    selection.newestEntryId === newestEntry.id
+      ? entries.find(({ id }) => id === selection.entryId)
+      : undefined;
+  const entry = selectedEntry ?? newestEntry;
+
+  return (
+    <View style={styles.panel}>
+      <EntryHeader entry={entry} />
+      <ScrollView
+        key={entry.id}
+        persistentScrollbar
+        contentContainerStyle={styles.result}
+      >
+        <EntryResult entry={entry} />
+      </ScrollView>
+      <EntryActions entry={entry} />
+      <StackStrip
+        entries={entries}
+        selectedId={entry.id}
+        onSelect={entryId =>
+          setSelection({ entryId, newestEntryId: newestEntry.id })
+        }
+      />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  // A fixed height keeps the guide and the shutter still from one card to the next.
+  panel: {
+    height: '44%',
+    minHeight: 300,
+    paddingHorizontal: SPACING.lg,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  result: { flexGrow: 1 },
+}));
+
+export default ResultPanel;

@@ -1,0 +1,103 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import ChipGroup from '../../components/forms/ChipGroup';
+import SelectChip from '../../components/forms/SelectChip';
+import {
+  CONDITIONS,
+  getTier,
+  GRADERS,
+  GRADES_BY_GRADER,
+} from '../../domain/grading';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatFinish, formatTier } from '../../i18n/catalogLabels';
+import { formatPriceSource } from '../../i18n/priceLabels';
+import { useAppDispatch } from '../../store/hooks';
+import { correctEntry } from '../../store/scanStackThunks';
+import { SPACING } from '../../theme';
+import type { ScannedCard, ScannedCardQuery } from '../../types/scan';
+import CandidateRow from './CandidateRow';
+
+const CARD_TIERS = [
+  ...CONDITIONS.map(condition => getTier({ condition })),
+  ...GRADERS.flatMap(grader =>
+    GRADES_BY_GRADER[grader].map(grade => getTier({ grader, grade })),
+  ),
+];
+
+interface SelectedCardProps {
+  entryId: string;
+  card: ScannedCard;
+}
+
+/** An entry's card, with chips that change its finish, language and tier. */
+const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const formatter = useFormatter();
+  const { refId, finish, tier, entry, printings, price } = card;
+  const correct = useAsyncAction((changes: Partial<ScannedCardQuery>) =>
+    dispatch(correctEntry(entryId, { refId, finish, tier, ...changes })),
+  );
+
+  return (
+    <View
+      aria-busy={correct.isPending}
+      style={correct.isPending && styles.pending}
+    >
+      <CandidateRow entryId={entryId} card={card} />
+      {price && (
+        <AppText variant="footnote" color="textSecondary">
+          {formatPriceSource(t, formatter, price)}
+        </AppText>
+      )}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {entry.finishes.length > 1 && (
+          <ChipGroup
+            label={t('catalog.finish')}
+            options={entry.finishes.map(value => ({
+              value,
+              label: formatFinish(t, value),
+            }))}
+            value={finish}
+            onChange={value => correct.run({ finish: value })}
+          />
+        )}
+        {printings.length > 1 && (
+          <ChipGroup
+            label={t('catalog.language')}
+            options={printings.map(printing => ({
+              value: printing.refId,
+              label: printing.language.toUpperCase(),
+            }))}
+            value={refId}
+            onChange={value => correct.run({ refId: value })}
+          />
+        )}
+        <SelectChip
+          label={t('scan.tier')}
+          options={CARD_TIERS.map(value => ({
+            value,
+            label: formatTier(t, value),
+          }))}
+          value={tier}
+          onChange={value => correct.run({ tier: value })}
+        />
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pending: { opacity: 0.6 },
+  chips: { gap: SPACING.lg },
+});
+
+export default SelectedCard;
