@@ -8,6 +8,7 @@ import { CACHE_DIRECTORY } from './paths';
 import { ensureDatabase, getDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
 import { loadMarket, loadSampleMarket } from './server/load-market';
+import { seedTestAccounts } from './server/seed-test-accounts';
 import { createViteConfig, createViteServerOptions } from './vite-config';
 
 const DEFAULT_API_PORT = 3000;
@@ -53,6 +54,7 @@ async function main(): Promise<void> {
   } else {
     await loadSampleMarket(server.app, path.join(dataDirectory, 'market'));
   }
+  await seedTestAccounts(server.app);
 
   const vite = await createViteServer({
     ...createViteConfig(),

@@ -22,3 +22,20 @@ export function parseTier(tier: string): Required<Grading> {
   const condition = CONDITIONS.find(name => name === suffix) ?? 'NM';
   return { condition, grader: null, grade: null };
 }
+
+/** Keeps the grade, or lowers it to the nearest that `grader` gives. Null means ungraded. */
+export function changeGrader(
+  { condition, grade }: Grading,
+  grader: Grader | null,
+): Required<Grading> {
+  if (!grader) {
+    return { condition: condition ?? 'NM', grader, grade: null };
+  }
+  const grades = GRADES_BY_GRADER[grader];
+  const maximumGrade = grade ?? grades[0];
+  return {
+    condition: null,
+    grader,
+    grade: Math.max(...grades.filter(candidate => candidate <= maximumGrade)),
+  };
+}

@@ -1,9 +1,11 @@
-import type { ItemFigures } from '../types/vault';
+import type { TFunction } from 'i18next';
+import type { ItemFigures, VaultItem } from '../types/vault';
 import type { Formatter } from './Formatter';
+import { formatPriceCaveat } from './priceLabels';
 
 export const NO_FIGURE = '–';
 
-function markEstimate(text: string, isEstimated: boolean): string {
+export function markEstimate(text: string, isEstimated: boolean): string {
   return isEstimated ? `≈\u00a0${text}` : text;
 }
 
@@ -38,4 +40,22 @@ export function formatProfit(
     `${formatter.formatSignedEuros(profitEur)} · ${percentText}`,
     isEstimated,
   );
+}
+
+export function getProfitLabel(t: TFunction, profitEur: string | null): string {
+  return t(Number(profitEur) < 0 ? 'vault.loss' : 'vault.profit');
+}
+
+/** Says when an item was sold or opened, or else that its price is missing, estimated or old. */
+export function formatItemStatus(
+  t: TFunction,
+  formatter: Formatter,
+  { state, disposedAt, price }: VaultItem,
+): string | undefined {
+  if (!disposedAt) {
+    return formatPriceCaveat(t, formatter, price);
+  }
+  return t(state === 'sold' ? 'vault.soldOn' : 'vault.openedOn', {
+    date: formatter.formatDate(disposedAt),
+  });
 }

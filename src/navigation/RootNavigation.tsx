@@ -12,6 +12,10 @@ import CardDetailScreen from '../screens/card/CardDetailScreen';
 import CorrectScanScreen from '../screens/scan/CorrectScanScreen';
 import ReviewStackScreen from '../screens/scan/ReviewStackScreen';
 import ScanSearchScreen from '../screens/scan/ScanSearchScreen';
+import AddItemScreen from '../screens/vault/AddItemScreen';
+import AllPsa10Screen from '../screens/vault/AllPsa10Screen';
+import DisposeItemScreen from '../screens/vault/DisposeItemScreen';
+import EditItemScreen from '../screens/vault/EditItemScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { ColorSchemeContext, useColors } from '../theme';
@@ -51,6 +55,10 @@ const RootNavigation: FC = () => {
             <Stack.Screen name="CorrectScan" component={CorrectScanScreen} />
             <Stack.Screen name="ScanSearch" component={ScanSearchScreen} />
             <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+            <Stack.Screen name="AddItem" component={AddItemScreen} />
+            <Stack.Screen name="EditItem" component={EditItemScreen} />
+            <Stack.Screen name="DisposeItem" component={DisposeItemScreen} />
+            <Stack.Screen name="AllPsa10" component={AllPsa10Screen} />
           </Stack.Group>
         ) : (
           <Stack.Group>

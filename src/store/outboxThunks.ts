@@ -9,6 +9,7 @@ import {
   writeQueued,
   writeRefused,
   writeRemoved,
+  writeRequeued,
 } from './outboxSlice';
 import { type AppThunk, selectIsOnline } from './rootReducer';
 import { createSingleFlightThunk } from './singleFlight';
@@ -56,17 +57,16 @@ function sendPendingWrites(): AppThunk {
 /** Sends the pending writes in order, up to the first that gets no definite answer. Never rejects. */
 export const flushOutbox = createSingleFlightThunk(sendPendingWrites);
 
-function waitWithTimeout(
-  task: Promise<void>,
-  timeoutMs: number,
-): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void task.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
+/** The flush continues in the background after the timeout. Offline, nothing is sent. */
+function flushWithTimeout(): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectIsOnline(getState())) {
+      await Promise.race([
+        dispatch(flushOutbox()),
+        new Promise<void>(resolve => setTimeout(resolve, SUBMIT_TIMEOUT_MS)),
+      ]);
+    }
+  };
 }
 
 /**
@@ -77,9 +77,7 @@ function waitWithTimeout(
 export function submitVaultWrite(write: VaultWrite): AppThunk<SubmitResult> {
   return async (dispatch, getState) => {
     const { key } = dispatch(writeQueued(write)).payload;
-    if (selectIsOnline(getState())) {
-      await waitWithTimeout(dispatch(flushOutbox()), SUBMIT_TIMEOUT_MS);
-    }
+    await dispatch(flushWithTimeout());
     const entry = selectOutboxEntry(getState(), key);
     if (entry?.refusal) {
       dispatch(writeRemoved(key));
@@ -100,6 +98,18 @@ export function undoVaultWrite(
       dispatch(writeRemoved(key));
     } else {
       dispatch(writeQueued(inverseWrite));
+    }
+  };
+}
+
+/** Sends a refused write again. If it is refused again, it stays listed and the thunk rejects. */
+export function retryVaultWrite(key: string): AppThunk {
+  return async (dispatch, getState) => {
+    dispatch(writeRequeued(key));
+    await dispatch(flushWithTimeout());
+    const refusal = selectOutboxEntry(getState(), key)?.refusal;
+    if (refusal) {
+      throw refusal;
     }
   };
 }

@@ -21,13 +21,6 @@ export const DEFAULT_LIST_QUERY = { sort: 'value', order: 'desc' } as const;
 export type PreviewQuery =
   paths['/vault/preview']['get']['parameters']['query'];
 
-function isRefetch(cacheEntry: {
-  data?: unknown;
-  isFetchingNextPage?: boolean;
-}): boolean {
-  return cacheEntry.data !== undefined && !cacheEntry.isFetchingNextPage;
-}
-
 // Writes go through the outbox: see outboxThunks.ts.
 export const vaultApi = api.injectEndpoints({
   endpoints: build => ({
@@ -64,8 +57,8 @@ export const vaultApi = api.injectEndpoints({
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,
       },
-      onQueryStarted: (_query, { getCacheEntry, updateCachedData }) => {
-        if (isRefetch(getCacheEntry())) {
+      onQueryStarted: (_query, { startReason, updateCachedData }) => {
+        if (startReason !== 'initial' && startReason !== 'nextPage') {
           updateCachedData(({ pages, pageParams }) => {
             pages.splice(MAX_REFETCHED_PAGE_COUNT);
             pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
@@ -77,6 +70,7 @@ export const vaultApi = api.injectEndpoints({
     }),
     getVaultItem: build.query<VaultItem, string>({
       query: itemId => ({ url: `/vault/items/${encodeURIComponent(itemId)}` }),
+      keepUnusedDataFor: SHORT_RETENTION_SECONDS,
       providesTags: ['Vault'],
     }),
     getItemHistory: build.query<Schemas['ItemHistoryDto'], string>({

@@ -4,13 +4,13 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { VaultFlag } from './vault';
+import type { VaultFilters } from './vault';
 
 export type TabRoutes = {
   Home: undefined;
   Search: undefined;
   Scan: undefined;
-  Vault: { filter?: VaultFlag; setId?: string } | undefined;
+  Vault: VaultFilters | undefined;
   Feed: undefined;
 };
 

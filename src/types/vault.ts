@@ -15,6 +15,11 @@ export type HistoryRange = '30d' | '90d' | '1y';
 export type VaultSort = 'value' | 'change' | 'added';
 export type VaultFlag = 'graded' | 'sealed' | 'estimated' | 'unpriced' | 'sold';
 
+export interface VaultFilters {
+  filter?: VaultFlag;
+  setId?: string;
+}
+
 /** The query of `GET /vault/items`. */
 export interface VaultListQuery extends Partial<Record<VaultFlag, true>> {
   sort?: VaultSort;
@@ -22,6 +27,7 @@ export interface VaultListQuery extends Partial<Record<VaultFlag, true>> {
   q?: string;
   setId?: string;
   refId?: string;
+  limit?: number;
 }
 
 /** `entry` lets the app show the item before the server has it. */

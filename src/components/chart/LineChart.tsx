@@ -1,16 +1,19 @@
-import { type FC, useCallback, useMemo, useState } from 'react';
+import { type FC, memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme';
 import AppText from '../AppText';
-import { type ChartPoint, createChartGeometry } from './chartGeometry';
+import {
+  type ChartPoint,
+  createChartGeometry,
+  DEFAULT_PLOT_HEIGHT,
+} from './chartGeometry';
 import { describeChart, formatTickLabels, getAxisDates } from './chartLabels';
 import ChartPlot from './ChartPlot';
 import ChartScrubber from './ChartScrubber';
 import ChartTooltip from './ChartTooltip';
 
-const DEFAULT_HEIGHT = 132;
 const AXIS_TEXT_PROPS = {
   variant: 'footnote',
   color: 'textSecondary',
@@ -30,7 +33,7 @@ interface LineChartProps {
 const LineChart: FC<LineChartProps> = ({
   points,
   label,
-  height = DEFAULT_HEIGHT,
+  height = DEFAULT_PLOT_HEIGHT,
   onScrub,
 }) => {
   const { t } = useTranslation();
@@ -112,4 +115,4 @@ const styles = StyleSheet.create({
   ticks: { alignItems: 'flex-end', justifyContent: 'space-between' },
 });
 
-export default LineChart;
+export default memo(LineChart);

@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
 
+export const DEFAULT_PLOT_HEIGHT = 132;
 /** Keeps dots at the edges of the plot from being clipped. */
 export const PLOT_INSET = 8;
 

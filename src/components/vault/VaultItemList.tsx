@@ -1,10 +1,10 @@
-import { type FC, type ReactElement, useMemo } from 'react';
+import { type FC, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { SPACING } from '../../theme';
 import type { Schemas } from '../../types/api';
-import type { VaultItem } from '../../types/vault';
+import type { VaultItem, VaultListQuery } from '../../types/vault';
 import Button from '../Button';
 import ListCell from '../ListCell';
 import ErrorState from '../states/ErrorState';
@@ -24,12 +24,13 @@ interface VaultItemListProps {
   query: QueryStatus & {
     data?: ItemPages;
     currentData?: ItemPages;
+    originalArgs?: VaultListQuery;
     hasNextPage: boolean;
     fetchNextPage(): unknown;
   };
   /** Scrolls with the rows, and stays while they load or fail. */
   header?: ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   renderRow(item: VaultItem): ReactElement;
   /** Pull to refresh calls this in place of the query's `refetch`. */
   onRefresh?(): Promise<unknown>;
@@ -54,13 +55,20 @@ const VaultItemList: FC<VaultItemListProps> = ({
     return [...new Map(pageItems.map(item => [item.id, item])).values()];
   }, [data]);
 
+  // Another search, filter or order starts at its first row.
+  const listRef = useRef<FlatList<VaultItem>>(null);
+  const listKey = JSON.stringify(query.originalArgs);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
+
   const handleEndReached = (): void => {
     if (query.hasNextPage && !query.isFetching && !hasFailed) {
       query.fetchNextPage();
     }
   };
 
-  const renderEmptyState = (): ReactElement => {
+  const renderEmptyState = (): ReactElement | null => {
     if (query.currentData) {
       return emptyState;
     }
@@ -84,6 +92,7 @@ const VaultItemList: FC<VaultItemListProps> = ({
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (

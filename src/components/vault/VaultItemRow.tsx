@@ -1,7 +1,11 @@
 import { type FC, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatItemValue, formatProfit } from '../../i18n/vaultLabels';
+import {
+  formatItemStatus,
+  formatItemValue,
+  formatProfit,
+} from '../../i18n/vaultLabels';
 import type { VaultItem } from '../../types/vault';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -19,16 +23,7 @@ interface VaultItemRowProps {
 const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
-
-  const getStatusText = (): string | undefined => {
-    if (item.disposedAt) {
-      return t(item.state === 'sold' ? 'vault.soldOn' : 'vault.openedOn', {
-        date: formatter.formatDate(item.disposedAt),
-      });
-    }
-    return item.price ? undefined : t('catalog.noPrice');
-  };
-  const statusText = getStatusText();
+  const statusText = formatItemStatus(t, formatter, item);
 
   return (
     <CatalogRow

@@ -1,0 +1,71 @@
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ChangeText, { getChangeColor } from '../../components/ChangeText';
+import Icon from '../../components/Icon';
+import { useFormatter } from '../../hooks/useFormatter';
+import { SPACING } from '../../theme';
+import type { VaultHistory } from '../../types/vault';
+import BreakdownRow from './BreakdownRow';
+
+const MARK_ICON_SIZE = 12;
+
+interface ChangeBreakdownProps {
+  history: VaultHistory;
+  /** The day to explain. Null explains the whole period. */
+  pointIndex: number | null;
+}
+
+/** Lists the amounts that sum, to the cent, to the total above the chart. */
+const ChangeBreakdown: FC<ChangeBreakdownProps> = ({ history, pointIndex }) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { points, period } = history;
+  const [previousPoint, point] =
+    pointIndex === null ? [] : [points[pointIndex - 1], points[pointIndex]];
+  const parts = point ?? period;
+  // The row depends on the whole period, so that it does not come and go while scrubbing.
+  const hasNewlyPriced = points.some(day => Number(day.newlyPricedEur) !== 0);
+
+  return (
+    <View style={styles.rows}>
+      <BreakdownRow
+        label={t(point ? 'home.parts.previousDay' : 'home.parts.start')}
+        amount={formatter.formatEuros(
+          previousPoint?.totalEur ?? period.startTotalEur,
+        )}
+      />
+      <BreakdownRow
+        label={t('home.parts.market')}
+        amount={formatter.formatSignedEuros(parts.marketMoveEur)}
+        color={getChangeColor(parts.marketMoveEur)}
+      >
+        {!point && <ChangeText percent={period.marketMovePercent} />}
+      </BreakdownRow>
+      <BreakdownRow
+        label={t('home.parts.added')}
+        amount={formatter.formatSignedEuros(parts.addedEur)}
+      >
+        <Icon name="circle-outline" size={MARK_ICON_SIZE} color="primary" />
+      </BreakdownRow>
+      <BreakdownRow
+        label={t('home.parts.removed')}
+        amount={formatter.formatSignedEuros(-Number(parts.removedEur))}
+      >
+        <Icon name="rhombus-outline" size={MARK_ICON_SIZE} color="text" />
+      </BreakdownRow>
+      {hasNewlyPriced && (
+        <BreakdownRow
+          label={t('home.parts.newlyPriced')}
+          amount={formatter.formatSignedEuros(parts.newlyPricedEur)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.xs },
+});
+
+export default ChangeBreakdown;

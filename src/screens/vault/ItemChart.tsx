@@ -1,0 +1,40 @@
+import { type FC, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import ChartPlaceholder from '../../components/chart/ChartPlaceholder';
+import LineChart from '../../components/chart/LineChart';
+import { useGetItemHistoryQuery } from '../../store/vaultApi';
+import type { VaultItem } from '../../types/vault';
+
+interface ItemChartProps {
+  item: VaultItem;
+}
+
+/** The item's own value since its purchase, against its cost. */
+const ItemChart: FC<ItemChartProps> = ({ item: { id, price, costEur } }) => {
+  const { t } = useTranslation();
+  const { currentData: history, isFetching } = useGetItemHistoryQuery(id);
+  const points = useMemo(
+    () => history?.points.map(point => ({ ...point, costEur })),
+    [history, costEur],
+  );
+  const hasValues = points ? points.length > 0 : price !== null;
+  if (!hasValues) {
+    return null;
+  }
+  return (
+    <View>
+      <AppText variant="caption" color="textSecondary">
+        {t('item.history')}
+      </AppText>
+      {points ? (
+        <LineChart label={t('item.history')} points={points} />
+      ) : (
+        <ChartPlaceholder isLoading={isFetching} />
+      )}
+    </View>
+  );
+};
+
+export default ItemChart;
