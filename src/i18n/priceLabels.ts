@@ -1,17 +1,19 @@
 import type { TFunction } from 'i18next';
 import type { PriceQuote } from '../types/prices';
 import type { Formatter } from './Formatter';
+import { markEstimate, NO_FIGURE } from './vaultLabels';
 
 /** Returns `€5.50`, `≈ €5.50` for an estimate, or a dash for no price. */
 export function formatPriceAmount(
   formatter: Formatter,
   price: Pick<PriceQuote, 'valueEur' | 'estimateReason'> | null,
 ): string {
-  if (!price) {
-    return '–';
-  }
-  const amount = formatter.formatEuros(price.valueEur);
-  return price.estimateReason ? `≈\u00a0${amount}` : amount;
+  return price
+    ? markEstimate(
+        formatter.formatEuros(price.valueEur),
+        price.estimateReason !== null,
+      )
+    : NO_FIGURE;
 }
 
 /** Returns what must be said beside an amount: that it is missing, estimated or old. */

@@ -38,28 +38,30 @@ export class CatalogSnapshotService {
   private loadSnapshot(): Promise<CatalogSnapshot> {
     return this.database.runInTransaction(async () => {
       const sets = await this.catalog.listSets();
-      const cards = await this.loadCards(sets);
+      const cardsByMarketKey = await this.loadCards(sets);
       const markets = await this.catalog.listMarkets();
       return {
         sets,
-        cardsByMarketKey: groupBy(cards, card => card.marketKey),
+        cardsByMarketKey,
         marketsByKey: groupBy(markets, market => market.marketKey),
         sealedProducts: await this.catalog.listSealedProducts(),
       };
     }, 'REPEATABLE READ');
   }
 
-  private async loadCards(sets: CardSet[]): Promise<SnapshotCard[]> {
+  private async loadCards(
+    sets: CardSet[],
+  ): Promise<Map<string, SnapshotCard[]>> {
     const setsById = new Map(
       sets.map(set => [`${set.language}:${set.id}`, set]),
     );
     const internString = createStringInterner();
-    const cards: SnapshotCard[] = [];
-    let rows: CardRow[];
+    const cardsByMarketKey = new Map<string, SnapshotCard[]>();
+    let rows: CardRow[] = [];
     do {
-      rows = await this.queryCardsAfter(cards.at(-1)?.refId ?? '');
+      rows = await this.queryCardsAfter(rows.at(-1)?.refId ?? '');
       for (const row of rows) {
-        cards.push({
+        const card: SnapshotCard = {
           refId: row.refId,
           marketKey: internString(row.marketKey),
           language: row.language,
@@ -73,10 +75,12 @@ export class CatalogSnapshotService {
           illustrator: row.illustrator && internString(row.illustrator),
           hp: row.hp,
           dexIds: row.dexIds,
-        });
+        };
+        const printings = cardsByMarketKey.get(card.marketKey) ?? [];
+        cardsByMarketKey.set(card.marketKey, printings.concat(card));
       }
     } while (rows.length === CARD_BATCH_SIZE);
-    return cards;
+    return cardsByMarketKey;
   }
 
   private queryCardsAfter(refId: string): Promise<CardRow[]> {

@@ -1,8 +1,9 @@
 import { FIELD_KINDS } from './search-fields';
 import type { TokenMatches } from './search-index';
+import { MATCH_QUALITY } from './term-matching';
 
 /** "MEW 025" is card 25 of the set MEW before it is a Mew with the number 25. */
-const SET_CODE_AND_NUMBER_BONUS = 40;
+const SET_CODE_AND_NUMBER_BONUS = 400;
 
 /** The relevance of every document to one query, by document index. */
 export class DocumentScores {
@@ -39,7 +40,10 @@ export class DocumentScores {
     const bestScores = new Uint16Array(this.scores.length);
     const bestFieldKinds = new Uint8Array(this.scores.length);
     for (const [list, quality] of tokenMatches) {
-      const score = Math.round(list.termWeight * quality);
+      const score =
+        quality === MATCH_QUALITY.exact
+          ? list.exactMatchScore
+          : Math.round(list.field.weight * quality);
       const fieldKind = list.field.kind;
       for (const documentIndex of list.documentIndexes) {
         if (score > bestScores[documentIndex]) {

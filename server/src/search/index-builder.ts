@@ -96,7 +96,7 @@ function addCard(
     [
       ...printings.flatMap(listPrintingValues),
       ...markets.map(({ finish }) => ({
-        field: SEARCH_FIELDS.attribute,
+        field: SEARCH_FIELDS.finish,
         text: finish,
       })),
       ...westernNames.map(text => ({ field: SEARCH_FIELDS.speciesName, text })),
@@ -155,5 +155,6 @@ export async function buildSearchIndex(
   await processInBatches(snapshot.sealedProducts, product =>
     addProduct(index, product, setsByKey),
   );
+  index.releaseBuildMemory();
   return index;
 }

@@ -2,16 +2,12 @@ import type { CardLanguage } from '../catalog/catalog-entry.dto';
 import { splitRefId } from '../catalog/ref-id';
 import { SEARCH_FIELDS } from './search-fields';
 import type { PostingList, SearchIndex, TokenMatches } from './search-index';
+import { MATCH_QUALITY } from './term-matching';
 
 export interface LanguageOptions {
   /** The language filter. */
   language?: CardLanguage;
   preferredLanguage: CardLanguage;
-}
-
-interface ScoredList {
-  list: PostingList;
-  score: number;
 }
 
 function containsDocument(
@@ -31,34 +27,40 @@ function containsDocument(
   return documentIndexes[low] === documentIndex;
 }
 
-/** Coverage is left out of these scores: a shorter translation is no likelier to be meant. */
-function findBestLists(
+/**
+ * Returns the texts of a document that a token matches, in its best field. A prefix counts like
+ * a whole word: "team rocket" is no more Spanish than English for "Team Rocket's Mewtwo".
+ */
+function findMatchedLists(
   tokenMatches: TokenMatches,
   documentIndex: number,
-): ScoredList[] {
-  const scoredLists: ScoredList[] = [];
+): PostingList[] {
+  const matches: { list: PostingList; score: number }[] = [];
   tokenMatches.forEach((quality, list) => {
     if (containsDocument(list, documentIndex)) {
-      scoredLists.push({ list, score: list.field.weight * quality });
+      const score = list.field.weight * Math.min(quality, MATCH_QUALITY.prefix);
+      matches.push({ list, score });
     }
   });
-  const bestScore = Math.max(...scoredLists.map(({ score }) => score));
-  return scoredLists.filter(({ score }) => score === bestScore);
+  const bestScore = Math.max(...matches.map(({ score }) => score));
+  return matches
+    .filter(({ score }) => score === bestScore)
+    .map(({ list }) => list);
 }
 
 /** Selects the language that the query names, else that it is typed in, else the preferred one. */
 function selectLanguage(
   languages: CardLanguage[],
-  matches: ScoredList[],
+  matchedLists: PostingList[],
   preferredLanguage: CardLanguage,
 ): CardLanguage {
-  const namedLanguage = matches.find(
-    ({ list }) => list.field === SEARCH_FIELDS.language,
-  )?.list.language;
+  const namedLanguage = matchedLists.find(
+    list => list.field === SEARCH_FIELDS.language,
+  )?.language;
   const getScore = (language: CardLanguage): number =>
-    matches
-      .filter(({ list }) => list.language === language)
-      .reduce((sum, { score }) => sum + score, 0);
+    matchedLists
+      .filter(list => list.language === language)
+      .reduce((sum, list) => sum + list.field.weight, 0);
   const getPreference = (language: CardLanguage): number =>
     ['en', preferredLanguage].lastIndexOf(language);
   const [bestLanguage] = languages.toSorted(
@@ -84,7 +86,7 @@ export function selectRefId(
     options.language ??
     selectLanguage(
       languages,
-      queryMatches.flatMap(matches => findBestLists(matches, documentIndex)),
+      queryMatches.flatMap(matches => findMatchedLists(matches, documentIndex)),
       options.preferredLanguage,
     );
   return `${language}:${splitRefId(marketKey).id}`;

@@ -1,56 +1,21 @@
-import { isWesternLanguage, splitRefId } from '../catalog/ref-id';
 import { groupBy } from '../common/collections';
 import { DocumentScores } from './document-scores';
+import {
+  findLiteralMatches,
+  findTypoMatches,
+  parseQuery,
+} from './query-matching';
 import { FIELD_KINDS } from './search-fields';
-import type { SearchDocument, SearchIndex, TokenMatches } from './search-index';
-import type { SearchQueryDto } from './search.dto';
-import { createLiteralMatcher, createTypoMatcher } from './term-matching';
-import { tokenizeQuery } from './tokenizer';
+import type { SearchIndex, TokenMatches } from './search-index';
+import { MATCH_QUALITY } from './term-matching';
 
-export type SearchCriteria = Pick<
-  SearchQueryDto,
-  'q' | 'setKey' | 'language' | 'type'
->;
+const WHOLE_WORD_QUALITIES = [MATCH_QUALITY.exact, MATCH_QUALITY.typo];
 
 export interface Ranking {
   /** The best match is first. */
   documentIndexes: number[];
   isPartialMatch: boolean;
   queryMatches: TokenMatches[];
-}
-
-function isAvailableIn(document: SearchDocument, language: string): boolean {
-  const { languages, productType, setKey } = document;
-  if (languages.length === 0) {
-    // A product that names no language is sold in all languages of its set.
-    const isJapaneseSet = splitRefId(setKey ?? '').prefix === 'ja';
-    return isJapaneseSet === (language === 'ja');
-  }
-  const hasDerivedPrintings = !productType && languages.includes('en');
-  return (
-    languages.some(candidate => candidate === language) ||
-    (hasDerivedPrintings && isWesternLanguage(language))
-  );
-}
-
-function passesFilters(
-  document: SearchDocument,
-  { setKey, language, type }: SearchCriteria,
-): boolean {
-  const refType = document.productType ? 'sealed' : 'card';
-  return (
-    (!setKey || setKey === document.setKey) &&
-    (!type || type === refType || type === document.productType) &&
-    (!language || isAvailableIn(document, language))
-  );
-}
-
-/** Splits "mew25" into "mew" and "25", unless it begins a term such as the set id "swsh12". */
-function splitUnknownToken(index: SearchIndex, token: string): string[] {
-  const parts = /^([a-z]{2,})(\d+)$/.exec(token)?.slice(1);
-  return parts && index.findMatches(createLiteralMatcher(token)).size === 0
-    ? parts
-    : [token];
 }
 
 /** A stable bucket sort: thousands of documents share a few distinct scores. */
@@ -61,77 +26,63 @@ function sortByScore(indexes: number[], scores: DocumentScores): number[] {
   return ([] as number[]).concat(...buckets);
 }
 
-/** Selects the documents that match by name and on the most tokens, at least half of them. */
-function selectPartialMatches(
-  candidates: readonly number[],
-  scores: DocumentScores,
-  tokenCount: number,
-): number[] {
-  const nameMatches = candidates.filter(index =>
-    scores.hasMatchIn(index, FIELD_KINDS.name),
-  );
-  const requiredCount = nameMatches.reduce(
-    (count, index) => Math.max(count, scores.getMatchedTokenCount(index)),
-    Math.ceil(tokenCount / 2),
-  );
-  return nameMatches.filter(
-    index => scores.getMatchedTokenCount(index) === requiredCount,
-  );
-}
-
-function rankCandidates(
+function rankFullMatches(
   index: SearchIndex,
   candidates: readonly number[],
   queryMatches: TokenMatches[],
 ): Ranking {
-  const tokenCount = queryMatches.length;
   const scores = new DocumentScores(index.documents.length, queryMatches);
-  const fullMatches = candidates.filter(
-    candidate => scores.getMatchedTokenCount(candidate) === tokenCount,
+  const matches = candidates.filter(
+    candidate => scores.getMatchedTokenCount(candidate) === queryMatches.length,
   );
-  const isPartialMatch = fullMatches.length === 0;
-  const matches = isPartialMatch
-    ? selectPartialMatches(candidates, scores, tokenCount)
-    : fullMatches;
-  return {
-    documentIndexes: sortByScore(matches, scores),
-    isPartialMatch,
-    queryMatches,
-  };
+  const documentIndexes = sortByScore(matches, scores);
+  return { documentIndexes, isPartialMatch: false, queryMatches };
+}
+
+/** Ranks the documents whose name has a whole word of the query, as for "lugia alt art". */
+function rankPartialMatches(
+  index: SearchIndex,
+  candidates: readonly number[],
+  allMatches: TokenMatches[],
+): Ranking {
+  const queryMatches = allMatches.map(
+    matches =>
+      new Map(
+        [...matches].filter(([, quality]) =>
+          WHOLE_WORD_QUALITIES.includes(quality),
+        ),
+      ),
+  );
+  const scores = new DocumentScores(index.documents.length, queryMatches);
+  const matches = candidates.filter(candidate =>
+    scores.hasMatchIn(candidate, FIELD_KINDS.name),
+  );
+  const documentIndexes = sortByScore(matches, scores);
+  return { documentIndexes, isPartialMatch: matches.length > 0, queryMatches };
 }
 
 /**
- * Ranks documents by relevance, and equally relevant ones as in `defaultOrder`. Typos are
- * considered only when nothing matches the query as typed.
+ * Ranks the document indexes `candidates` by relevance, and keeps their order among equals. It
+ * tries every word as typed, then every word with typos, then any word of a name.
  */
 export function rankDocuments(
   index: SearchIndex,
-  defaultOrder: readonly number[],
-  criteria: SearchCriteria,
+  candidates: readonly number[],
+  query: string,
 ): Ranking {
-  const hasFilters = criteria.setKey || criteria.language || criteria.type;
-  const candidates = hasFilters
-    ? defaultOrder.filter(documentIndex =>
-        passesFilters(index.documents[documentIndex], criteria),
-      )
-    : defaultOrder;
-  const tokens = tokenizeQuery(criteria.q).flatMap(token =>
-    splitUnknownToken(index, token),
-  );
-  if (tokens.length === 0 && criteria.q.trim() !== '') {
-    return { documentIndexes: [], isPartialMatch: false, queryMatches: [] };
+  const tokens = parseQuery(index, query);
+  if (tokens.length === 0) {
+    const documentIndexes = query.trim() === '' ? [...candidates] : [];
+    return { documentIndexes, isPartialMatch: false, queryMatches: [] };
   }
-  const literalRanking = rankCandidates(
-    index,
-    candidates,
-    tokens.map(token => index.findMatches(createLiteralMatcher(token))),
-  );
-  if (!literalRanking.isPartialMatch) {
+  const literalMatches = findLiteralMatches(index, tokens);
+  const literalRanking = rankFullMatches(index, candidates, literalMatches);
+  if (literalRanking.documentIndexes.length > 0) {
     return literalRanking;
   }
-  return rankCandidates(
-    index,
-    candidates,
-    tokens.map(token => index.findMatches(createTypoMatcher(token))),
-  );
+  const typoMatches = findTypoMatches(index, tokens, literalMatches);
+  const typoRanking = rankFullMatches(index, candidates, typoMatches);
+  return typoRanking.documentIndexes.length > 0
+    ? typoRanking
+    : rankPartialMatches(index, candidates, typoMatches);
 }

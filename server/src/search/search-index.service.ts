@@ -1,8 +1,8 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { CatalogService } from '../catalog/catalog.service';
 import { splitIntoBatches } from '../common/collections';
 import type { Cents } from '../common/money';
 import { PriceService } from '../prices/price.service';
-import { CatalogService } from '../catalog/catalog.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { buildSearchIndex } from './index-builder';
 import { RevisionCache } from './revision-cache';
@@ -13,6 +13,11 @@ const REFRESH_INTERVAL_MS = 10_000;
 /** Bounds the time for which decoding price series blocks the event loop. */
 const QUOTE_BATCH_SIZE = 500;
 
+interface MarketValues {
+  priceRevision: number;
+  centsByMarketKey: Map<string, Cents>;
+}
+
 interface ValueOrder {
   priceRevision: number;
   /** Cards before sealed products, and the most valuable first. */
@@ -22,6 +27,22 @@ interface ValueOrder {
 export interface IndexState {
   index: SearchIndex;
   valueOrder: ValueOrder;
+}
+
+function createValueOrder(
+  { documents }: SearchIndex,
+  { priceRevision, centsByMarketKey }: MarketValues,
+): ValueOrder {
+  const sealedFlags = documents.map(({ productType }) => (productType ? 1 : 0));
+  const values = documents.map(
+    ({ marketKey }) => centsByMarketKey.get(marketKey) ?? 0,
+  );
+  const documentIndexes = [...documents.keys()].sort(
+    (first, second) =>
+      sealedFlags[first] - sealedFlags[second] ||
+      values[second] - values[first],
+  );
+  return { priceRevision, documentIndexes };
 }
 
 /** Keeps the search index in step with loads by any process. */
@@ -48,7 +69,10 @@ export class SearchIndexService implements OnModuleDestroy {
     const state = await this.getState();
     const { revision } = await this.prices.getState();
     if (revision !== state.valueOrder.priceRevision) {
-      state.valueOrder = await this.loadValueOrder(state.index);
+      const values = await this.loadMarketValues(
+        state.index.documents.map(document => document.marketKey),
+      );
+      state.valueOrder = createValueOrder(state.index, values);
     }
   }
 
@@ -70,28 +94,23 @@ export class SearchIndexService implements OnModuleDestroy {
   }
 
   private async buildState(): Promise<IndexState> {
-    const index = await buildSearchIndex(await this.snapshots.getSnapshot());
-    return { index, valueOrder: await this.loadValueOrder(index) };
+    const snapshot = await this.snapshots.getSnapshot();
+    const [index, values] = await Promise.all([
+      buildSearchIndex(snapshot),
+      this.loadMarketValues([...snapshot.marketsByKey.keys()]),
+    ]);
+    return { index, valueOrder: createValueOrder(index, values) };
   }
 
-  private async loadValueOrder({
-    documents,
-  }: SearchIndex): Promise<ValueOrder> {
+  private async loadMarketValues(marketKeys: string[]): Promise<MarketValues> {
     const { revision: priceRevision } = await this.prices.getState();
-    const marketKeys = documents.map(document => document.marketKey);
-    const values: Cents[] = [];
+    const centsByMarketKey = new Map<string, Cents>();
     for (const batch of splitIntoBatches(marketKeys, QUOTE_BATCH_SIZE)) {
       const quotes = await this.prices.getDefaultQuotes(batch);
-      values.push(...batch.map(marketKey => quotes.get(marketKey)?.cents ?? 0));
+      quotes.forEach(({ cents }, marketKey) =>
+        centsByMarketKey.set(marketKey, cents),
+      );
     }
-    const sealedFlags = documents.map(({ productType }) =>
-      productType ? 1 : 0,
-    );
-    const documentIndexes = [...documents.keys()].sort(
-      (first, second) =>
-        sealedFlags[first] - sealedFlags[second] ||
-        values[second] - values[first],
-    );
-    return { priceRevision, documentIndexes };
+    return { priceRevision, centsByMarketKey };
   }
 }

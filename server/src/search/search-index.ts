@@ -1,7 +1,7 @@
 import type { CardLanguage, ProductType } from '../catalog/catalog-entry.dto';
 import type { SearchField } from './search-fields';
 import { MATCH_QUALITY, type TermMatcher } from './term-matching';
-import { tokenizeText } from './tokenizer';
+import { isJapaneseText, tokenizeText } from './tokenizer';
 
 /** One search result: a card with all its western printings, a Japanese card or a sealed product. */
 export interface SearchDocument {
@@ -23,8 +23,8 @@ export interface FieldValue {
 export interface PostingList {
   field: SearchField;
   language?: CardLanguage;
-  /** The score of an exact match with one of the text's terms. */
-  termWeight: number;
+  /** The field's weight plus one term's share of its coverage weight. */
+  exactMatchScore: number;
   /** Strictly ascending. */
   documentIndexes: number[];
 }
@@ -32,10 +32,35 @@ export interface PostingList {
 /** The match quality of each posting list that one token matches. */
 export type TokenMatches = Map<PostingList, number>;
 
+type TermBucket = Map<string, PostingList[]>;
+
+/** Japanese terms share one bucket, because a token can match anywhere in them. */
+function getBucketKey(term: string): string {
+  return isJapaneseText(term) ? 'japanese' : term[0];
+}
+
+function scanBucket(
+  bucket: TermBucket,
+  matchTerm: TermMatcher,
+  matches: TokenMatches,
+): void {
+  bucket.forEach((lists, term) => {
+    const quality = matchTerm(term);
+    if (quality === MATCH_QUALITY.none) {
+      return;
+    }
+    for (const list of lists) {
+      if (quality === MATCH_QUALITY.exact || !list.field.requiresExactMatch) {
+        matches.set(list, Math.max(quality, matches.get(list) ?? 0));
+      }
+    }
+  });
+}
+
 /** An inverted index. Each distinct text is tokenized and stored once, however many cards have it. */
 export class SearchIndex {
   readonly documents: SearchDocument[] = [];
-  private readonly listsByTerm = new Map<string, PostingList[]>();
+  private readonly termBuckets = new Map<string, TermBucket>();
   private readonly listsByField = new Map<
     SearchField,
     Map<string, PostingList>
@@ -53,20 +78,29 @@ export class SearchIndex {
     }
   }
 
-  /** Scans the whole vocabulary, which stays small because card names repeat. */
-  findMatches(matchTerm: TermMatcher): TokenMatches {
+  /** Call this after the last `addDocument`. Copying an array drops its spare capacity. */
+  releaseBuildMemory(): void {
+    for (const lists of this.listsByField.values()) {
+      for (const list of lists.values()) {
+        list.documentIndexes = list.documentIndexes.slice();
+      }
+    }
+    this.listsByField.clear();
+  }
+
+  /** Applies `matchTerm` to the terms that have the first character of `token`. */
+  findMatches(token: string, matchTerm: TermMatcher): TokenMatches {
     const matches: TokenMatches = new Map();
-    this.listsByTerm.forEach((lists, term) => {
-      const quality = matchTerm(term);
-      if (quality === MATCH_QUALITY.none) {
-        return;
-      }
-      for (const list of lists) {
-        if (quality === MATCH_QUALITY.exact || !list.field.requiresExactMatch) {
-          matches.set(list, Math.max(quality, matches.get(list) ?? 0));
-        }
-      }
-    });
+    const bucket = this.termBuckets.get(getBucketKey(token));
+    if (bucket) {
+      scanBucket(bucket, matchTerm, matches);
+    }
+    return matches;
+  }
+
+  findMatchesInAllTerms(matchTerm: TermMatcher): TokenMatches {
+    const matches: TokenMatches = new Map();
+    this.termBuckets.forEach(bucket => scanBucket(bucket, matchTerm, matches));
     return matches;
   }
 
@@ -99,13 +133,16 @@ export class SearchIndex {
     const list: PostingList = {
       field,
       language,
-      termWeight: weight + Math.floor(coverageWeight / terms.size),
+      exactMatchScore: weight + Math.floor(coverageWeight / terms.size),
       documentIndexes: [],
     };
     for (const term of terms) {
-      const termLists = this.listsByTerm.get(term) ?? [];
+      const bucketKey = getBucketKey(term);
+      const bucket: TermBucket = this.termBuckets.get(bucketKey) ?? new Map();
+      const termLists = bucket.get(term) ?? [];
       termLists.push(list);
-      this.listsByTerm.set(term, termLists);
+      bucket.set(term, termLists);
+      this.termBuckets.set(bucketKey, bucket);
     }
     return list;
   }

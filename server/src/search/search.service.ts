@@ -6,6 +6,7 @@ import { PriceService } from '../prices/price.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { selectRefId } from './printing-selection';
 import { rankDocuments } from './ranking';
+import { passesFilters } from './search-filters';
 import { SearchIndexService } from './search-index.service';
 import type { SearchPageDto, SearchQueryDto, SearchSet } from './search.dto';
 import { listSearchSets } from './set-list';
@@ -24,10 +25,13 @@ export class SearchService {
     preferredLanguage: CardLanguage,
   ): Promise<SearchPageDto> {
     const { index, valueOrder } = await this.indexes.getState();
+    const candidates = valueOrder.documentIndexes.filter(documentIndex =>
+      passesFilters(index.documents[documentIndex], query),
+    );
     const { documentIndexes, queryMatches, isPartialMatch } = rankDocuments(
       index,
-      valueOrder.documentIndexes,
-      query,
+      candidates,
+      query.q,
     );
     const totalCount = documentIndexes.length;
     const startOffset = Number(query.cursor ?? 0);
@@ -43,7 +47,7 @@ export class SearchService {
     return {
       items: await this.loadResults(refIds),
       totalCount,
-      isPartialMatch: isPartialMatch && totalCount > 0,
+      isPartialMatch,
       nextCursor: endOffset < totalCount ? String(endOffset) : null,
     };
   }

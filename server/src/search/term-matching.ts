@@ -18,6 +18,10 @@ const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 /** Returns a value of MATCH_QUALITY. */
 export type TermMatcher = (term: string) => number;
 
+export function createExactMatcher(token: string): TermMatcher {
+  return term => (term === token ? MATCH_QUALITY.exact : MATCH_QUALITY.none);
+}
+
 export function createLiteralMatcher(token: string): TermMatcher {
   // Japanese has no spaces, so a word can start anywhere in a term.
   const matchesSubstrings = isJapaneseText(token) && token.length > 1;
@@ -54,12 +58,13 @@ function isPrefixWithTypo(token: string, term: string): boolean {
   );
 }
 
-/** Short tokens and tokens with digits still match literally: one edit makes them another card. */
+/** One edit turns a short token, or one with digits, into that of another card. */
+export function allowsTypos(token: string): boolean {
+  return token.length >= MIN_LENGTH_FOR_TYPO && !/\d/.test(token);
+}
+
 export function createTypoMatcher(token: string): TermMatcher {
   const matchLiterally = createLiteralMatcher(token);
-  if (token.length < MIN_LENGTH_FOR_TYPO || /\d/.test(token)) {
-    return matchLiterally;
-  }
   const maxEditCount = token.length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
   const transpositions = new Set(listTranspositions(token));
   return term => {

@@ -1,0 +1,32 @@
+import type { PriceQuote } from '../types/prices';
+
+export interface GradingOutcome {
+  price: PriceQuote;
+  /** The graded price less the raw price and the fee. Negative for a loss. */
+  gainEur: string;
+}
+
+/** Exact for the API's amounts, which always have two decimals. */
+function toCents(amountEur: string): number {
+  return Number(amountEur.replace('.', ''));
+}
+
+export function listGradingOutcomes(
+  gradedPrices: readonly PriceQuote[],
+  rawEur: string,
+  feeEur: string,
+): GradingOutcome[] {
+  const costCents = toCents(rawEur) + toCents(feeEur);
+  return gradedPrices.map(price => ({
+    price,
+    gainEur: ((toCents(price.valueEur) - costCents) / 100).toFixed(2),
+  }));
+}
+
+/** `outcomes` are those of one grader, from its highest grade to its lowest. */
+export function findLowestProfitableTier(
+  outcomes: readonly GradingOutcome[],
+): string | undefined {
+  return outcomes.filter(({ gainEur }) => Number(gainEur) > 0).pop()?.price
+    .tier;
+}

@@ -1,0 +1,90 @@
+import type { FC, PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import ChangeText from '../../components/ChangeText';
+import Surface from '../../components/Surface';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatPriceAmount, formatPriceSource } from '../../i18n/priceLabels';
+import { SPACING } from '../../theme';
+import type { CatalogEntry } from '../../types/catalog';
+import type { TierPrice } from '../../types/prices';
+import ZoomableImage from './ZoomableImage';
+
+/** A longer amount does not fit beside the image in the display size on a small phone. */
+const MAX_DISPLAY_AMOUNT_LENGTH = 10;
+
+interface CardSummaryProps extends PropsWithChildren {
+  entry: CatalogEntry;
+  price: TierPrice | null;
+}
+
+const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const amount = formatPriceAmount(formatter, price);
+  const description = [
+    [entry.setName, entry.printedNumber].filter(Boolean).join(' '),
+    entry.productType
+      ? t(`catalog.productTypes.${entry.productType}`)
+      : entry.rarity,
+  ];
+  return (
+    <Surface style={styles.surface}>
+      <View style={styles.columns}>
+        <ZoomableImage entry={entry} />
+        <View style={styles.details}>
+          <AppText variant="caption" color="textSecondary">
+            {description.filter(Boolean).join('\n')}
+          </AppText>
+          {price ? (
+            <AppText
+              testID="card-price"
+              variant={
+                amount.length > MAX_DISPLAY_AMOUNT_LENGTH
+                  ? 'headline'
+                  : 'display'
+              }
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {amount}
+            </AppText>
+          ) : (
+            <AppText variant="headline">{t('catalog.noPrice')}</AppText>
+          )}
+          {price?.estimateReason && (
+            <AppText variant="caption" color="warning">
+              {t(`price.estimateReasons.${price.estimateReason}`)}
+            </AppText>
+          )}
+          {price?.change7d && (
+            <ChangeText {...price.change7d} period={t('card.inSevenDays')} />
+          )}
+          {price && !price.change7d && (
+            <AppText variant="caption" color="textSecondary">
+              {t('card.noChange')}
+            </AppText>
+          )}
+          {children}
+        </View>
+      </View>
+      {price && (
+        <AppText
+          variant="footnote"
+          color={price.isOld ? 'warning' : 'textSecondary'}
+        >
+          {formatPriceSource(t, formatter, price)}
+        </AppText>
+      )}
+    </Surface>
+  );
+};
+
+const styles = StyleSheet.create({
+  surface: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  details: { flex: 1 },
+});
+
+export default CardSummary;
