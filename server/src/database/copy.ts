@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 import type { Database } from './database';
 
-/** An object or array, other than a Date, is written as JSON. */
+/** An object or array, other than a Buffer or Date, is written as JSON. */
 export type CopyValue = string | number | boolean | object | null;
 export type CopyRows = Iterable<CopyValue[]> | AsyncIterable<CopyValue[]>;
 
@@ -21,6 +21,9 @@ function encodeValue(value: CopyValue): string {
   }
   if (typeof value === 'number' || typeof value === 'boolean') {
     return String(value);
+  }
+  if (Buffer.isBuffer(value)) {
+    return `\\\\x${value.toString('hex')}`;
   }
   if (value instanceof Date) {
     return value.toISOString();

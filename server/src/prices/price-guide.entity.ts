@@ -15,6 +15,10 @@ export class PriceGuide {
   @Column('text')
   contentHash!: string;
 
+  /** See market-load/series/guide-snapshot.ts. */
+  @Column('bytea', { select: false })
+  snapshot!: Buffer;
+
   @Column('integer')
   fileId!: number;
 

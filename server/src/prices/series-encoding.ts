@@ -20,6 +20,11 @@ export interface PriceRun extends DayRange {
   cents: Cents;
 }
 
+export interface GuideStep {
+  day: EpochDay;
+  value: number;
+}
+
 export function getSegment(day: EpochDay): number {
   return Math.floor(day / SEGMENT_DAYS);
 }
@@ -44,6 +49,15 @@ export function decodeRuns(bytes: Buffer): PriceRun[] {
     });
   }
   return runs;
+}
+
+export function encodeGuideSteps(steps: readonly GuideStep[]): Buffer {
+  const bytes = Buffer.allocUnsafe(steps.length * STEP_BYTES);
+  steps.forEach(({ day, value }, index) => {
+    bytes.writeInt32BE(day, index * STEP_BYTES);
+    bytes.writeInt32BE(value, index * STEP_BYTES + 4);
+  });
+  return bytes;
 }
 
 /** Converts guide steps to runs. `guideRanges` are the ranges of consecutive days with a guide. */

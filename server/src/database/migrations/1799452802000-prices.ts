@@ -12,9 +12,12 @@ export class Prices1799452802000 implements MigrationInterface {
         date date PRIMARY KEY,
         created_at timestamptz NOT NULL,
         content_hash text NOT NULL,
+        snapshot bytea NOT NULL,
         file_id integer NOT NULL,
         file_modified_at timestamptz NOT NULL
       );
+      -- Compressing a snapshot would take longer than storing it.
+      ALTER TABLE price_guides ALTER snapshot SET STORAGE EXTERNAL;
 
       CREATE TABLE guide_points (
         date date NOT NULL,

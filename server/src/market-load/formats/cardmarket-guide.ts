@@ -14,6 +14,7 @@ import { parseJsonDocument, readJsonEntries } from '../files/json-records';
 import { CARDMARKET_CATEGORIES } from '../linking/cardmarket-product.entity';
 import type { FileContext } from '../load-context';
 import type { FileReport } from '../load-report';
+import { encodeSnapshot, type GuideRow } from '../series/guide-snapshot';
 import { checkMarketDate, MAX_PRICE_EUROS } from './csv-fields';
 import { assertNoPriceJump } from './price-jump';
 
@@ -63,10 +64,9 @@ function toOptionalCents(euros: number | null | undefined): Cents | null {
   return cents / 100 === euros ? cents : toCents(euros) || null;
 }
 
-function encodePoint(date: CalendarDate, entry: GuideEntry): string {
+function toGuideRow(entry: GuideEntry): GuideRow {
   const isSingle = entry.idCategory === CARDMARKET_CATEGORIES.single;
-  return encodeCopyRow([
-    date,
+  return [
     entry.idProduct,
     toOptionalCents(entry.low),
     toOptionalCents(entry.trend),
@@ -74,18 +74,27 @@ function encodePoint(date: CalendarDate, entry: GuideEntry): string {
     toOptionalCents(entry['low-holo']),
     toOptionalCents(entry['trend-holo']),
     toOptionalCents(entry['avg7-holo']),
-  ]);
+  ];
 }
 
-/** Returns the valid entries. Of two for one product, the later holds. */
-function readEntries(priceGuides: unknown[], report: FileReport): GuideEntry[] {
-  const entriesById = new Map<number, GuideEntry>();
+/** Returns the valid rows by ascending product id. Of two for one product, the later holds. */
+function readGuideRows(priceGuides: unknown[], report: FileReport): GuideRow[] {
+  const rowsById = new Map<number, GuideRow>();
   for (const entry of readJsonEntries(priceGuides, entrySchema, report)) {
-    entriesById.set(entry.idProduct, entry);
+    rowsById.set(entry.idProduct, toGuideRow(entry));
   }
   report.assertSomeRowsValid();
-  return [...entriesById.values()].sort(
-    (first, second) => first.idProduct - second.idProduct,
+  return [...rowsById.values()].sort(
+    ([firstId], [secondId]) => firstId - secondId,
+  );
+}
+
+export function encodeGuidePoints(
+  date: CalendarDate,
+  rows: readonly GuideRow[],
+): Buffer[] {
+  return Array.from(splitIntoBatches(rows, ROWS_PER_CHUNK), batch =>
+    Buffer.from(batch.map(row => `${date}\t${encodeCopyRow(row)}`).join('')),
   );
 }
 
@@ -100,11 +109,11 @@ function canReplaceGuide(stored: PriceGuide, guide: PriceGuide): boolean {
 function checkTrends(
   context: FileContext,
   date: CalendarDate,
-  entries: readonly GuideEntry[],
+  rows: readonly GuideRow[],
 ): Promise<void> {
-  const pricedEntries = entries.filter(entry => entry.trend);
-  const stride = Math.ceil(pricedEntries.length / JUMP_SAMPLE_SIZE);
-  const sample = pricedEntries.filter((_, index) => index % stride === 0);
+  const pricedRows = rows.filter(([, , trend]) => trend !== null);
+  const stride = Math.ceil(pricedRows.length / JUMP_SAMPLE_SIZE);
+  const sample = pricedRows.filter((_, index) => index % stride === 0);
   return assertNoPriceJump(
     context,
     `SELECT $1::date AS date, cents, reference_cents
@@ -116,8 +125,8 @@ function checkTrends(
      ) AS reference`,
     [
       date,
-      sample.map(entry => entry.idProduct),
-      sample.map(entry => toOptionalCents(entry.trend)),
+      sample.map(([productId]) => productId),
+      sample.map(([, , trend]) => trend),
     ],
   );
 }
@@ -133,10 +142,8 @@ export async function loadCardmarketGuide(
     getLocalDate(createdAt, CARDMARKET_TIMEZONE),
     context,
   );
-  const entries = readEntries(priceGuides, report);
-  const chunks = Array.from(splitIntoBatches(entries, ROWS_PER_CHUNK), batch =>
-    Buffer.from(batch.map(entry => encodePoint(date, entry)).join('')),
-  );
+  const rows = readGuideRows(priceGuides, report);
+  const chunks = encodeGuidePoints(date, rows);
   const contentHash = createHash('sha256')
     .update(Buffer.concat(chunks))
     .digest('hex');
@@ -144,6 +151,7 @@ export async function loadCardmarketGuide(
     date,
     createdAt,
     contentHash,
+    snapshot: encodeSnapshot(rows),
     fileId,
     fileModifiedAt,
   };
@@ -156,11 +164,11 @@ export async function loadCardmarketGuide(
   if (stored?.contentHash === contentHash) {
     return;
   }
-  await checkTrends(context, date, entries);
+  await checkTrends(context, date, rows);
   if (stored) {
     await database.query('DELETE FROM guide_points WHERE date = $1', [date]);
   }
   await copyEncodedRows(database, 'guide_points', POINT_COLUMNS, chunks);
-  report.changedRowCount = entries.length;
+  report.changedRowCount = rows.length;
   changes.guideDays.set(toEpochDay(date), stored ? 'replaced' : 'added');
 }

@@ -36,7 +36,11 @@ function verifyCatalogLinks(
         setExpansionId !== undefined &&
         !isInSetExpansion &&
         product.id === defaultProductId;
-      if (!index.canDescribe(product, card)) {
+      if (
+        !index.canDescribe(product, card) ||
+        (product.expansionId === setExpansionId &&
+          index.hasBetterMatch(product, card))
+      ) {
         rejectLink(link, 'name_mismatch');
       } else if (
         isOutsideSet ||
@@ -157,8 +161,18 @@ function resolveSharedProducts(
 
 export interface CardCandidates {
   card: LinkCard;
-  /** Unlinked products with the card's name, attacks and expansion, in ascending order. */
+  /** Products of no other card that have the card's name, attacks and expansion, in ascending order. */
   productIds: number[];
+}
+
+/** The catalog gives some cards' product to their first edition alone, though it covers both prints. */
+function hasCardProduct(card: LinkCard, productId: number): boolean {
+  return card.links.some(
+    link =>
+      link.productId === productId &&
+      !link.isOperatorLink &&
+      acceptsCardProduct(link.finish),
+  );
 }
 
 /** Lists the cards whose default finish has no product, each with the products that fit it. */
@@ -174,9 +188,9 @@ export function listUnlinkedCards(
     .map(card => ({
       card,
       productIds: index
-        .listExactMatches(card)
+        .listMatches(card)
         .map(product => product.id)
-        .filter(id => !linkedProductIds.has(id)),
+        .filter(id => !linkedProductIds.has(id) || hasCardProduct(card, id)),
     }));
 }
 

@@ -7,7 +7,7 @@ import {
 import { getSetKey, type LinkCard } from './link-card';
 import {
   compareProductName,
-  getNameKey,
+  getCardNameKey,
   getProductNameKeys,
 } from './product-names';
 
@@ -61,17 +61,32 @@ export class ProductIndex {
     );
   }
 
+  /** Returns whether the card's expansion has an exact match for it, which `product` is not. */
+  hasBetterMatch(product: CardmarketProduct, card: LinkCard): boolean {
+    const isExact = ({ name }: CardmarketProduct): boolean =>
+      compareProductName(card, name) === 'exact';
+    return (
+      card.language === 'en' &&
+      !isExact(product) &&
+      this.listMatches(card).some(isExact)
+    );
+  }
+
   /** Lists the singles in the expansion of an English card that have its name and attacks, by id. */
-  listExactMatches(card: LinkCard): CardmarketProduct[] {
+  listMatches(card: LinkCard): CardmarketProduct[] {
     const expansionId = this.expansionBySetKey.get(card.setKey);
     if (card.language !== 'en' || expansionId === undefined) {
       return [];
     }
-    const nameKey = getNameKey(card.name);
-    return (this.singlesByExpansion.get(expansionId) ?? []).filter(
-      product =>
-        this.getNameKeys(product).includes(nameKey) &&
-        compareProductName(card, product.name) === 'exact',
+    const nameKey = getCardNameKey(card);
+    const productsByMatch = groupBy(
+      (this.singlesByExpansion.get(expansionId) ?? []).filter(product =>
+        this.getNameKeys(product).includes(nameKey),
+      ),
+      product => compareProductName(card, product.name),
+    );
+    return (
+      productsByMatch.get('exact') ?? productsByMatch.get('incomplete') ?? []
     );
   }
 

@@ -2,12 +2,32 @@ import { distance } from 'fastest-levenshtein';
 import { foldText } from '../../catalog/fold-text';
 import type { LinkCard } from './link-card';
 
-type NamedCard = Pick<LinkCard, 'name' | 'moveNames'>;
+type NamedCard = Pick<LinkCard, 'name' | 'number' | 'moveNames'>;
+
+/**
+ * How a product's name fits a card. All but `different` have the card's name.
+ * - `exact`: the same abilities and attacks.
+ * - `incomplete`: one list lacks some of the other's.
+ * - `similar`: some are the same, or all are other translations.
+ */
+export type NameMatch = 'exact' | 'incomplete' | 'similar' | 'different';
 
 /** The share of an attack's letters that may differ, since both lists have typing errors. */
 const MAX_MOVE_DISTANCE_RATIO = 0.2;
 
+/** Translations of one attack usually have a word whose first letters agree. */
+const WORD_STEM_LENGTH = 3;
+
 const MOVE_LIST = /\s*\[([^\]]{3,})\]$/;
+
+/** Cardmarket lists these among the attacks: a half of a LEGEND card, or a subtype. */
+const NOT_A_MOVE = /^(Top|Bottom|Basic|Special|Prime|Prism)$/;
+
+const GREEK_LETTERS: Record<string, string> = {
+  α: 'alpha',
+  β: 'beta',
+  γ: 'gamma',
+};
 
 const ENERGY_TYPES: Record<string, string> = {
   C: 'Colorless',
@@ -35,12 +55,19 @@ export function getNameKey(name: string): string {
         /\[([A-Z])\](?= Energy)/,
         (text, letter) => ENERGY_TYPES[letter] ?? text,
       )
+      .replace(/[αβγ]/, letter => GREEK_LETTERS[letter])
+      .replace(/^Prof\./, 'Professor')
       .replace(/ E4\b/, ' 4')
       .replace(
         / Lv\.\s?(\d+|X)|δ( Delta Species)?| (Gold )?Star$| Prism Star$|^Basic | - .*| \(.*\)/gi,
         '',
       ),
   );
+}
+
+/** A letter that serves as a card's number is part of its product's name: `Unown [F]`. */
+export function getCardNameKey({ name, number }: NamedCard): string {
+  return getNameKey(/^[A-Z]$/.test(number) ? `${name} ${number}` : name);
 }
 
 /** Returns the name keys of a product: its last brackets hold either attacks or part of its name. */
@@ -54,41 +81,56 @@ export function getProductNameKeys(productName: string): string[] {
 }
 
 function isSameMove(first: string, second: string): boolean {
-  return distance(first, second) <= MAX_MOVE_DISTANCE_RATIO * first.length;
+  return (
+    distance(compactText(first), compactText(second)) <=
+    MAX_MOVE_DISTANCE_RATIO * first.length
+  );
 }
 
-/**
- * Compares an English card with the name of a product. `exact` means the same name and the same
- * attacks. `compatible` allows for one list naming or translating a part differently.
- */
+function listWordStems(text: string): string[] {
+  return foldText(text)
+    .split(' ')
+    .map(word => word.slice(0, WORD_STEM_LENGTH));
+}
+
+function hasCommonStem(first: string, second: string): boolean {
+  return listWordStems(first).some(stem =>
+    listWordStems(second).includes(stem),
+  );
+}
+
+function compareMoves(
+  cardMoves: readonly string[],
+  productMoves: readonly string[],
+): NameMatch {
+  const sharedCount = cardMoves.filter(move =>
+    productMoves.some(other => isSameMove(move, other)),
+  ).length;
+  const haveSameLength = cardMoves.length === productMoves.length;
+  if (sharedCount >= Math.min(cardMoves.length, productMoves.length)) {
+    return haveSameLength ? 'exact' : 'incomplete';
+  }
+  // Cardmarket lists a new set before its release, under provisional translations.
+  const isTranslation =
+    haveSameLength &&
+    cardMoves.every((move, index) => hasCommonStem(move, productMoves[index]));
+  return sharedCount > 0 || isTranslation ? 'similar' : 'different';
+}
+
+/** Compares an English card with a product name such as `Mew [Clairvoyance | Psychic]`. */
 export function compareProductName(
   card: NamedCard,
   productName: string,
-): 'exact' | 'compatible' | 'different' {
-  const cardKey = getNameKey(card.name);
+): NameMatch {
+  const cardKey = getCardNameKey(card);
   const [productKey, keyWithBrackets] = getProductNameKeys(productName);
   if (cardKey === keyWithBrackets) {
     return 'exact';
   }
-  const cardMoves = card.moveNames.map(compactText);
-  const productMoves =
-    MOVE_LIST.exec(productName)?.[1].split('|').map(compactText) ?? [];
-  const sharedCount = cardMoves.filter(move =>
-    productMoves.some(other => isSameMove(move, other)),
-  ).length;
-  const hasSameMoves =
-    sharedCount === cardMoves.length && sharedCount === productMoves.length;
-  if (cardKey !== productKey) {
-    const isNameContained =
-      productKey.includes(cardKey) || cardKey.includes(productKey);
-    return isNameContained && hasSameMoves && sharedCount > 0
-      ? 'compatible'
-      : 'different';
-  }
-  if (hasSameMoves) {
-    return 'exact';
-  }
-  return sharedCount > 0 || cardMoves.length === 0 || productMoves.length === 0
-    ? 'compatible'
+  const productMoves = (
+    MOVE_LIST.exec(productName)?.[1].split('|') ?? []
+  ).filter(move => !NOT_A_MOVE.test(move.trim()));
+  return cardKey === productKey
+    ? compareMoves(card.moveNames, productMoves)
     : 'different';
 }

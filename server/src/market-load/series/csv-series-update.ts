@@ -105,7 +105,7 @@ function createSalesRows(
     getSalesKind(points[0]),
     points[0].source,
     getSegment(points[0].day),
-    `\\x${encodeRuns(createSalesRuns(points)).toString('hex')}`,
+    encodeRuns(createSalesRuns(points)),
   ]);
 }
 

@@ -1,35 +1,65 @@
 import { type EpochDay, toCalendarDate } from '../../common/calendar';
-import { groupBy } from '../../common/collections';
+import { groupBy, splitIntoBatches } from '../../common/collections';
 import type { Database } from '../../database/database';
 import { GUIDE_FIELDS } from '../../prices/guide-series.entity';
-import { getSegment } from '../../prices/series-encoding';
+import {
+  encodeGuideSteps,
+  getSegment,
+  type GuideStep,
+} from '../../prices/series-encoding';
 import type { LoadContext } from '../load-context';
+import { compareSnapshots } from './guide-snapshot';
+
+const FIELD_COUNT = Object.keys(GUIDE_FIELDS).length;
+const SERIES_BATCH_SIZE = 10_000;
 
 interface GuideDay {
   day: EpochDay;
-  /** The day of the guide before. For the first guide it is 0, which has no points. */
+  /** The day of the guide before. For the first guide it is 0, which has no guide. */
   previousDay: EpochDay;
 }
 
-/** Returns a query for the fields that differ between a guide and the one before it. */
-function createChangesQuery({ day, previousDay }: GuideDay): string {
-  const selectPoints = (pointDay: EpochDay): string =>
-    `SELECT product_id, trend_cents, holo_trend_cents, holo_ask_low_cents
-     FROM guide_points WHERE date = '${toCalendarDate(pointDay)}'`;
-  return `
-    SELECT product_id, field, ${day} AS day, coalesce(value, 0) AS value
-    FROM (${selectPoints(day)}) AS current
-    FULL JOIN (${selectPoints(previousDay)}) AS previous USING (product_id),
-    LATERAL (VALUES
-      (${GUIDE_FIELDS.trend}, current.trend_cents, previous.trend_cents),
-      (${GUIDE_FIELDS.holoTrend}, current.holo_trend_cents, previous.holo_trend_cents),
-      (${GUIDE_FIELDS.holoListing}, (current.holo_ask_low_cents > 0)::integer,
-        (previous.holo_ask_low_cents > 0)::integer)
-    ) AS fields (field, value, previous_value)
-    WHERE value IS DISTINCT FROM previous_value
-      AND (current.trend_cents, current.holo_trend_cents, current.holo_ask_low_cents > 0)
-        IS DISTINCT FROM
-        (previous.trend_cents, previous.holo_trend_cents, previous.holo_ask_low_cents > 0)`;
+interface SeriesSteps {
+  productId: number;
+  field: number;
+  steps: GuideStep[];
+}
+
+async function querySnapshot(
+  database: Database,
+  day: EpochDay,
+): Promise<Buffer> {
+  const [guide] = await database.query<{ snapshot: Buffer }>(
+    'SELECT snapshot FROM price_guides WHERE date = $1',
+    [toCalendarDate(day)],
+  );
+  return guide?.snapshot ?? Buffer.alloc(0);
+}
+
+/** Returns the changes of consecutive `guideDays`, by series. */
+async function collectSteps(
+  database: Database,
+  guideDays: readonly GuideDay[],
+): Promise<SeriesSteps[]> {
+  const seriesByKey = new Map<number, SeriesSteps>();
+  let previous = await querySnapshot(database, guideDays[0].previousDay);
+  for (const { day } of guideDays) {
+    const current = await querySnapshot(database, day);
+    for (const { productId, field, value } of compareSnapshots(
+      previous,
+      current,
+    )) {
+      const key = productId * FIELD_COUNT + field;
+      const series = seriesByKey.get(key);
+      if (series) {
+        series.steps.push({ day, value });
+      } else {
+        seriesByKey.set(key, { productId, field, steps: [{ day, value }] });
+      }
+    }
+    previous = current;
+  }
+  return [...seriesByKey.values()];
 }
 
 /** Appends the changes of `guideDays`, and returns the products whose reverse listing changed. */
@@ -38,21 +68,23 @@ async function appendSteps(
   segment: number,
   guideDays: readonly GuideDay[],
 ): Promise<number[]> {
-  const [{ productIds }] = await database.query<{
-    productIds: number[] | null;
-  }>(
-    `WITH written AS (
-       INSERT INTO guide_series AS stored (product_id, field, segment, steps)
-       SELECT product_id, field, $1, string_agg(int4send(day) || int4send(value), '' ORDER BY day)
-       FROM (${guideDays.map(createChangesQuery).join(' UNION ALL ')}) AS changes
-       GROUP BY product_id, field
-       ON CONFLICT (product_id, field, segment) DO UPDATE SET steps = stored.steps || excluded.steps
-       RETURNING product_id, field
-     )
-     SELECT json_agg(product_id) AS "productIds" FROM written WHERE field = ${GUIDE_FIELDS.holoListing}`,
-    [segment],
-  );
-  return productIds ?? [];
+  const changedSeries = await collectSteps(database, guideDays);
+  for (const batch of splitIntoBatches(changedSeries, SERIES_BATCH_SIZE)) {
+    await database.query(
+      `INSERT INTO guide_series AS stored (segment, product_id, field, steps)
+       SELECT $1, unnest($2::integer[]), unnest($3::smallint[]), unnest($4::bytea[])
+       ON CONFLICT (product_id, field, segment) DO UPDATE SET steps = stored.steps || excluded.steps`,
+      [
+        segment,
+        batch.map(series => series.productId),
+        batch.map(series => series.field),
+        batch.map(series => encodeGuideSteps(series.steps)),
+      ],
+    );
+  }
+  return changedSeries
+    .filter(series => series.field === GUIDE_FIELDS.holoListing)
+    .map(series => series.productId);
 }
 
 /** Returns whether one of `productIds` prices a card that does not read its `-holo` fields yet. */
