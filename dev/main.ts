@@ -9,6 +9,7 @@ import { ensureDatabase, getDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
 import { loadMarket, loadSampleMarket } from './server/load-market';
 import { seedTestAccounts } from './server/seed-test-accounts';
+import { seedTestPosts } from './server/seed-test-posts';
 import { createViteConfig, createViteServerOptions } from './vite-config';
 
 const DEFAULT_API_PORT = 3000;
@@ -55,6 +56,7 @@ async function main(): Promise<void> {
     await loadSampleMarket(server.app, path.join(dataDirectory, 'market'));
   }
   await seedTestAccounts(server.app);
+  await seedTestPosts(server.app);
 
   const vite = await createViteServer({
     ...createViteConfig(),

@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useScanQueue } from '../hooks/useScanQueue';
 import { useVaultSync } from '../hooks/useVaultSync';
 import { useGetAccountQuery } from '../store/accountApi';
@@ -9,6 +10,7 @@ const BackgroundTasks: FC = () => {
   useGetAccountQuery();
   useVaultSync();
   useScanQueue();
+  useLanguageSync();
   return null;
 };
 

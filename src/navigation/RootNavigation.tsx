@@ -9,9 +9,16 @@ import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import EnterCodeScreen from '../screens/auth/EnterCodeScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import CardDetailScreen from '../screens/card/CardDetailScreen';
+import FindCollectorsScreen from '../screens/feed/FindCollectorsScreen';
+import SharePullScreen from '../screens/feed/SharePullScreen';
+import CollectorListScreen from '../screens/profile/CollectorListScreen';
+import EditProfileScreen from '../screens/profile/EditProfileScreen';
+import MyProfileScreen from '../screens/profile/MyProfileScreen';
+import ProfileScreen from '../screens/profile/ProfileScreen';
 import CorrectScanScreen from '../screens/scan/CorrectScanScreen';
 import ReviewStackScreen from '../screens/scan/ReviewStackScreen';
 import ScanSearchScreen from '../screens/scan/ScanSearchScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import AddItemScreen from '../screens/vault/AddItemScreen';
 import AllPsa10Screen from '../screens/vault/AllPsa10Screen';
 import DisposeItemScreen from '../screens/vault/DisposeItemScreen';
@@ -59,6 +66,19 @@ const RootNavigation: FC = () => {
             <Stack.Screen name="EditItem" component={EditItemScreen} />
             <Stack.Screen name="DisposeItem" component={DisposeItemScreen} />
             <Stack.Screen name="AllPsa10" component={AllPsa10Screen} />
+            <Stack.Screen
+              name="FindCollectors"
+              component={FindCollectorsScreen}
+            />
+            <Stack.Screen name="SharePull" component={SharePullScreen} />
+            <Stack.Screen
+              name="CollectorList"
+              component={CollectorListScreen}
+            />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="MyProfile" component={MyProfileScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>

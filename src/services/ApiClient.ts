@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosInstance, isAxiosError } from 'axios';
 import { type ApiFailure, toApiFailure } from './ApiFailure';
 import type { LocalFile } from './Files';
 import type { Services } from './Services';
@@ -26,6 +26,8 @@ export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   params?: object;
   data?: unknown;
+  /** The default is JSON. */
+  responseType?: 'blob';
   /** Sends a multipart body in place of `data`. */
   upload?: Upload;
   /** Pass a stored key for a write that may be resent after a restart. Other writes get a new one. */
@@ -85,7 +87,8 @@ export class ApiClient {
     try {
       return await this.sendOnce<Body>(request, tokens);
     } catch (error) {
-      if (!tokens || toApiFailure(error).code !== 'unauthorized') {
+      // Only the status is tested, because the error body of a blob request is not parsed.
+      if (!tokens || !isAxiosError(error) || error.response?.status !== 401) {
         throw error;
       }
       await this.tokenManager.refreshTokens(tokens);

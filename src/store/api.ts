@@ -44,6 +44,8 @@ export const api = createApi({
     'Account',
     // Every response that depends on the vault's contents.
     'Vault',
+    // Every response that shows a profile or a post.
+    'Social',
   ],
   keepUnusedDataFor: CACHE_RETENTION_SECONDS,
   refetchOnMountOrArgChange: CACHE_MAX_AGE_SECONDS,

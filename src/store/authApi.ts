@@ -9,7 +9,28 @@ const authApi = api.injectEndpoints({
     submitCode: build.mutation<Schemas['TokensDto'], Schemas['LoginDto']>({
       query: data => ({ url: '/auth/login', method: 'POST', data }),
     }),
+    listProviders: build.query<Schemas['ProvidersDto'], void>({
+      query: () => ({ url: '/auth/social/providers' }),
+    }),
+    startSocialSignIn: build.mutation<Schemas['SignInFlowDto'], string>({
+      query: providerId => ({
+        url: `/auth/social/${providerId}/flows`,
+        method: 'POST',
+      }),
+    }),
+    finishSocialSignIn: build.mutation<
+      Schemas['TokensDto'],
+      Schemas['SocialLoginDto']
+    >({
+      query: data => ({ url: '/auth/social', method: 'POST', data }),
+    }),
   }),
 });
 
-export const { useRequestCodeMutation, useSubmitCodeMutation } = authApi;
+export const {
+  useRequestCodeMutation,
+  useSubmitCodeMutation,
+  useListProvidersQuery,
+  useStartSocialSignInMutation,
+  useFinishSocialSignInMutation,
+} = authApi;

@@ -6,6 +6,8 @@ const MAX_SNAPSHOT_LENGTH = 600_000;
 const MAX_PAGE_COUNT = 6;
 // Stored first, so that Home and Vault always open offline.
 const PRIORITY_TAGS = ['Account', 'Vault'];
+// A few images would fill the snapshot.
+const EXCLUDED_ENDPOINT = 'getImage';
 
 type Queries = QueryCacheState['queries'];
 
@@ -51,7 +53,7 @@ export function createQueryCacheSnapshot(
   let snapshotLength = 0;
   for (const key of sortKeysByPriority(cache)) {
     const query = cache.queries[key];
-    if (query?.data === undefined) {
+    if (query?.data === undefined || query.endpointName === EXCLUDED_ENDPOINT) {
       continue;
     }
     // A response stays usable even if its latest refetch is pending or has failed.

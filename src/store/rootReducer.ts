@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { api, type ThunkDependencies } from './api';
 import { outboxSlice } from './outboxSlice';
+import { postDraftsSlice } from './postDraftsSlice';
 import { scanStackSlice } from './scanStackSlice';
 import { gradingFeeSlice } from './gradingFeeSlice';
 import { sessionSlice } from './sessionSlice';
@@ -15,6 +16,7 @@ export const persistedReducers = {
   session: sessionSlice.reducer,
   gradingFee: gradingFeeSlice.reducer,
   outbox: outboxSlice.reducer,
+  postDrafts: postDraftsSlice.reducer,
   scanStack: scanStackSlice.reducer,
 };
 

@@ -39,7 +39,7 @@ export function signIn(tokens: Tokens): AppThunk {
 }
 
 /** Removes the tokens and all of the user's data from this device. */
-export function clearSession(): AppThunk {
+function clearSession(): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
     await apiClient.tokenManager.clearTokens();
     await dispatch(clearUserData());
@@ -52,6 +52,13 @@ export function signOut(): AppThunk {
     await apiClient
       .sendRequest({ url: '/auth/logout', method: 'POST' })
       .catch(() => undefined);
+    await dispatch(clearSession());
+  };
+}
+
+export function deleteAccount(): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    await apiClient.sendRequest({ url: '/me', method: 'DELETE' });
     await dispatch(clearSession());
   };
 }

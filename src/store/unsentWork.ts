@@ -1,4 +1,5 @@
 import { selectOutboxCount } from './outboxSlice';
+import { selectDraftCount } from './postDraftsSlice';
 import type { RootState } from './rootReducer';
 import { selectStackSize } from './scanStackSlice';
 
@@ -6,6 +7,7 @@ import { selectStackSize } from './scanStackSlice';
 const UNSENT_COUNT_SELECTORS: Array<(state: RootState) => number> = [
   selectOutboxCount,
   selectStackSize,
+  selectDraftCount,
 ];
 
 /** Counts what signing out would lose. */

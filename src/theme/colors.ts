@@ -51,3 +51,14 @@ export const BRAND_COLORS = {
   foreground: '#ffffff',
   accent: '#ffca28',
 };
+
+/** The shared image of a pull, alike in both schemes. */
+export const PULL_COLORS = {
+  backgroundTop: '#14286e',
+  backgroundBottom: '#0a0e2a',
+  glowInner: '#4fc3f7',
+  glowOuter: '#7c4dff',
+  caseFill: 'rgba(255, 255, 255, 0.25)',
+  caseEdge: 'rgba(255, 255, 255, 0.7)',
+  textSecondary: '#c5cae9',
+};

@@ -15,6 +15,9 @@ export const SURFACE_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.1)';
 /** Width over height of a 63 × 88 mm card. */
 export const CARD_ASPECT_RATIO = 63 / 88;
 
+/** The shared image of a pull, in points. Its 4:5 shape fits other apps' feeds uncropped. */
+export const PULL_IMAGE_SIZE = { width: 320, height: 400 };
+
 export const TYPOGRAPHY = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
   headline: { fontSize: 23, lineHeight: 30, fontWeight: '700' },

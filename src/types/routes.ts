@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CollectorListName } from './social';
 import type { VaultFilters } from './vault';
 
 export type TabRoutes = {
@@ -42,7 +43,11 @@ export type StackRoutes = {
   Alerts: undefined;
   Paywall: { reason?: PaywallReason } | undefined;
   SharePull: { itemId?: string } | undefined;
+  FindCollectors: undefined;
+  Profile: { handle: string };
   MyProfile: undefined;
+  EditProfile: undefined;
+  CollectorList: { listName: CollectorListName };
   Settings: undefined;
 };
 

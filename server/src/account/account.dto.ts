@@ -45,3 +45,7 @@ export class AccountDto extends createZodDto(
     createdAt: timestampSchema,
   }),
 ) {}
+
+export class TimezonesDto extends createZodDto(
+  z.object({ items: z.array(z.string()) }),
+) {}

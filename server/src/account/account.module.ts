@@ -5,10 +5,11 @@ import { SocialModule } from '../social/social.module';
 import { AccountDeletionService } from './account-deletion.service';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
+import { TimezonesController } from './timezones.controller';
 
 @Module({
   imports: [MediaModule, PlansModule, SocialModule],
-  controllers: [AccountController],
+  controllers: [AccountController, TimezonesController],
   providers: [AccountDeletionService, AccountService],
 })
 export class AccountModule {}

@@ -11,10 +11,12 @@ const CORNER_RADIUS_RATIO = 0.05;
 interface CatalogImageProps {
   entry: Pick<CatalogEntry, 'refType' | 'imageUrl' | 'thumbnailUrl'>;
   width: number;
+  /** Called once the picture has loaded or failed. Never called for an entry with none. */
+  onLoadEnd?(): void;
 }
 
 /** The picture of a card or product, or a placeholder if it has none or it fails to load. */
-const CatalogImage: FC<CatalogImageProps> = ({ entry, width }) => {
+const CatalogImage: FC<CatalogImageProps> = ({ entry, width, onLoadEnd }) => {
   const styles = useStyles();
   const { apiUrl } = useServices();
   const [failedPath, setFailedPath] = useState<string | null>(null);
@@ -46,6 +48,7 @@ const CatalogImage: FC<CatalogImageProps> = ({ entry, width }) => {
       <Image
         source={{ uri: apiUrl + path }}
         resizeMode={entry.refType === 'sealed' ? 'contain' : 'cover'}
+        onLoadEnd={onLoadEnd}
         onError={() => setFailedPath(path)}
         style={StyleSheet.absoluteFill}
       />

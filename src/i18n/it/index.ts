@@ -4,12 +4,15 @@ import catalog from './catalog.json';
 import chart from './chart.json';
 import common from './common.json';
 import errors from './errors.json';
+import feed from './feed.json';
 import home from './home.json';
 import item from './item.json';
 import outbox from './outbox.json';
 import price from './price.json';
+import profile from './profile.json';
 import scan from './scan.json';
 import search from './search.json';
+import settings from './settings.json';
 import vault from './vault.json';
 
 export default {
@@ -19,11 +22,14 @@ export default {
   chart,
   common,
   errors,
+  feed,
   home,
   item,
   outbox,
   price,
+  profile,
   scan,
   search,
+  settings,
   vault,
 };

@@ -13,6 +13,7 @@ import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { FIELD_RULES } from '../../types/fieldRules.generated';
 import type { StackScreenProps } from '../../types/routes';
 import SignInHero from './SignInHero';
+import SocialSignInButtons from './SocialSignInButtons';
 
 interface SignInForm {
   email: string;
@@ -69,6 +70,7 @@ const SignInScreen: FC<StackScreenProps<'SignIn'>> = ({ navigation }) => {
             isLoading={sendCode.isPending}
             onPress={handleSubmit}
           />
+          <SocialSignInButtons />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

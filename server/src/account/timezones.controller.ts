@@ -1,0 +1,13 @@
+import { Controller, Get } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import { TimezonesDto } from './account.dto';
+
+@Controller('timezones')
+export class TimezonesController {
+  /** The phone's JavaScript engine cannot list time zones. */
+  @Get()
+  @ApiOkResponse({ type: TimezonesDto })
+  listTimezones(): TimezonesDto {
+    return { items: Intl.supportedValuesOf('timeZone') };
+  }
+}
