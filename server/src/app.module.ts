@@ -21,6 +21,7 @@ import { JobsModule } from './jobs/jobs.module';
 import { MarketLoadModule } from './market-load/market-load.module';
 import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
+import { ScansModule } from './scans/scans.module';
 import { SearchModule } from './search/search.module';
 import { SocialModule } from './social/social.module';
 import { VaultModule } from './vault/vault.module';
@@ -44,6 +45,7 @@ export interface ServerOptions {
     PricesModule,
     SearchModule,
     CardPricesModule,
+    ScansModule,
     VaultModule,
     InsightsModule,
     SocialModule,
