@@ -17,6 +17,7 @@ module.exports = {
   testTimeout: 60_000,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],

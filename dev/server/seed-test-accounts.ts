@@ -45,7 +45,10 @@ async function fillVault(
 
   const disposedAt = toCalendarDate(today - SALE_AGE_DAYS);
   const itemToSell = valuedItems.find(
-    ({ item }) => item.quantity > 1 && item.acquiredAt < disposedAt,
+    ({ item }) =>
+      item.quantity > 1 &&
+      item.purchasePriceCents &&
+      item.acquiredAt < disposedAt,
   )?.item;
   if (itemToSell?.purchasePriceCents) {
     await app.get(ItemRemovalService).disposeItem(profile, itemToSell.id, {

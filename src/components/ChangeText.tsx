@@ -32,8 +32,13 @@ const ChangeText: FC<ChangeTextProps> = ({
   const signedValue = Number(amountEur ?? percent);
   const amountText =
     amountEur !== null && formatter.formatEuros(Math.abs(Number(amountEur)));
+  // A compounded percentage can fall while the amount rises, if the vault grew in the period.
+  const hasOppositeSigns = Number(percent) * signedValue < 0;
   const percentText =
-    percent !== null && formatter.formatPercent(Math.abs(Number(percent)));
+    percent !== null &&
+    (hasOppositeSigns || signedValue === 0
+      ? formatter.formatSignedPercent(percent)
+      : formatter.formatPercent(Math.abs(Number(percent))));
   const change = [
     amountText,
     amountText && percentText ? `(${percentText})` : percentText,

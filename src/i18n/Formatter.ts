@@ -75,6 +75,10 @@ export class Formatter {
     return this.percentFormat.format(Number(percent) / 100);
   }
 
+  formatSignedPercent(percent: Decimal): string {
+    return getSign(percent) + this.formatPercent(Math.abs(Number(percent)));
+  }
+
   formatNumber(value: Decimal): string {
     return this.numberFormat.format(Number(value));
   }

@@ -37,8 +37,7 @@ const GradingFields: FC<GradingFieldsProps> = ({ value, onChange }) => {
       </Field>
       {condition && (
         <Field
-          label={t('item.condition')}
-          hint={t(`catalog.conditions.${condition}`)}
+          label={`${t('item.condition')} · ${t(`catalog.conditions.${condition}`)}`}
         >
           <ChipGroup
             label={t('item.condition')}

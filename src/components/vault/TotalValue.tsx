@@ -13,7 +13,7 @@ interface TotalValueProps {
 const TotalValue: FC<TotalValueProps> = ({ title, note, totalEur }) => {
   const formatter = useFormatter();
   return (
-    <View accessible>
+    <View accessible role="group" testID="total-value">
       <View style={styles.captions}>
         <AppText variant="caption" color="textSecondary">
           {title}

@@ -8,7 +8,7 @@ import { SPACING } from '../../theme';
 import type { VaultHistory } from '../../types/vault';
 import BreakdownRow from './BreakdownRow';
 
-const MARK_ICON_SIZE = 12;
+const MARK_ICON_SIZE = 13;
 
 interface ChangeBreakdownProps {
   history: VaultHistory;

@@ -1,11 +1,13 @@
 import type { FC } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import ChipGroup from '../../../components/forms/ChipGroup';
 import Field from '../../../components/forms/Field';
 import GradingFields from '../../../components/vault/GradingFields';
 import { getTier, parseTier } from '../../../domain/grading';
 import { formatFinish } from '../../../i18n/catalogLabels';
+import { SPACING } from '../../../theme';
 import type { CatalogEntry } from '../../../types/catalog';
 import type { ItemFormValues } from './itemFormValues';
 import { useCardQuery } from './useCardQuery';
@@ -23,7 +25,7 @@ const PrintingFields: FC<PrintingFieldsProps> = ({ control, entry }) => {
   const finish = useController({ control, name: 'finish' }).field;
   const refId = useController({ control, name: 'refId' }).field;
   return (
-    <>
+    <View style={styles.fields}>
       <GradingFields
         value={parseTier(tier.value)}
         onChange={grading => tier.onChange(getTier(grading))}
@@ -54,8 +56,12 @@ const PrintingFields: FC<PrintingFieldsProps> = ({ control, entry }) => {
           />
         </Field>
       )}
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.sm },
+});
 
 export default PrintingFields;

@@ -1,0 +1,45 @@
+import { createStore } from '../../src/store/createStore';
+import {
+  DEFAULT_LIST_QUERY,
+  MAX_REFETCHED_PAGE_COUNT,
+  selectListedItem,
+  vaultApi,
+} from '../../src/store/vaultApi';
+import { createMemoryServices } from '../support/memoryServices';
+import { API_URL, mockServer } from '../support/mockServer';
+
+const { listVaultItems } = vaultApi.endpoints;
+
+jest.useFakeTimers();
+
+/** Each page has one item, whose id is the page's index. */
+async function loadPages(pageCount: number) {
+  const requests = mockServer(({ params }) => {
+    const pageIndex = Number(params.cursor);
+    const items = [{ id: String(pageIndex) }];
+    return { status: 200, data: { items, nextCursor: String(pageIndex + 1) } };
+  });
+  const store = await createStore(createMemoryServices(API_URL));
+  await store.dispatch(listVaultItems.initiate(DEFAULT_LIST_QUERY));
+  for (let pageIndex = 1; pageIndex < pageCount; pageIndex++) {
+    await store.dispatch(
+      listVaultItems.initiate(DEFAULT_LIST_QUERY, { direction: 'forward' }),
+    );
+  }
+  return { store, requests };
+}
+
+test('scrolling keeps every loaded page', async () => {
+  const { store } = await loadPages(40);
+
+  expect(selectListedItem(store.getState(), '39')).toEqual({ id: '39' });
+});
+
+test('a refetch after a long scroll requests only the first pages', async () => {
+  const { store, requests } = await loadPages(40);
+
+  store.dispatch(vaultApi.util.invalidateTags(['Vault']));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(requests).toHaveLength(40 + MAX_REFETCHED_PAGE_COUNT);
+});
