@@ -96,6 +96,7 @@ export const SAMPLE_CARDS: SampleCard[] = CARD_ROWS.map(row => {
   const subject = getSubject(row.subject);
   return {
     ...subject,
+    parts: row.alternateParts ?? subject.parts,
     id: `${row.set}-${row.number}`,
     localId: row.number,
     set: SETS[row.set],

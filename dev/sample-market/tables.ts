@@ -46,5 +46,9 @@ export const CARD_ROWS = readTable(
     finishes: wordListSchema.pipe(z.enum(FINISHES).array()),
     basePriceEur: z.string().transform(text => (text ? Number(text) : null)),
     hasImage: z.stringbool(),
+    // A full-art card has a pose of its own, so that it is not matched to the regular card.
+    alternateParts: z
+      .string()
+      .transform(text => (text ? text.split(' ') : null)),
   }),
 );
