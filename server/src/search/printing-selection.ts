@@ -1,6 +1,6 @@
 import type { CardLanguage } from '../catalog/catalog-entry.dto';
 import { splitRefId } from '../catalog/ref-id';
-import { SEARCH_FIELDS } from './search-fields';
+import { FIELD_KINDS, SEARCH_FIELDS } from './search-fields';
 import type { PostingList, SearchIndex, TokenMatches } from './search-index';
 import { MATCH_QUALITY } from './term-matching';
 
@@ -48,7 +48,7 @@ function findMatchedLists(
     .map(({ list }) => list);
 }
 
-/** Selects the language that the query names, else that it is typed in, else the preferred one. */
+/** In order of precedence: the language named, that of the typed name, of the set, the preferred. */
 function selectLanguage(
   languages: CardLanguage[],
   matchedLists: PostingList[],
@@ -57,15 +57,18 @@ function selectLanguage(
   const namedLanguage = matchedLists.find(
     list => list.field === SEARCH_FIELDS.language,
   )?.language;
-  const getScore = (language: CardLanguage): number =>
-    matchedLists
-      .filter(list => list.language === language)
-      .reduce((sum, list) => sum + list.field.weight, 0);
+  const countMatches = (language: CardLanguage, fieldKind: number): number =>
+    matchedLists.filter(
+      list => list.language === language && list.field.kind === fieldKind,
+    ).length;
   const getPreference = (language: CardLanguage): number =>
     ['en', preferredLanguage].lastIndexOf(language);
   const [bestLanguage] = languages.toSorted(
     (first, second) =>
-      getScore(second) - getScore(first) ||
+      countMatches(second, FIELD_KINDS.name) -
+        countMatches(first, FIELD_KINDS.name) ||
+      countMatches(second, FIELD_KINDS.other) -
+        countMatches(first, FIELD_KINDS.other) ||
       getPreference(second) - getPreference(first),
   );
   return namedLanguage ?? bestLanguage;

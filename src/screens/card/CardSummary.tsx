@@ -59,7 +59,10 @@ const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
             </AppText>
           )}
           {price?.change7d && (
-            <ChangeText {...price.change7d} period={t('card.inSevenDays')} />
+            <ChangeText
+              percent={price.change7d.percent}
+              period={t('card.inSevenDays')}
+            />
           )}
           {price && !price.change7d && (
             <AppText variant="caption" color="textSecondary">
