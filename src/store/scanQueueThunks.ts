@@ -23,8 +23,8 @@ function updateRemainingScans(remainingScans: number | null): AppThunk {
   };
 }
 
-/** Uploads the entry's frame, or polls if the server has it. Resolves to null if the frame is lost. */
-function requestScan(entry: StackEntry): AppThunk<Scan | null> {
+/** Uploads the entry's frame, or polls if the server has it. */
+function requestScan(entry: StackEntry): AppThunk<Scan> {
   return async (_dispatch, _getState, { apiClient, services }) => {
     if (entry.scanId) {
       await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
@@ -32,7 +32,7 @@ function requestScan(entry: StackEntry): AppThunk<Scan | null> {
     }
     const file = await services.imageStore.load(entry.id);
     if (!file) {
-      return null;
+      throw new Error(`The ImageStore has no frame for key "${entry.id}".`);
     }
     return apiClient.sendRequest<Scan>({
       url: '/scans',
@@ -49,10 +49,6 @@ function advanceEntry(entry: StackEntry): AppThunk<boolean> {
     const entryId = entry.id;
     try {
       const scan = await dispatch(requestScan(entry));
-      if (!scan) {
-        dispatch(scanFailed({ entryId, refusal: null }));
-        return true;
-      }
       dispatch(scanReceived({ entryId, scan }));
       await dispatch(updateRemainingScans(scan.remainingScans));
       return !scan.isOverLimit;
@@ -62,6 +58,11 @@ function advanceEntry(entry: StackEntry): AppThunk<boolean> {
         dispatch(queuePaused('limit'));
         await dispatch(updateRemainingScans(0));
         return false;
+      }
+      // An error on the device, such as an unreadable file, must not block the later frames.
+      if (failure.code === 'unexpected') {
+        dispatch(scanFailed({ entryId, refusal: null }));
+        return true;
       }
       // After a 401, the frame waits for the same user to sign in again.
       if (isTransientFailure(failure) || failure.statusCode === 401) {

@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { groupDuplicates, toNewItem } from '../domain/scanStack';
 import type { LocalFile } from '../services/Files';
 import type { ScannedCard, ScannedCardQuery } from '../types/scan';
+import type { VaultWrite } from '../types/vault';
 import { type SubmitResult, submitVaultWrite } from './outboxThunks';
 import type { AppThunk } from './rootReducer';
 import { flushScanQueue } from './scanQueueThunks';
@@ -47,15 +48,19 @@ export function removeStackEntries(entryIds: string[]): AppThunk {
   };
 }
 
-/** Moves every entry that has a card to the vault. A refusal rejects and leaves them in the stack. */
-export function addStackToVault(acquiredAt: string): AppThunk<SubmitResult> {
+/** Submits `write`, which takes `entryIds` out of the stack. A refusal rejects and puts them back. */
+export function submitStackWrite(
+  write: VaultWrite,
+  entryIds: string[],
+): AppThunk<SubmitResult> {
   return async (dispatch, getState) => {
-    const entries = selectStackEntries(getState()).filter(entry => entry.card);
-    const entryIds = entries.map(entry => entry.id);
-    const items = groupDuplicates(entries).map(group =>
-      toNewItem(group, acquiredAt),
+    const entries = selectStackEntries(getState()).filter(entry =>
+      entryIds.includes(entry.id),
     );
-    const submission = dispatch(submitVaultWrite({ type: 'add', items }));
+    const submission = dispatch(submitVaultWrite(write));
+    if (entries.length === 0) {
+      return submission;
+    }
     // The outbox holds the cards now. Left in the stack, they could be added twice after a restart.
     dispatch(entriesRemoved(entryIds));
     try {
@@ -66,5 +71,17 @@ export function addStackToVault(acquiredAt: string): AppThunk<SubmitResult> {
       dispatch(entriesAdded(entries));
       throw refusal;
     }
+  };
+}
+
+/** Moves every entry that has a card to the vault. */
+export function addStackToVault(acquiredAt: string): AppThunk<SubmitResult> {
+  return (dispatch, getState) => {
+    const entries = selectStackEntries(getState()).filter(entry => entry.card);
+    const entryIds = entries.map(entry => entry.id);
+    const items = groupDuplicates(entries).map(group =>
+      toNewItem(group, acquiredAt),
+    );
+    return dispatch(submitStackWrite({ type: 'add', items }, entryIds));
   };
 }

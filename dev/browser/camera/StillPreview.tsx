@@ -1,6 +1,8 @@
-import { type FC, useImperativeHandle, useRef } from 'react';
+import { type FC, useEffect, useImperativeHandle, useRef } from 'react';
 import type { CameraPreviewProps } from '../../../src/services/Camera';
 import { encodeUploadImage } from '../services/blobFiles';
+import { isSampleUrl } from './cameraSource';
+import { trackGuide } from './guideTracking';
 
 interface StillPreviewProps extends CameraPreviewProps {
   imageUrl: string;
@@ -13,6 +15,12 @@ const StillPreview: FC<StillPreviewProps> = ({
   onError,
 }) => {
   const imageRef = useRef<HTMLImageElement>(null);
+  const isSample = isSampleUrl(imageUrl);
+
+  useEffect(
+    () => (isSample ? trackGuide(imageRef.current!) : undefined),
+    [isSample, imageUrl],
+  );
 
   useImperativeHandle(ref, () => ({
     async captureFrame() {
@@ -27,7 +35,7 @@ const StillPreview: FC<StillPreviewProps> = ({
       // A new element for each image keeps a capture in progress on its own image.
       key={imageUrl}
       ref={imageRef}
-      className="camera-preview"
+      className={isSample ? 'camera-sample' : 'camera-preview'}
       alt=""
       src={imageUrl}
       onLoad={() => onReady({ hasTorch: true })}

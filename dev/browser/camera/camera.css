@@ -6,7 +6,22 @@
   object-fit: cover;
 }
 
-.camera[data-torch='true'] .camera-preview {
+.camera {
+  overflow: hidden;
+  background: #2c2017;
+}
+
+/* The edges fade into the background wherever the photo does not fill the preview. */
+.camera-sample {
+  position: absolute;
+  left: 50%;
+  transform: translateX(-50%);
+  mask:
+    linear-gradient(to right, #0000, #000 18% 82%, #0000) intersect,
+    linear-gradient(#0000, #000 18% 82%, #0000);
+}
+
+.camera[data-torch='true'] {
   filter: brightness(1.25);
 }
 

@@ -38,10 +38,13 @@ export function subscribeToSource(listener: () => void): () => void {
 }
 
 export function setImageUrl(url: string | null): void {
+  const isPermissionAffected = imageUrl === null || url === null;
   imageUrl = url;
   listeners.forEach(listener => listener());
-  // As on a return from a phone's settings, this makes the app check its permission again.
-  document.dispatchEvent(new Event('visibilitychange'));
+  if (isPermissionAffected) {
+    // As on a return from a phone's settings, this makes the app check its permission again.
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
 }
 
 export function showNextSample(): void {

@@ -23,12 +23,14 @@ export async function encodeUploadImage(
   height: number,
 ): Promise<LocalFile> {
   const scale = Math.min(1, MAX_UPLOAD_DIMENSION / Math.max(width, height));
-  const canvas = new OffscreenCanvas(width * scale, height * scale);
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: width * scale,
+    height: height * scale,
+  });
   const context = canvas.getContext('2d')!;
   context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return toLocalFile(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
-    'image.jpg',
-  );
+  // `toBlob` waits for idle time, which can take a second.
+  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+  return toLocalFile(await response.blob(), 'image.jpg');
 }

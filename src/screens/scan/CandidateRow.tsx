@@ -6,15 +6,21 @@ import PriceLabel from '../../components/prices/PriceLabel';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatPriceAmount } from '../../i18n/priceLabels';
+import type { TextVariant } from '../../theme';
 import type { ScannedCard } from '../../types/scan';
 
 interface CandidateRowProps {
   entryId: string;
   card: ScannedCard;
+  priceVariant?: TextVariant;
 }
 
 /** A candidate with its price. It opens Card detail. */
-const CandidateRow: FC<CandidateRowProps> = ({ entryId, card }) => {
+const CandidateRow: FC<CandidateRowProps> = ({
+  entryId,
+  card,
+  priceVariant,
+}) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useStackNavigation();
@@ -26,7 +32,7 @@ const CandidateRow: FC<CandidateRowProps> = ({ entryId, card }) => {
       tier={tier === 'raw_NM' ? null : tier}
       trailing={
         <>
-          <PriceLabel price={card.price} />
+          <PriceLabel price={card.price} variant={priceVariant} />
           {rawPrice && (
             <AppText variant="caption" color="textSecondary">
               {t('scan.rawPrice', {

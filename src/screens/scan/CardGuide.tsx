@@ -12,7 +12,7 @@ const CardGuide: FC = () => {
 
   return (
     <View onLayout={handleLayout} style={styles.space}>
-      {width > 0 && <View style={[styles.outline, { width }]} />}
+      <View testID="card-guide" style={[styles.outline, { width }]} />
     </View>
   );
 };

@@ -6,6 +6,7 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import { SPACING } from '../../theme';
 import type { StackEntry } from '../../types/scan';
+import TierChip from './TierChip';
 import { useEntryStatus } from './useEntryStatus';
 import { useRemoveEntries } from './useRemoveEntries';
 
@@ -20,14 +21,10 @@ const EntryHeader: FC<EntryHeaderProps> = ({ entry }) => {
   return (
     <View style={styles.header}>
       <Icon {...icon} size={18} />
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="captionStrong"
-        style={styles.title}
-      >
+      <AppText role="heading" variant="captionStrong" style={styles.title}>
         {title}
       </AppText>
+      {entry.card && <TierChip entryId={entry.id} card={entry.card} />}
       <IconButton
         icon="trash-can-outline"
         label={t('scan.remove')}
@@ -41,7 +38,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
     marginRight: -SPACING.sm,
   },
   title: { flex: 1 },

@@ -6,6 +6,7 @@ import EntryActions from './EntryActions';
 import EntryHeader from './EntryHeader';
 import EntryResult from './EntryResult';
 import StackStrip from './StackStrip';
+import { useResultAnnouncement } from './useResultAnnouncement';
 
 interface ResultPanelProps {
   entries: StackEntry[];
@@ -24,6 +25,7 @@ const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
       ? entries.find(({ id }) => id === selection.entryId)
       : undefined;
   const entry = selectedEntry ?? newestEntry;
+  useResultAnnouncement(newestEntry);
 
   return (
     <View style={styles.panel}>
@@ -31,6 +33,7 @@ const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
       <ScrollView
         key={entry.id}
         persistentScrollbar
+        style={styles.scrollView}
         contentContainerStyle={styles.result}
       >
         <EntryResult entry={entry} />
@@ -50,14 +53,15 @@ const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
 const useStyles = createThemedStyles(colors => ({
   // A fixed height keeps the guide and the shutter still from one card to the next.
   panel: {
-    height: '44%',
-    minHeight: 300,
+    height: '45%',
+    minHeight: 304,
     paddingHorizontal: SPACING.lg,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  result: { flexGrow: 1 },
+  scrollView: { marginHorizontal: -SPACING.lg },
+  result: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 }));
 
 export default ResultPanel;

@@ -1,4 +1,4 @@
-import { type FC, useState } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -8,6 +8,7 @@ import EmptyState from '../../components/states/EmptyState';
 import LoadingState from '../../components/states/LoadingState';
 import { summarizeStack } from '../../domain/scanStack';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -27,7 +28,6 @@ const ReviewStackScreen: FC<StackScreenProps<'ReviewStack'>> = ({
   const showToast = useToast();
   const today = useToday();
   const entries = useAppSelector(selectStackEntries);
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { cardCount } = summarizeStack(entries);
 
   const addAll = useAsyncAction(async () => {
@@ -42,10 +42,9 @@ const ReviewStackScreen: FC<StackScreenProps<'ReviewStack'>> = ({
     }
   });
 
-  const handleClear = (): void => {
-    setIsConfirmingClear(false);
-    void dispatch(removeStackEntries(entries.map(entry => entry.id)));
-  };
+  const clearStack = useConfirmation(() =>
+    dispatch(removeStackEntries(entries.map(entry => entry.id))),
+  );
 
   if (addAll.isPending) {
     return (
@@ -62,7 +61,7 @@ const ReviewStackScreen: FC<StackScreenProps<'ReviewStack'>> = ({
           <IconButton
             icon="delete-sweep-outline"
             label={t('scan.review.clear')}
-            onPress={() => setIsConfirmingClear(true)}
+            onPress={clearStack.openDialog}
           />
         )
       }
@@ -90,13 +89,11 @@ const ReviewStackScreen: FC<StackScreenProps<'ReviewStack'>> = ({
         </EmptyState>
       )}
       <ConfirmDialog
-        isVisible={isConfirmingClear}
+        {...clearStack.dialogProps}
         title={t('scan.review.clearTitle')}
         message={t('scan.review.clearMessage')}
         confirmLabel={t('scan.review.clear')}
         isDestructive
-        onConfirm={handleClear}
-        onCancel={() => setIsConfirmingClear(false)}
       />
     </Screen>
   );

@@ -3,16 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import ChipGroup from '../../components/forms/ChipGroup';
-import SelectChip from '../../components/forms/SelectChip';
-import {
-  CONDITIONS,
-  getTier,
-  GRADERS,
-  GRADES_BY_GRADER,
-} from '../../domain/grading';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatFinish, formatTier } from '../../i18n/catalogLabels';
+import { formatFinish } from '../../i18n/catalogLabels';
 import { formatPriceSource } from '../../i18n/priceLabels';
 import { useAppDispatch } from '../../store/hooks';
 import { correctEntry } from '../../store/scanStackThunks';
@@ -20,19 +13,12 @@ import { SPACING } from '../../theme';
 import type { ScannedCard, ScannedCardQuery } from '../../types/scan';
 import CandidateRow from './CandidateRow';
 
-const CARD_TIERS = [
-  ...CONDITIONS.map(condition => getTier({ condition })),
-  ...GRADERS.flatMap(grader =>
-    GRADES_BY_GRADER[grader].map(grade => getTier({ grader, grade })),
-  ),
-];
-
 interface SelectedCardProps {
   entryId: string;
   card: ScannedCard;
 }
 
-/** An entry's card, with chips that change its finish, language and tier. */
+/** An entry's card, with chips that change its finish and language. */
 const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -47,7 +33,7 @@ const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
       aria-busy={correct.isPending}
       style={correct.isPending && styles.pending}
     >
-      <CandidateRow entryId={entryId} card={card} />
+      <CandidateRow entryId={entryId} card={card} priceVariant="title" />
       {price && (
         <AppText variant="footnote" color="textSecondary">
           {formatPriceSource(t, formatter, price)}
@@ -55,8 +41,8 @@ const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
       )}
       <ScrollView
         horizontal
-        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        style={styles.chipRow}
         contentContainerStyle={styles.chips}
       >
         {entry.finishes.length > 1 && (
@@ -81,15 +67,6 @@ const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
             onChange={value => correct.run({ refId: value })}
           />
         )}
-        <SelectChip
-          label={t('scan.tier')}
-          options={CARD_TIERS.map(value => ({
-            value,
-            label: formatTier(t, value),
-          }))}
-          value={tier}
-          onChange={value => correct.run({ tier: value })}
-        />
       </ScrollView>
     </View>
   );
@@ -97,7 +74,9 @@ const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
 
 const styles = StyleSheet.create({
   pending: { opacity: 0.6 },
-  chips: { gap: SPACING.lg },
+  // The chips scroll under the parent's padding, up to its edge.
+  chipRow: { marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
 });
 
 export default SelectedCard;

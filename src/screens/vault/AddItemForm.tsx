@@ -7,8 +7,6 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useToday } from '../../hooks/useToday';
-import { useAppDispatch } from '../../store/hooks';
-import { removeStackEntries } from '../../store/scanStackThunks';
 import type { CatalogEntry } from '../../types/catalog';
 import type { CatalogSelection } from '../../types/routes';
 import DisposalFields from './form/DisposalFields';
@@ -31,7 +29,6 @@ interface AddItemFormProps {
 
 const AddItemForm: FC<AddItemFormProps> = ({ entry, selection }) => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const today = useToday();
   const action = useWriteAndClose();
   const { control, handleSubmit, setValue } = useForm<ItemFormValues>({
@@ -43,17 +40,12 @@ const AddItemForm: FC<AddItemFormProps> = ({ entry, selection }) => {
   });
   const printingEntry = usePrintingEntry(entry, refId);
 
-  const handleStored = (): void => {
-    if (selection.stackEntryId) {
-      void dispatch(removeStackEntries([selection.stackEntryId]));
-    }
-  };
   const handleAdd = (values: ItemFormValues): Promise<void> => {
     const fields = { ...toPurchaseFields(values), openedAt };
     return action.run({
       write: { type: 'add', items: [{ entry: printingEntry, fields }] },
       successMessage: t('item.added'),
-      onStored: handleStored,
+      stackEntryIds: selection.stackEntryId ? [selection.stackEntryId] : [],
     });
   };
   const handleOpenedChange = (isOpened: boolean): void =>

@@ -8,7 +8,8 @@ import {
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useToast } from '../../../hooks/useToast';
 import { useAppDispatch } from '../../../store/hooks';
-import { submitVaultWrite, undoVaultWrite } from '../../../store/outboxThunks';
+import { undoVaultWrite } from '../../../store/outboxThunks';
+import { submitStackWrite } from '../../../store/scanStackThunks';
 import type { VaultWrite } from '../../../types/vault';
 
 interface Submission {
@@ -16,7 +17,8 @@ interface Submission {
   successMessage: string;
   /** Adds an Undo button to the toast. */
   inverseWrite?: VaultWrite;
-  onStored?(): void;
+  /** The scanned cards that the write takes out of the scan stack. */
+  stackEntryIds?: string[];
 }
 
 export interface WriteAction extends AsyncAction<[Submission]> {
@@ -33,9 +35,15 @@ export function useWriteAndClose(): WriteAction {
   const [isStored, setIsStored] = useState(false);
 
   const action = useAsyncAction(async (submission: Submission) => {
-    const { write, successMessage, inverseWrite, onStored } = submission;
-    const { key, isSent } = await dispatch(submitVaultWrite(write));
-    onStored?.();
+    const {
+      write,
+      successMessage,
+      inverseWrite,
+      stackEntryIds = [],
+    } = submission;
+    const { key, isSent } = await dispatch(
+      submitStackWrite(write, stackEntryIds),
+    );
     showToast({
       message: isSent ? successMessage : t('outbox.queued'),
       action: inverseWrite && {
