@@ -24,6 +24,10 @@ export class Market {
   @Column('boolean')
   usesHoloFields!: boolean;
 
+  /** The card's finishes or fields change if a guide gives this product a `low-holo`. */
+  @Column('boolean')
+  awaitsReverseListing!: boolean;
+
   /** A first edition whose Cardmarket product also covers another print. */
   @Column('boolean')
   isSharedFirstEdition!: boolean;

@@ -6,7 +6,7 @@ import { updateCsvSeries } from './series/csv-series-update';
 import { updateGuideSeries } from './series/guide-series-update';
 
 async function addRevisions({ database, changes }: LoadContext): Promise<void> {
-  if (changes.hasCatalogChanged || changes.haveImagesChanged) {
+  if (changes.hasCatalogChanged || changes.hasCatalogAdditions) {
     await database.query(
       'INSERT INTO catalog_revisions SELECT coalesce(max(revision), 0) + 1 FROM catalog_revisions',
     );

@@ -152,7 +152,7 @@ export async function loadImages(
     CatalogImage,
     images,
   );
-  context.changes.haveImagesChanged = report.changedRowCount > 0;
+  context.changes.hasCatalogAdditions ||= report.changedRowCount > 0;
   if (report.changedRowCount + report.skippedRowCount === 0) {
     report.status = 'unchanged';
   }

@@ -5,8 +5,10 @@ import type { FileReport } from './load-report';
 
 /** What the files of a load changed, and so what must be derived again. */
 export class MarketChanges {
+  /** A card, set, finish or link changed, which can affect any day of any vault. */
   hasCatalogChanged = false;
-  haveImagesChanged = false;
+  /** An image or a new sealed product was stored, which affects no vault. */
+  hasCatalogAdditions = false;
   /** A product list or the operator's links changed. */
   haveProductsChanged = false;
   readonly guideDays = new Map<EpochDay, 'added' | 'replaced'>();

@@ -18,7 +18,7 @@ export class FileReport {
   rowCount = 0;
   changedRowCount = 0;
   skippedRowCount = 0;
-  /** Rows that are stored, but whose card or finish the catalog lacks. */
+  /** Rows that are stored, but whose card, finish or product is unknown. */
   pendingRowCount = 0;
   /** The first skipped rows, then the first pending ones. */
   readonly problems: RowProblem[] = [];

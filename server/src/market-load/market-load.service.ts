@@ -20,7 +20,8 @@ import { type DoubtfulLink, listDoubtfulLinks } from './linking/doubtful-links';
 import { queryLinkedCatalog } from './linking/linked-catalog';
 import { type LoadContext, MarketChanges } from './load-context';
 import type { LoadReport } from './load-report';
-import { loadTextFiles, reportPendingRows } from './text-file-load';
+import { reportPendingRows } from './pending-rows';
+import { loadTextFiles } from './text-file-load';
 
 export interface LoadOptions {
   /** Reports what would change, and stores nothing. */

@@ -1,12 +1,9 @@
 import { InputError } from '../common/input-error';
-import { PRICECHARTING_KEY_PREFIX } from '../prices/price-layer';
 import { type MarketFile, readMarketText } from './files/market-files';
 import { findFileLoader } from './formats/file-formats';
 import type { FileContext, FileLoader, LoadContext } from './load-context';
 import { FileReport } from './load-report';
 import { LoadedFile } from './loaded-file.entity';
-
-const MAX_LISTED_PENDING_ROWS = 10;
 
 /** Compressing a file does not make it another file. */
 function getStoredPath(file: MarketFile): string {
@@ -78,40 +75,4 @@ export async function loadTextFiles(
     }
   }
   return reports;
-}
-
-/** Adds to `reports` the stored rows that price nothing yet, since their card or finish is unknown. */
-export async function reportPendingRows(
-  reports: readonly FileReport[],
-  { database }: LoadContext,
-): Promise<void> {
-  for (const report of reports) {
-    if (report.fileId === null || !/\.csv/i.test(report.name)) {
-      continue;
-    }
-    const rows = await database.query<{
-      line: number;
-      marketKey: string;
-      finish: string;
-      rowCount: number;
-    }>(
-      `SELECT line, market_key AS "marketKey", finish, count(*) OVER () AS "rowCount"
-       FROM (
-         SELECT file_id, line, market_key, finish FROM price_points
-         UNION ALL SELECT file_id, line, market_key, finish FROM market_sales
-         UNION ALL SELECT file_id, line, market_key, finish FROM operator_links
-       ) AS stored
-       WHERE file_id = $1 AND NOT starts_with(market_key, $2) AND NOT EXISTS (
-         SELECT FROM markets WHERE market_key = stored.market_key AND stored.finish IN (finish, ''))
-       ORDER BY line LIMIT ${MAX_LISTED_PENDING_ROWS}`,
-      [report.fileId, PRICECHARTING_KEY_PREFIX],
-    );
-    for (const { line, marketKey, finish, rowCount } of rows) {
-      report.pendingRowCount = rowCount;
-      report.problems.push({
-        location: `line ${line}`,
-        message: `The catalog has no ${marketKey}${finish && ` with finish "${finish}"`}. The row is kept until it does.`,
-      });
-    }
-  }
 }

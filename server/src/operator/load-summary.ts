@@ -6,7 +6,7 @@ function formatFile(file: FileReport, changeVerb: string): string[] {
     `${file.changedRowCount} ${changeVerb}`,
     ...(file.skippedRowCount > 0 ? [`${file.skippedRowCount} skipped`] : []),
     ...(file.pendingRowCount > 0
-      ? [`${file.pendingRowCount} kept for an unknown card or finish`]
+      ? [`${file.pendingRowCount} kept but not in use`]
       : []),
   ];
   const unlistedCount =

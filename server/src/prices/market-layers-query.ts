@@ -31,6 +31,8 @@ export interface MarketLayers {
   layers: SeriesLayer[];
 }
 
+// `normal` is always the default of a card that has it. It is also the placeholder finish, so a copy
+// saved under it keeps its price when a later catalog shows that the card's only print is holo.
 function queryMarkets(
   database: Database,
   targets: readonly PriceTarget[],
@@ -41,8 +43,11 @@ function queryMarkets(
         WHERE product_id = cardmarket_id AND field = CASE WHEN uses_holo_fields
           THEN ${GUIDE_FIELDS.holoTrend} ELSE ${GUIDE_FIELDS.trend} END) AS "guideSteps"
      FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS requested (market_key, finish, ordinal)
-     JOIN markets ON markets.market_key = requested.market_key
-       AND (markets.finish = requested.finish OR (requested.finish = '' AND finish_index = 0))`,
+     CROSS JOIN LATERAL (
+       SELECT * FROM markets WHERE market_key = requested.market_key
+         AND (finish = requested.finish OR (finish_index = 0 AND requested.finish IN ('', 'normal')))
+       LIMIT 1
+     ) AS markets`,
     [
       targets.map(target => getMarketKey(target.refId)),
       targets.map(target => target.finish ?? NO_FINISH),

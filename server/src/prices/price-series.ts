@@ -36,7 +36,10 @@ export interface PriceSeries {
 }
 
 /** Returns the index of the step in effect on `day`, or -1 before the first price. */
-export function findStepIndex(series: PriceSeries, day: EpochDay): number {
+export function findStepIndex(
+  series: { days: ArrayLike<EpochDay> },
+  day: EpochDay,
+): number {
   let low = 0;
   let high = series.days.length;
   while (low < high) {

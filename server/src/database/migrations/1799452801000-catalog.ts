@@ -56,6 +56,7 @@ export class Catalog1799452801000 implements MigrationInterface {
         finish_index integer NOT NULL,
         cardmarket_id integer,
         uses_holo_fields boolean NOT NULL,
+        awaits_reverse_listing boolean NOT NULL,
         is_shared_first_edition boolean NOT NULL,
         tcgplayer_id integer,
         pricecharting_id integer,

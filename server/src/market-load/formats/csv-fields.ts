@@ -166,7 +166,16 @@ export function parseMarketFields(
   };
 }
 
-export interface ConvertedAmounts {
+function checkCurrencySymbol(amountText: string, currency: string): void {
+  const [symbol] = /\p{Sc}/u.exec(amountText) ?? [];
+  if (symbol && (symbol === '€') !== (currency === 'EUR')) {
+    throw new InputError(
+      `${quoteValue(amountText)} is not an amount in ${currency}.`,
+    );
+  }
+}
+
+interface ConvertedAmounts {
   /** One for each column. Null where the row gives no price. */
   cents: (Cents | null)[];
   originalAmounts: string;
@@ -184,6 +193,9 @@ export async function createAmountReader(
 ): Promise<AmountReader> {
   const converter = await context.getConverter();
   return (row, columnNames, { currency, date }) => {
+    columnNames.forEach(name =>
+      row.parseCell(name, text => checkCurrencySymbol(text, currency)),
+    );
     const amounts = columnNames.map(name => row.getAmount(name));
     const convertAmount = (amount: string): Cents | null => {
       const cents = converter.convertToCents(amount, currency, date);

@@ -21,7 +21,7 @@ import {
 } from './csv-fields';
 import { storePricePoints } from './csv-storage';
 
-const REQUIRED_COLUMNS = ['id', 'console-name', 'product-name'];
+const REQUIRED_COLUMNS = ['id', 'console-name', 'product-name', 'loose-price'];
 
 // The guide reuses its video game columns for grades.
 const TIER_BY_COLUMN = {

@@ -5,20 +5,13 @@ import type { FinishLink, LinkCard } from './link-card';
 /** Sellers list such cards as reverse by mistake. None was printed as one. */
 const RARITY_WITHOUT_REVERSE = /ultra|secret/i;
 
-/** Adds a reverse finish to a card with only placeholder variants if Cardmarket lists one. */
-function addListedReverse(
-  card: LinkCard,
-  reverseProductIds: ReadonlySet<number | null>,
-): FinishLink[] {
-  const [defaultLink] = card.links;
-  const gainsReverse =
+/** Placeholder variants say nothing about a reverse print, so Cardmarket's listings decide. */
+function canGainReverse(card: LinkCard): boolean {
+  return (
     card.hasOnlyPlaceholders &&
-    reverseProductIds.has(defaultLink.productId) &&
     !RARITY_WITHOUT_REVERSE.test(card.rarity ?? '') &&
-    !card.links.some(link => isReverseFinish(link.finish));
-  return gainsReverse
-    ? [...card.links, { ...defaultLink, finish: 'reverse' }]
-    : card.links;
+    !card.links.some(link => isReverseFinish(link.finish))
+  );
 }
 
 /** Returns the markets of a linked card. `reverseProductIds` have a `low-holo` in some guide. */
@@ -26,7 +19,11 @@ export function createCardMarkets(
   card: LinkCard,
   reverseProductIds: ReadonlySet<number | null>,
 ): Market[] {
-  const links = addListedReverse(card, reverseProductIds);
+  const [defaultLink] = card.links;
+  const links =
+    canGainReverse(card) && reverseProductIds.has(defaultLink.productId)
+      ? [...card.links, { ...defaultLink, finish: 'reverse' }]
+      : card.links;
   return links.map((link, finishIndex) => {
     const { finish, productId } = link;
     const isReverse = isReverseFinish(finish);
@@ -45,16 +42,23 @@ export function createCardMarkets(
         link.isOperatorLink ||
         isBaseFinish(finish) ||
         isFirstEdition(finish));
+    const isListedAsReverse = reverseProductIds.has(productId);
+    // A reverse print that has its product to itself can be listed under the plain fields.
+    const usesHoloFields =
+      isPriced &&
+      isReverse &&
+      (isListedAsReverse ||
+        sharingLinks.some(other => !isReverseFinish(other.finish)));
     return {
       marketKey: card.marketKey,
       finish,
       finishIndex,
       cardmarketId: isPriced ? productId : null,
-      usesHoloFields:
+      usesHoloFields,
+      awaitsReverseListing:
         isPriced &&
-        isReverse &&
-        (reverseProductIds.has(productId) ||
-          sharingLinks.some(other => !isReverseFinish(other.finish))),
+        !isListedAsReverse &&
+        (isReverse ? !usesHoloFields : canGainReverse(card)),
       isSharedFirstEdition:
         isPriced && isFirstEdition(finish) && sharingLinks.length > 0,
       tcgplayerId: link.tcgplayerId,

@@ -29,6 +29,10 @@ export async function queryLinkedCatalog(
     order: { fileModifiedAt: 'ASC', line: 'ASC' },
   });
   const index = new ProductIndex(products, cards, sets);
-  linkCardmarketProducts(cards, index, operatorLinks);
+  linkCardmarketProducts(
+    cards,
+    index,
+    operatorLinks.filter(link => !index.isSealedProduct(link.productId)),
+  );
   return { cards, sets, products, index };
 }

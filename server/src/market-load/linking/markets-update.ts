@@ -50,6 +50,8 @@ export async function updateMarkets({
     sets,
     index.expansionBySetKey,
   );
+  const addedProductCount =
+    sealedProducts.length - (await database.manager.count(SealedProduct));
   const changedProductCount = await upsertRows(
     database,
     SealedProduct,
@@ -77,6 +79,8 @@ export async function updateMarkets({
   );
   const changedMarketCount =
     deletedRows.length + (await upsertStagedRows(database, Market));
-  changes.hasCatalogChanged ||= changedMarketCount + changedProductCount > 0;
+  changes.hasCatalogAdditions ||= addedProductCount > 0;
+  changes.hasCatalogChanged ||=
+    Math.max(changedMarketCount, changedProductCount) > addedProductCount;
   return changedMarketCount;
 }

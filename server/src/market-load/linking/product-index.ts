@@ -1,5 +1,5 @@
 import type { CardSet } from '../../catalog/card-set.entity';
-import { groupBy } from '../../common/collections';
+import { getOnlyItem, groupBy } from '../../common/collections';
 import {
   CARDMARKET_CATEGORIES,
   type CardmarketProduct,
@@ -40,7 +40,13 @@ export class ProductIndex {
         );
       }
     }
-    for (const [setKey, setCards] of groupBy(cards, card => card.setKey)) {
+    const soleClaimants = [
+      ...groupBy(cards, card => card.links[0].productId).values(),
+    ].flatMap(claimants => getOnlyItem(claimants) ?? []);
+    for (const [setKey, setCards] of groupBy(
+      soleClaimants,
+      card => card.setKey,
+    )) {
       const expansionId = this.findMajorityExpansion(setCards);
       if (expansionId !== undefined) {
         this.expansionBySetKey.set(setKey, expansionId);
@@ -50,6 +56,14 @@ export class ProductIndex {
 
   findProduct(productId: number | null): CardmarketProduct | undefined {
     return productId === null ? undefined : this.productsById.get(productId);
+  }
+
+  isSealedProduct(productId: number | null): boolean {
+    const product = this.findProduct(productId);
+    return (
+      product !== undefined &&
+      product.categoryId !== CARDMARKET_CATEGORIES.single
+    );
   }
 
   /** Returns whether `product` can be `card`. Only English names can be compared. */

@@ -99,6 +99,7 @@ export function createSealedMarket({ refId }: SealedProduct): Market {
     finishIndex: 0,
     cardmarketId: Number(splitRefId(refId).id),
     usesHoloFields: false,
+    awaitsReverseListing: false,
     isSharedFirstEdition: false,
     tcgplayerId: null,
     pricechartingId: null,

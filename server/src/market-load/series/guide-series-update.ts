@@ -87,14 +87,12 @@ async function appendSteps(
     .map(series => series.productId);
 }
 
-/** Returns whether one of `productIds` prices a card that does not read its `-holo` fields yet. */
-async function hasUnusedReverseListing(
+async function isReverseListingAwaited(
   database: Database,
   productIds: readonly number[],
 ): Promise<boolean> {
   const rows = await database.query(
-    `SELECT FROM markets WHERE cardmarket_id = ANY($1)
-     GROUP BY cardmarket_id HAVING NOT bool_or(uses_holo_fields) LIMIT 1`,
+    'SELECT FROM markets WHERE cardmarket_id = ANY($1) AND awaits_reverse_listing LIMIT 1',
     [productIds],
   );
   return rows.length > 0;
@@ -126,7 +124,7 @@ export async function updateGuideSeries({
     const staleDays = days.slice(firstStaleIndex);
     if (staleDays.every(({ day }) => changes.guideDays.get(day) === 'added')) {
       const productIds = await appendSteps(database, segment, staleDays);
-      needsRelinking ||= await hasUnusedReverseListing(database, productIds);
+      needsRelinking ||= await isReverseListingAwaited(database, productIds);
     } else {
       await database.query('DELETE FROM guide_series WHERE segment = $1', [
         segment,

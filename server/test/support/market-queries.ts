@@ -1,0 +1,70 @@
+import { CatalogService } from '../../src/catalog/catalog.service';
+import { toCalendarDate } from '../../src/common/calendar';
+import { formatEuros } from '../../src/common/money';
+import { toPriceQuoteDto } from '../../src/prices/price-quote';
+import { PriceService } from '../../src/prices/price.service';
+import { getFallbackTiers, type Tier } from '../../src/prices/tier';
+import { setUpTestServer, type TestServer } from './test-server';
+
+interface ItemOptions {
+  finish?: string;
+  tier?: Tier;
+}
+
+const MARKET_TABLES =
+  `card_sets cards sealed_products markets catalog_images exchange_rates
+  price_guides guide_points guide_series price_points market_sales csv_series price_revisions
+  loaded_files cardmarket_products pricecharting_products operator_links`.split(
+    /\s+/,
+  );
+
+export async function clearMarket({ database }: TestServer) {
+  await database.manager.query(
+    MARKET_TABLES.map(name => `DELETE FROM ${name}`).join(';'),
+  );
+}
+
+function createTarget(refId: string, { finish, tier = 'raw_NM' }: ItemOptions) {
+  return { refId, finish: finish ?? null, tiers: getFallbackTiers(tier) };
+}
+
+/** Starts a server whose market is empty before each test, with functions that read prices. */
+export function setUpMarketServer() {
+  const server = setUpTestServer();
+  beforeEach(() => clearMarket(server));
+
+  async function getQuote(refId: string, options: ItemOptions = {}) {
+    const [quote] = await server.app
+      .get(PriceService)
+      .getQuotes([createTarget(refId, options)]);
+    return quote && toPriceQuoteDto(quote);
+  }
+
+  async function getSeries(refId: string, options: ItemOptions = {}) {
+    const [series] = await server.app
+      .get(PriceService)
+      .loadSeries([createTarget(refId, options)]);
+    return series;
+  }
+
+  return {
+    server,
+    getQuote,
+    getSeries,
+    getEntry: (refId: string) =>
+      server.app.get(CatalogService).findEntry(refId),
+
+    async getValue(refId: string, options?: ItemOptions) {
+      return (await getQuote(refId, options))?.valueEur ?? null;
+    },
+
+    /** Formats each step as `2026-08-22 10.00`, followed by ` new` if it is newly priced. */
+    async listSteps(refId: string, options?: ItemOptions) {
+      const series = await getSeries(refId, options);
+      return (series?.days ?? []).map(
+        (day, index) =>
+          `${toCalendarDate(day)} ${formatEuros(series!.cents[index])}${series!.isNewlyPriced[index] ? ' new' : ''}`,
+      );
+    },
+  };
+}
