@@ -1,6 +1,7 @@
 import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { CurrentProfile } from '../http/request-context';
+import { ManualTransaction } from '../http/write-transaction.interceptor';
 import { Profile } from '../profiles/profile.entity';
 import { AccountDeletionService } from './account-deletion.service';
 import { AccountDto, UpdateAccountDto } from './account.dto';
@@ -29,6 +30,7 @@ export class AccountController {
   }
 
   @Delete()
+  @ManualTransaction()
   @HttpCode(204)
   deleteAccount(@CurrentProfile() profile: Profile): Promise<void> {
     return this.deletion.deleteAccount(profile);

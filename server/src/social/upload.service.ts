@@ -7,6 +7,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { IS_VISIBLE_TO_VIEWER } from '../follows/visibility';
 import { JobHandler } from '../jobs/job-handler.decorator';
+import { JobQueue } from '../jobs/job-queue';
 import { UserFileStore } from '../media/user-file-store';
 import { ProfileService } from '../profiles/profile.service';
 import type { UploadDto } from './upload.dto';
@@ -14,6 +15,7 @@ import { Upload } from './upload.entity';
 
 export const MAX_UPLOAD_COUNT = 2000;
 const UNUSED_RETENTION_HOURS = 24;
+const DELETE_FILE_JOB = 'delete_upload_file';
 const URL_PREFIX = '/media/';
 
 // A SQL condition on a row of `uploads` joined to its owner's row of `profiles`.
@@ -40,6 +42,7 @@ export class UploadService {
   constructor(
     private readonly database: Database,
     private readonly profiles: ProfileService,
+    private readonly jobs: JobQueue,
     private readonly files: UserFileStore,
     private readonly clock: Clock,
   ) {}
@@ -104,8 +107,17 @@ export class UploadService {
       [parseUploadId(url)],
     );
     if (upload) {
-      await this.files.deleteFile(upload.ownerId, getFilePath(upload.id));
+      await this.jobs.enqueue(DELETE_FILE_JOB, {
+        profileId: upload.ownerId,
+        uploadId: upload.id,
+      });
     }
+  }
+
+  /** A job, so that the file stays if the row's deletion is rolled back. */
+  @JobHandler({ name: DELETE_FILE_JOB })
+  deleteFile(job: { profileId: string; uploadId: string }): Promise<void> {
+    return this.files.deleteFile(job.profileId, getFilePath(job.uploadId));
   }
 
   @JobHandler({ name: 'delete_abandoned_uploads', schedule: '30 3 * * *' })

@@ -24,13 +24,11 @@ test('the server sets the value to the unit price at the item’s tier', async (
     quantity: 3,
   });
 
-  const { body } = await vault.api
-    .post('/posts')
-    .send({
-      vaultItemId: item.id,
-      imageUrl: await uploadImage(vault),
-      valueEur: '9999.00',
-    });
+  const { body } = await vault.api.post('/posts').send({
+    vaultItemId: item.id,
+    imageUrl: await uploadImage(vault),
+    valueEur: '9999.00',
+  });
 
   expect(body).toMatchObject({
     valueEur: '80.00',

@@ -34,6 +34,7 @@ const setAvatar = (avatarUrl: string | null) =>
   user.api.patch('/me').send({ avatarUrl });
 
 async function listStoredUrls() {
+  await server.runJobs();
   const names = await readdir(
     path.join(server.settings.MEDIA_DIR, 'users', user.id, 'uploads'),
   );
