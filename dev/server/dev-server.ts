@@ -5,6 +5,7 @@ import { startServer } from '../../server/src/server';
 import { findFreePort } from '../free-port';
 import { DevModule } from './dev.module';
 import { startIdentityProvider } from './identity-provider';
+import { LocalBillingModule } from './local-billing.module';
 import { type CaughtMail, startMailCatcher } from './mail-catcher';
 import { SettableClock } from './settable-clock';
 import { SignInPopupModule } from './sign-in-popup.module';
@@ -55,7 +56,11 @@ export async function startDevServer(
   const app = await startServer({
     settings,
     clock,
-    modules: [DevModule.forRoot(mailCatcher, clock), SignInPopupModule],
+    modules: [
+      DevModule.forRoot(mailCatcher, clock),
+      LocalBillingModule,
+      SignInPopupModule,
+    ],
   });
   return {
     app,

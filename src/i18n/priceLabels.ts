@@ -39,7 +39,8 @@ export function formatPriceSource(
   price: PriceQuote,
 ): string {
   const source = t(`price.bases.${price.basis}`, { source: price.source });
-  const date = formatter.formatDate(price.date);
+  // A line may break before the date, but not inside it.
+  const date = formatter.formatDate(price.date).replace(/ /g, '\u00a0');
   return [
     price.isSharedAcrossLanguages
       ? t('price.allLanguages', { source })

@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useScanQueue } from '../hooks/useScanQueue';
 import { useVaultSync } from '../hooks/useVaultSync';
@@ -11,6 +12,7 @@ const BackgroundTasks: FC = () => {
   useVaultSync();
   useScanQueue();
   useLanguageSync();
+  useEntitlementSync();
   return null;
 };
 

@@ -11,6 +11,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import CardDetailScreen from '../screens/card/CardDetailScreen';
 import FindCollectorsScreen from '../screens/feed/FindCollectorsScreen';
 import SharePullScreen from '../screens/feed/SharePullScreen';
+import PaywallScreen from '../screens/paywall/PaywallScreen';
 import CollectorListScreen from '../screens/profile/CollectorListScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import MyProfileScreen from '../screens/profile/MyProfileScreen';
@@ -78,6 +79,7 @@ const RootNavigation: FC = () => {
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>
         ) : (

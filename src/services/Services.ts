@@ -1,4 +1,5 @@
 import type { AuthBrowser } from './AuthBrowser';
+import type { Billing } from './Billing';
 import type { Camera } from './Camera';
 import type { DateTimePicker } from './DateTimePicker';
 import type { Device } from './Device';
@@ -16,6 +17,8 @@ export interface Services {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   authBrowser: AuthBrowser;
+  /** Without it, the Paywall compares the plans and offers no purchase. */
+  billing?: Billing;
   camera: Camera;
   device: Device;
   files: Files;

@@ -46,6 +46,8 @@ export const api = createApi({
     'Vault',
     // Every response that shows a profile or a post.
     'Social',
+    // Watches, alert rules and fired alerts.
+    'Alerts',
   ],
   keepUnusedDataFor: CACHE_RETENTION_SECONDS,
   refetchOnMountOrArgChange: CACHE_MAX_AGE_SECONDS,

@@ -1,13 +1,14 @@
 import { ApiError } from '../common/api-error';
 import type { Plan } from '../profiles/profile.entity';
 
-export type ProFeature = 'alerts' | 'insights';
+export const PRO_FEATURES = ['alerts', 'insights'] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];
 
 export interface PlanLimits {
   /** Null means unlimited. */
   scansPerDay: number | null;
   vaultUnits: number;
-  features: readonly ProFeature[];
+  features: ProFeature[];
 }
 
 export const PLAN_LIMITS: Record<Plan, PlanLimits> = {
@@ -15,7 +16,7 @@ export const PLAN_LIMITS: Record<Plan, PlanLimits> = {
   pro: {
     scansPerDay: null,
     vaultUnits: 20_000,
-    features: ['alerts', 'insights'],
+    features: [...PRO_FEATURES],
   },
 };
 

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { type Plan, Profile } from '../profiles/profile.entity';
+import { ProfileService } from '../profiles/profile.service';
 import {
   PLAN_LIMITS,
   PlanLimitError,
@@ -11,13 +12,17 @@ import {
 import { getScanDayEnd } from './scan-day';
 
 type Subscriber = Pick<Profile, 'plan' | 'planExpiresAt'>;
+type UpgradeListener = (profileId: string) => Promise<void>;
 
 /** Enforces every plan limit. A write must pass a profile that it read under the profile lock. */
 @Injectable()
 export class PlanService {
+  private readonly upgradeListeners: UpgradeListener[] = [];
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly profiles: ProfileService,
   ) {}
 
   getPlan({ plan, planExpiresAt }: Subscriber): Plan {
@@ -92,10 +97,23 @@ export class PlanService {
     return { ...profile, ...changes };
   }
 
-  async grantPro(profileId: string, planExpiresAt: Date): Promise<void> {
-    await this.database.manager.update(Profile, profileId, {
-      plan: 'pro',
-      planExpiresAt,
+  /** `listener` runs in the transaction that grants Pro to a free or lapsed account. */
+  addUpgradeListener(listener: UpgradeListener): void {
+    this.upgradeListeners.push(listener);
+  }
+
+  grantPro(profileId: string, planExpiresAt: Date): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const previousProfile = await this.profiles.lockProfile(profileId);
+      await this.database.manager.update(Profile, profileId, {
+        plan: 'pro',
+        planExpiresAt,
+      });
+      if (previousProfile && this.getPlan(previousProfile) === 'free') {
+        for (const listener of this.upgradeListeners) {
+          await listener(profileId);
+        }
+      }
     });
   }
 

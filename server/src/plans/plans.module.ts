@@ -1,5 +1,11 @@
 import { Module } from '@nestjs/common';
 import { PlanService } from './plan.service';
+import { PlansController } from './plans.controller';
+import { ReceiptService } from './receipt.service';
 
-@Module({ providers: [PlanService], exports: [PlanService] })
+@Module({
+  controllers: [PlansController],
+  providers: [PlanService, ReceiptService],
+  exports: [PlanService],
+})
 export class PlansModule {}

@@ -8,6 +8,7 @@ import feed from './feed.json';
 import home from './home.json';
 import item from './item.json';
 import outbox from './outbox.json';
+import paywall from './paywall.json';
 import price from './price.json';
 import profile from './profile.json';
 import scan from './scan.json';
@@ -26,6 +27,7 @@ export default {
   home,
   item,
   outbox,
+  paywall,
   price,
   profile,
   scan,
