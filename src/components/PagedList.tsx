@@ -112,6 +112,7 @@ const PagedList = <Item,>({
       onEndReached={handleEndReached}
       onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       windowSize={WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,6 @@
 import { type EpochDay, toCalendarDate } from '../common/calendar';
 import { type Cents, formatEuros } from '../common/money';
-import { toPercent } from '../vault/percent';
+import { toPercent } from '../common/percent';
 import type { TierActivity } from '../prices/market-activity';
 import { getCurrentQuote, toPriceQuoteDto } from '../prices/price-quote';
 import {
@@ -14,7 +14,7 @@ import type { SourcedAmount, TierPrice } from './card-prices.dto';
 const CHANGE_DAY_COUNT = 7;
 const CHART_DAY_COUNT = 30;
 
-function getWeeklyChange(
+export function getWeeklyChange(
   series: PriceSeries,
   marketDay: EpochDay,
 ): TierPrice['change7d'] {

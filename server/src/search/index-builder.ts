@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { CardSet } from '../catalog/card-set.entity';
 import type { CardLanguage, ProductType } from '../catalog/catalog-entry.dto';
 import type { Market } from '../catalog/market.entity';
+import { WESTERN_LANGUAGES } from '../catalog/ref-id';
 import type { SealedProduct } from '../catalog/sealed-product.entity';
 import { groupBy, splitIntoBatches } from '../common/collections';
 import {
@@ -84,6 +85,7 @@ function addCard(
   speciesNames: SpeciesNames,
 ): void {
   const [card] = printings;
+  const languages = printings.map(printing => printing.language);
   const westernNames =
     card.language === 'ja' ? speciesNames.listWesternNames(card) : [];
   index.addDocument(
@@ -91,7 +93,8 @@ function addCard(
       marketKey: card.marketKey,
       setKey: getSetKey(card.language, card.setId),
       productType: null,
-      languages: printings.map(printing => printing.language),
+      languages,
+      filterLanguages: languages.includes('en') ? WESTERN_LANGUAGES : languages,
     },
     [
       ...printings.flatMap(listPrintingValues),
@@ -112,18 +115,29 @@ function addProduct(
   const { refId, name, productType, language, setLanguage, setId } = product;
   const setKey = setLanguage && setId && getSetKey(setLanguage, setId);
   const languages = language ? [language] : [];
-  index.addDocument({ marketKey: refId, setKey, productType, languages }, [
-    { field: SEARCH_FIELDS.productName, text: name },
+  // A product that names no language is sold in all languages of its set.
+  const setLanguages = setLanguage === 'ja' ? [setLanguage] : WESTERN_LANGUAGES;
+  index.addDocument(
     {
-      field: SEARCH_FIELDS.productType,
-      text: PRODUCT_TYPE_KEYWORDS[productType],
+      marketKey: refId,
+      setKey,
+      productType,
+      languages,
+      filterLanguages: language ? languages : setLanguages,
     },
-    ...languages.map(getLanguageValue),
-    // The product's own name must outweigh its set, which every product of the set matches.
-    ...(setsByKey.get(setKey) ?? [])
-      .flatMap(listSetValues)
-      .map(({ text }) => ({ field: SEARCH_FIELDS.attribute, text })),
-  ]);
+    [
+      { field: SEARCH_FIELDS.productName, text: name },
+      {
+        field: SEARCH_FIELDS.productType,
+        text: PRODUCT_TYPE_KEYWORDS[productType],
+      },
+      ...languages.map(getLanguageValue),
+      // The product's own name must outweigh its set, which every product of the set matches.
+      ...(setsByKey.get(setKey) ?? [])
+        .flatMap(listSetValues)
+        .map(({ text }) => ({ field: SEARCH_FIELDS.attribute, text })),
+    ],
+  );
 }
 
 async function processInBatches<Item>(

@@ -50,7 +50,7 @@ function findMatchedLists(
 
 /** In order of precedence: the language named, that of the typed name, of the set, the preferred. */
 function selectLanguage(
-  languages: CardLanguage[],
+  languages: readonly CardLanguage[],
   matchedLists: PostingList[],
   preferredLanguage: CardLanguage,
 ): CardLanguage {

@@ -6,6 +6,7 @@ import {
   parseQuery,
 } from './query-matching';
 import { FIELD_KINDS } from './search-fields';
+import type { DocumentSelector } from './search-filters';
 import type { SearchIndex, TokenMatches } from './search-index';
 import { MATCH_QUALITY } from './term-matching';
 
@@ -28,11 +29,11 @@ function sortByScore(indexes: number[], scores: DocumentScores): number[] {
 
 function rankFullMatches(
   index: SearchIndex,
-  candidates: readonly number[],
+  selectDocuments: DocumentSelector,
   queryMatches: TokenMatches[],
 ): Ranking {
   const scores = new DocumentScores(index.documents.length, queryMatches);
-  const matches = candidates.filter(
+  const matches = selectDocuments(
     candidate => scores.getMatchedTokenCount(candidate) === queryMatches.length,
   );
   const documentIndexes = sortByScore(matches, scores);
@@ -42,7 +43,7 @@ function rankFullMatches(
 /** Ranks the documents whose name has a whole word of the query, as for "lugia alt art". */
 function rankPartialMatches(
   index: SearchIndex,
-  candidates: readonly number[],
+  selectDocuments: DocumentSelector,
   allMatches: TokenMatches[],
 ): Ranking {
   const queryMatches = allMatches.map(
@@ -54,7 +55,7 @@ function rankPartialMatches(
       ),
   );
   const scores = new DocumentScores(index.documents.length, queryMatches);
-  const matches = candidates.filter(candidate =>
+  const matches = selectDocuments(candidate =>
     scores.hasMatchIn(candidate, FIELD_KINDS.name),
   );
   const documentIndexes = sortByScore(matches, scores);
@@ -62,27 +63,32 @@ function rankPartialMatches(
 }
 
 /**
- * Ranks the document indexes `candidates` by relevance, and keeps their order among equals. It
+ * Ranks documents by relevance, and keeps the order of `selectDocuments` among equals. It
  * tries every word as typed, then every word with typos, then any word of a name.
  */
 export function rankDocuments(
   index: SearchIndex,
-  candidates: readonly number[],
+  selectDocuments: DocumentSelector,
   query: string,
 ): Ranking {
   const tokens = parseQuery(index, query);
   if (tokens.length === 0) {
-    const documentIndexes = query.trim() === '' ? [...candidates] : [];
+    const documentIndexes =
+      query.trim() === '' ? selectDocuments(() => true) : [];
     return { documentIndexes, isPartialMatch: false, queryMatches: [] };
   }
   const literalMatches = findLiteralMatches(index, tokens);
-  const literalRanking = rankFullMatches(index, candidates, literalMatches);
+  const literalRanking = rankFullMatches(
+    index,
+    selectDocuments,
+    literalMatches,
+  );
   if (literalRanking.documentIndexes.length > 0) {
     return literalRanking;
   }
   const typoMatches = findTypoMatches(index, tokens, literalMatches);
-  const typoRanking = rankFullMatches(index, candidates, typoMatches);
+  const typoRanking = rankFullMatches(index, selectDocuments, typoMatches);
   return typoRanking.documentIndexes.length > 0
     ? typoRanking
-    : rankPartialMatches(index, candidates, typoMatches);
+    : rankPartialMatches(index, selectDocuments, typoMatches);
 }

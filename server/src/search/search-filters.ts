@@ -1,27 +1,14 @@
-import { isWesternLanguage, splitRefId } from '../catalog/ref-id';
-import type { SearchDocument } from './search-index';
+import type { SearchDocument, SearchIndex } from './search-index';
 import type { SearchQueryDto } from './search.dto';
 
-export type SearchFilters = Pick<
-  SearchQueryDto,
-  'setKey' | 'language' | 'type'
->;
+type SearchFilters = Pick<SearchQueryDto, 'setKey' | 'language' | 'type'>;
 
-function isAvailableIn(document: SearchDocument, language: string): boolean {
-  const { languages, productType, setKey } = document;
-  if (languages.length === 0) {
-    // A product that names no language is sold in all languages of its set.
-    const isJapaneseSet = splitRefId(setKey ?? '').prefix === 'ja';
-    return isJapaneseSet === (language === 'ja');
-  }
-  const hasDerivedPrintings = !productType && languages.includes('en');
-  return (
-    languages.some(candidate => candidate === language) ||
-    (hasDerivedPrintings && isWesternLanguage(language))
-  );
-}
+/** Lists the indexes of the documents that satisfy `isMatch` and pass the filters. */
+export type DocumentSelector = (
+  isMatch: (documentIndex: number) => boolean,
+) => number[];
 
-export function passesFilters(
+function passesFilters(
   document: SearchDocument,
   { setKey, language, type }: SearchFilters,
 ): boolean {
@@ -29,6 +16,24 @@ export function passesFilters(
   return (
     (!setKey || setKey === document.setKey) &&
     (!type || type === refType || type === document.productType) &&
-    (!language || isAvailableIn(document, language))
+    (!language || document.filterLanguages.includes(language))
   );
+}
+
+/** The selector keeps the order of `documentIndexes`. */
+export function createDocumentSelector(
+  { documents }: SearchIndex,
+  documentIndexes: readonly number[],
+  filters: SearchFilters,
+): DocumentSelector {
+  const hasFilters = Boolean(
+    filters.setKey || filters.language || filters.type,
+  );
+  return isMatch => {
+    // Reading a document is far slower than reading a score, so only the matches are read.
+    const matches = documentIndexes.filter(isMatch);
+    return hasFilters
+      ? matches.filter(index => passesFilters(documents[index], filters))
+      : matches;
+  };
 }

@@ -9,7 +9,10 @@ export interface SearchDocument {
   setKey: string | null;
   /** Null for a card. */
   productType: ProductType | null;
-  languages: CardLanguage[];
+  /** The languages that the catalog states. */
+  languages: readonly CardLanguage[];
+  /** The languages in which it can be owned, derived printings included. */
+  filterLanguages: readonly CardLanguage[];
 }
 
 export interface FieldValue {

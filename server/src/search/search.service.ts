@@ -6,7 +6,7 @@ import { PriceService } from '../prices/price.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { selectRefId } from './printing-selection';
 import { rankDocuments } from './ranking';
-import { passesFilters } from './search-filters';
+import { createDocumentSelector } from './search-filters';
 import { SearchIndexService } from './search-index.service';
 import type { SearchPageDto, SearchQueryDto, SearchSet } from './search.dto';
 import { listSearchSets } from './set-list';
@@ -25,12 +25,9 @@ export class SearchService {
     preferredLanguage: CardLanguage,
   ): Promise<SearchPageDto> {
     const { index, valueOrder } = await this.indexes.getState();
-    const candidates = valueOrder.documentIndexes.filter(documentIndex =>
-      passesFilters(index.documents[documentIndex], query),
-    );
     const { documentIndexes, queryMatches, isPartialMatch } = rankDocuments(
       index,
-      candidates,
+      createDocumentSelector(index, valueOrder.documentIndexes, query),
       query.q,
     );
     const totalCount = documentIndexes.length;

@@ -2,17 +2,11 @@ import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getUiLanguage } from '../../i18n/createI18n';
-import {
-  type SearchFilters,
-  type SearchResult,
-  useSearchCatalogInfiniteQuery,
-} from '../../store/catalogApi';
+import type { SearchFilters, SearchResult } from '../../store/catalogApi';
 import { SPACING } from '../../theme';
 import Button from '../Button';
 import SearchField from '../forms/SearchField';
 import EmptyState from '../states/EmptyState';
-import QueryView from '../states/QueryView';
 import SearchFilterBar from './SearchFilterBar';
 import SearchResultList from './SearchResultList';
 
@@ -35,22 +29,10 @@ const CatalogSearch: FC<CatalogSearchProps> = ({
   isCardsOnly,
   autoFocus,
 }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [filters, setFilters] = useState<SearchFilters>({});
   const searchText = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
-  const query = useSearchCatalogInfiniteQuery({
-    ...filters,
-    q: searchText,
-    type: isCardsOnly ? 'card' : filters.type,
-    preferredLanguage: getUiLanguage(i18n.language),
-  });
-
-  const handleEndReached = (): void => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  };
 
   const emptyState = (
     <EmptyState
@@ -83,19 +65,15 @@ const CatalogSearch: FC<CatalogSearchProps> = ({
         hasTypeFilter={!isCardsOnly}
         onChange={setFilters}
       />
-      <QueryView query={query} keepsPreviousData>
-        {({ pages }) => (
-          <SearchResultList
-            pages={pages}
-            searchKey={JSON.stringify([searchText, filters])}
-            title={searchText ? undefined : t('search.mostValuable')}
-            emptyState={emptyState}
-            isLoadingMore={query.isFetchingNextPage}
-            onEndReached={handleEndReached}
-            onSelect={onSelect}
-          />
-        )}
-      </QueryView>
+      <SearchResultList
+        params={{
+          ...filters,
+          q: searchText,
+          type: isCardsOnly ? 'card' : filters.type,
+        }}
+        emptyState={emptyState}
+        onSelect={onSelect}
+      />
     </View>
   );
 };

@@ -1,86 +1,79 @@
-import { type FC, type ReactElement, useEffect, useRef } from 'react';
+import type { FC, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { SearchPage, SearchResult } from '../../store/catalogApi';
+import { getUiLanguage } from '../../i18n/createI18n';
+import {
+  type SearchParams,
+  type SearchResult,
+  useSearchCatalogInfiniteQuery,
+} from '../../store/catalogApi';
 import { SPACING } from '../../theme';
+import PagedList from '../PagedList';
 import Section from '../Section';
-import LoadingState from '../states/LoadingState';
+import StaleDataBanner from '../states/StaleDataBanner';
 import SearchResultRow from './SearchResultRow';
 
+function getResultKey(result: SearchResult): string {
+  return result.refId;
+}
+
 interface SearchResultListProps {
-  pages: SearchPage[];
-  /** The list scrolls to its top when this changes. */
-  searchKey: string;
-  /** Replaces the number of results as the heading. */
-  title?: string;
+  params: SearchParams;
   emptyState: ReactElement;
-  isLoadingMore: boolean;
-  onEndReached(): void;
   onSelect(result: SearchResult): void;
 }
 
 const SearchResultList: FC<SearchResultListProps> = ({
-  pages,
-  searchKey,
-  title,
+  params,
   emptyState,
-  isLoadingMore,
-  onEndReached,
   onSelect,
 }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const formatter = useFormatter();
-  const listRef = useRef<FlatList<SearchResult>>(null);
-  const [{ totalCount, isPartialMatch }] = pages;
-  // A price load between two requests can move a result onto the next page too.
-  const results = [
-    ...new Map(
-      pages.flatMap(page => page.items).map(item => [item.refId, item]),
-    ).values(),
-  ];
-  const summary = isPartialMatch
-    ? t('search.closestMatches')
-    : t('search.resultCount', {
-        count: totalCount,
-        formattedCount: formatter.formatNumber(totalCount),
-      });
+  const query = useSearchCatalogInfiniteQuery({
+    ...params,
+    preferredLanguage: getUiLanguage(i18n.language),
+  });
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
+  const getTitle = (): string | undefined => {
+    const page = (query.isFetching ? query.data : query.currentData)?.pages[0];
+    if (!page?.totalCount) {
+      return undefined;
+    }
+    if (!params.q) {
+      return t('search.mostValuable');
+    }
+    return page.isPartialMatch
+      ? t('search.closestMatches')
+      : t('search.resultCount', {
+          count: page.totalCount,
+          formattedCount: formatter.formatNumber(page.totalCount),
+        });
+  };
 
   return (
-    <FlatList
-      ref={listRef}
-      data={results}
-      keyExtractor={result => result.refId}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        totalCount > 0 ? <Section title={title ?? summary} /> : null
-      }
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={isLoadingMore ? <LoadingState /> : null}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={0.5}
-      renderItem={({ item, index }) => (
-        <SearchResultRow
-          result={item}
-          isFirst={index === 0}
-          isLast={index === results.length - 1}
-          onSelect={onSelect}
-        />
-      )}
-    />
+    <>
+      {query.currentData && <StaleDataBanner queries={[query]} />}
+      <PagedList
+        query={query}
+        header={
+          <View style={styles.header}>
+            <Section title={getTitle()} />
+          </View>
+        }
+        emptyState={emptyState}
+        getKey={getResultKey}
+        renderItem={(result, position) => (
+          <SearchResultRow result={result} onSelect={onSelect} {...position} />
+        )}
+      />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.lg, paddingTop: 0 },
-  header: { paddingVertical: SPACING.sm },
+  header: { marginTop: -SPACING.sm, marginBottom: SPACING.sm },
 });
 
 export default SearchResultList;

@@ -14,6 +14,9 @@ import ZoomableImage from './ZoomableImage';
 /** A longer amount does not fit beside the image in the display size on a small phone. */
 const MAX_DISPLAY_AMOUNT_LENGTH = 10;
 
+/** The header cuts off a longer name on a small phone. */
+const MAX_HEADER_NAME_LENGTH = 22;
+
 interface CardSummaryProps extends PropsWithChildren {
   entry: CatalogEntry;
   price: TierPrice | null;
@@ -31,6 +34,9 @@ const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
   ];
   return (
     <Surface style={styles.surface}>
+      {entry.name.length > MAX_HEADER_NAME_LENGTH && (
+        <AppText variant="bodyStrong">{entry.name}</AppText>
+      )}
       <View style={styles.columns}>
         <ZoomableImage entry={entry} />
         <View style={styles.details}>
@@ -69,25 +75,27 @@ const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
               {t('card.noChange')}
             </AppText>
           )}
-          {children}
+          {price && (
+            <AppText
+              variant="footnote"
+              color={price.isOld ? 'warning' : 'textSecondary'}
+              style={styles.source}
+            >
+              {formatPriceSource(t, formatter, price)}
+            </AppText>
+          )}
         </View>
       </View>
-      {price && (
-        <AppText
-          variant="footnote"
-          color={price.isOld ? 'warning' : 'textSecondary'}
-        >
-          {formatPriceSource(t, formatter, price)}
-        </AppText>
-      )}
+      {children}
     </Surface>
   );
 };
 
 const styles = StyleSheet.create({
-  surface: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  surface: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   details: { flex: 1 },
+  source: { marginTop: SPACING.sm },
 });
 
 export default CardSummary;

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Badge from '../../components/Badge';
 import SelectChip from '../../components/forms/SelectChip';
 import { findTierPrice, getBaseTier } from '../../domain/tierPrices';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -9,7 +10,6 @@ import { formatPriceAmount } from '../../i18n/priceLabels';
 import { SPACING } from '../../theme';
 import type { CardPrices } from '../../types/prices';
 import type { CatalogSelection } from '../../types/routes';
-import Badge from '../../components/Badge';
 import { formatTierName } from './tierLabels';
 
 export interface SelectionProps {
@@ -88,8 +88,10 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xs,
-    marginTop: SPACING.xs,
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    minHeight: SPACING.xxl,
   },
 });
 
