@@ -13,6 +13,12 @@ export const eurosInputSchema = z
   .string()
   .regex(/^\d{1,7}(\.\d{1,2})?$/, 'Expected a decimal string such as "5.50"');
 
+/** In percent, to two decimals. Null where the base is zero or unknown. */
+export const percentSchema = z.number().nullable();
+
+/** A refId, finish or set id in a request. */
+export const catalogKeySchema = z.string().min(1).max(200);
+
 /** A calendar date in a response, as `YYYY-MM-DD`. */
 export const dateSchema = z.string().meta({ format: 'date' });
 

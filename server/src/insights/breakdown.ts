@@ -1,6 +1,6 @@
 import { groupBy } from '../common/collections';
 import { type Cents, formatEuros } from '../common/money';
-import { getPercentOf } from '../vault/percent';
+import { getPercentOf } from '../common/percent';
 import type { BreakdownGroup } from './insights.dto';
 
 const OTHER_KEY = 'other';

@@ -1,7 +1,6 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
-import { dateSchema, eurosSchema } from '../common/schemas';
-import { percentSchema } from '../vault/item.dto';
+import { dateSchema, eurosSchema, percentSchema } from '../common/schemas';
 import { moversSchema } from '../vault/report.dto';
 
 const breakdownGroupSchema = z

@@ -1,5 +1,5 @@
 import type { Cents } from '../common/money';
-import { getPercentOf } from '../vault/percent';
+import { getPercentOf } from '../common/percent';
 import type { InsightsDto } from './insights.dto';
 
 const POINTS_PER_WEEKLY_SALE = 10;

@@ -1,19 +1,19 @@
 import type { DataSource, EntityTarget, ObjectLiteral } from 'typeorm';
 
 /** SQL fragments that read or write some columns of an entity for many rows in one statement. */
-export class ColumnSet<Row> {
+export class ColumnSet {
   /** `column AS "property", …` */
   readonly selectList: string;
   /** `column, …` */
   readonly nameList: string;
-  /** A table expression named `input`. It takes the parameters from `toParameters`. */
+  /** A table expression named `input`. It takes one array parameter for each column. */
   readonly inputTable: string;
-  private readonly columnNames: string[];
+  readonly columnNames: string[];
 
   constructor(
     dataSource: DataSource,
     entity: EntityTarget<ObjectLiteral>,
-    private readonly propertyNames: readonly (keyof Row & string)[],
+    propertyNames: readonly string[],
   ) {
     const metadata = dataSource.getMetadata(entity);
     const columns = propertyNames.flatMap(name =>
@@ -30,11 +30,17 @@ export class ColumnSet<Row> {
       .join(', ');
   }
 
-  formatList(formatColumn: (columnName: string) => string): string {
+  formatList(
+    formatColumn: (columnName: string, index: number) => string,
+  ): string {
     return this.columnNames.map(formatColumn).join(', ');
   }
+}
 
-  toParameters(rows: readonly Row[]): unknown[][] {
-    return this.propertyNames.map(name => rows.map(row => row[name]));
-  }
+/** Returns one array for each of `names`, as the parameters of `ColumnSet.inputTable`. */
+export function toColumnArrays<Row>(
+  rows: readonly Row[],
+  names: readonly (keyof Row)[],
+): unknown[][] {
+  return names.map(name => rows.map(row => row[name]));
 }

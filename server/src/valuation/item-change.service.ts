@@ -2,12 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
 import { Database } from '../database/database';
 import { getItemLabels } from './item-columns';
-import { getItemFigures, type PricedItem } from './item-figures';
+import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
 import { ItemValuer, toValuedItem, type ValuedItem } from './item-valuer';
+import { mapInMarketOrder } from './market-order';
 import { SnapshotStore } from './snapshot-store';
 import { getSnapshotRange, type ValuationContext } from './valuation-context';
-import { computeDailyValues } from './value-history';
+import { ValueHistory } from './value-history';
 import type { ItemFields } from './vault-item.entity';
 
 export interface ItemChange {
@@ -35,28 +36,41 @@ export class ItemChangeService {
     knownEntries?: Map<string, CatalogEntry>,
   ): Promise<ValuedItem[]> {
     const {
+      ownerId,
       previousItems = [],
       updatedItems = [],
       insertedItems = [],
     } = change;
     const items = [...insertedItems, ...updatedItems];
-    const subtractions = previousItems.map(item => ({
-      ...item,
-      quantity: -item.quantity,
-    }));
     const entries = knownEntries ?? (await this.valuer.loadEntries(items));
-    const pricedItems = await this.valuer.loadPrices([
-      ...items,
-      ...subtractions,
-    ]);
-    const valuedItems = pricedItems
-      .slice(0, items.length)
-      .map(pricedItem => toValuedItem(pricedItem, entries, context));
-    const rows = valuedItems.map(({ item, entry }, index) => ({
-      ...item,
-      ...getItemFigures(pricedItems[index], context),
-      ...getItemLabels(item, entry),
-    }));
+    const differences = new ValueHistory(getSnapshotRange(context));
+    const subtractions = previousItems
+      .filter(item => item.state !== 'deleted')
+      .map(item => ({ ...item, quantity: -item.quantity }));
+    const subtractionSeries = await this.valuer.loadSeries(subtractions);
+    subtractions.forEach((item, index) =>
+      differences.addItem(item, subtractionSeries[index]),
+    );
+    const rows = await mapInMarketOrder(items, async batch =>
+      (await this.valuer.loadPrices(batch)).map(pricedItem => {
+        const { item, entry, value } = toValuedItem(
+          pricedItem,
+          entries,
+          context,
+        );
+        if (item.state !== 'deleted') {
+          differences.addItem(item, pricedItem.series);
+        }
+        const figures = getItemFigures(pricedItem, context);
+        return {
+          item,
+          entry,
+          value,
+          figures,
+          labels: getItemLabels(item, entry),
+        };
+      }),
+    );
 
     await this.items.insertRows(rows.slice(0, insertedItems.length));
     await this.items.updateRows(rows.slice(insertedItems.length));
@@ -65,24 +79,12 @@ export class ItemChangeService {
         .map(item => item.id)
         .filter(id => !updatedItems.some(item => item.id === id)),
     );
-    await this.addToSnapshots(change.ownerId, pricedItems, context);
-    return valuedItems;
-  }
-
-  private async addToSnapshots(
-    ownerId: string,
-    pricedItems: PricedItem[],
-    context: ValuationContext,
-  ): Promise<void> {
-    const differences = computeDailyValues(
-      pricedItems.filter(({ item }) => item.state !== 'deleted'),
-      getSnapshotRange(context),
-    );
     await this.snapshots.addDifferences(ownerId, differences);
     // While an item's date holds the vault ahead of the local day, a write can move its last day.
     await this.database.query(
       'DELETE FROM vault_caches WHERE owner_id = $1 AND last_day > local_day',
       [ownerId],
     );
+    return rows;
   }
 }

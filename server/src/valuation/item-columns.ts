@@ -4,7 +4,6 @@ import type { ItemFields, VaultItem } from './vault-item.entity';
 
 /** What a snapshot is computed from. */
 export const HOLDING_COLUMNS = [
-  'ownerId',
   'refId',
   'finish',
   'tier',
@@ -13,11 +12,12 @@ export const HOLDING_COLUMNS = [
   'acquiredAt',
   'disposedAt',
 ] as const;
-export type OwnerHolding = Pick<ItemFields, (typeof HOLDING_COLUMNS)[number]>;
+export type MarketHolding = Pick<ItemFields, (typeof HOLDING_COLUMNS)[number]>;
 
 export const FIELD_COLUMNS = [
   ...HOLDING_COLUMNS,
   'id',
+  'ownerId',
   'state',
   'refType',
   'condition',

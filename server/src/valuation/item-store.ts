@@ -3,19 +3,52 @@ import { DataSource } from 'typeorm';
 import { ApiError, NotFoundError } from '../common/api-error';
 import { Database } from '../database/database';
 import { isUniqueViolation } from '../database/sql-state';
-import { ColumnSet } from './column-set';
+import { ColumnSet, toColumnArrays } from './column-set';
 import {
   FIELD_COLUMNS,
   FIGURE_COLUMNS,
   HOLDING_COLUMNS,
+  type ItemFigures,
+  type ItemLabels,
   LABEL_COLUMNS,
-  type OwnerHolding,
+  type MarketHolding,
 } from './item-columns';
 import { type ItemFields, VaultItem } from './vault-item.entity';
 
-export type ItemRow = Omit<VaultItem, 'sequence'>;
+export interface ItemRow {
+  item: ItemFields;
+  figures: ItemFigures;
+  labels: ItemLabels;
+}
+
+type HoldingArrays = { ownerId: string } & {
+  [Name in keyof MarketHolding]: MarketHolding[Name][];
+};
 
 const ROW_COLUMNS = [...FIELD_COLUMNS, ...FIGURE_COLUMNS, ...LABEL_COLUMNS];
+
+function toRowArrays(rows: readonly ItemRow[]): unknown[][] {
+  const items = rows.map(row => row.item);
+  const figures = rows.map(row => row.figures);
+  const labels = rows.map(row => row.labels);
+  return [
+    ...toColumnArrays(items, FIELD_COLUMNS),
+    ...toColumnArrays(figures, FIGURE_COLUMNS),
+    ...toColumnArrays(labels, LABEL_COLUMNS),
+  ];
+}
+
+function toHoldings(arrays: HoldingArrays): MarketHolding[] {
+  return arrays.refId.map((refId, index) => ({
+    refId,
+    finish: arrays.finish[index],
+    tier: arrays.tier[index],
+    quantity: arrays.quantity[index],
+    purchasePriceCents: arrays.purchasePriceCents[index],
+    acquiredAt: arrays.acquiredAt[index],
+    disposedAt: arrays.disposedAt[index],
+  }));
+}
 
 /** Reads and writes rows of vault_items. */
 @Injectable()
@@ -56,12 +89,22 @@ export class ItemStore {
     );
   }
 
-  listHoldings(ownerIds: string[]): Promise<OwnerHolding[]> {
-    return this.database.query(
-      `SELECT ${this.createColumnSet(HOLDING_COLUMNS).selectList} FROM vault_items
-       WHERE owner_id = ANY($1) AND state <> 'deleted'`,
+  /** Returns the items that are not deleted, by owner id. */
+  async listHoldings(
+    ownerIds: string[],
+  ): Promise<Map<string, MarketHolding[]>> {
+    // A JSON array for each column parses several times faster than a row for each item.
+    const aggregates = this.createColumnSet(HOLDING_COLUMNS).formatList(
+      (name, index) => `json_agg(${name}) AS "${HOLDING_COLUMNS[index]}"`,
+    );
+    const rows = await this.database.query<HoldingArrays>(
+      `SELECT owner.id AS "ownerId", items.* FROM unnest($1::uuid[]) AS owner (id), LATERAL (
+         SELECT ${aggregates} FROM vault_items
+         WHERE owner_id = owner.id AND state <> 'deleted' HAVING count(*) > 0
+       ) AS items`,
       [ownerIds],
     );
+    return new Map(rows.map(row => [row.ownerId, toHoldings(row)]));
   }
 
   async countOwnedUnits(ownerId: string): Promise<number> {
@@ -81,7 +124,7 @@ export class ItemStore {
     try {
       await this.database.query(
         `INSERT INTO vault_items (${columns.nameList}) SELECT * FROM ${columns.inputTable}`,
-        columns.toParameters(rows),
+        toRowArrays(rows),
       );
     } catch (error) {
       if (isUniqueViolation(error)) {
@@ -92,26 +135,23 @@ export class ItemStore {
   }
 
   updateRows(rows: readonly ItemRow[]): Promise<void> {
-    return this.updateColumns(ROW_COLUMNS, rows);
+    return this.updateColumns(ROW_COLUMNS, toRowArrays(rows));
   }
 
-  /** Skips the rows whose values are unchanged. */
-  async updateColumns<Name extends keyof ItemRow>(
-    names: readonly Name[],
-    rows: readonly Pick<ItemRow, Name | 'id'>[],
+  /** The lists are parallel. With no `labels`, the stored labels are kept. */
+  updateCachedColumns(
+    items: readonly ItemFields[],
+    figures: readonly ItemFigures[],
+    labels?: readonly ItemLabels[],
   ): Promise<void> {
-    if (rows.length === 0) {
-      return;
-    }
-    const columns = this.createColumnSet([
-      ...new Set<Name | 'id'>(['id', ...names]),
-    ]);
-    const storedValues = columns.formatList(name => `vault_items.${name}`);
-    const inputValues = columns.formatList(name => `input.${name}`);
-    await this.database.query(
-      `UPDATE vault_items SET (${columns.nameList}) = (${inputValues}) FROM ${columns.inputTable}
-       WHERE vault_items.id = input.id AND (${storedValues}) IS DISTINCT FROM (${inputValues})`,
-      columns.toParameters(rows),
+    const labelColumns = labels ? LABEL_COLUMNS : [];
+    return this.updateColumns(
+      ['id', ...FIGURE_COLUMNS, ...labelColumns],
+      [
+        items.map(item => item.id),
+        ...toColumnArrays(figures, FIGURE_COLUMNS),
+        ...toColumnArrays(labels ?? [], labelColumns),
+      ],
     );
   }
 
@@ -121,13 +161,25 @@ export class ItemStore {
     }
   }
 
-  private createColumnSet<Name extends keyof ItemRow>(
-    names: readonly Name[],
-  ): ColumnSet<Pick<ItemRow, Name>> {
-    return new ColumnSet<Pick<ItemRow, Name>>(
-      this.dataSource,
-      VaultItem,
-      names,
+  /** Skips the rows whose values are unchanged. `names` includes `id`. */
+  private async updateColumns(
+    names: readonly (keyof VaultItem)[],
+    columnArrays: unknown[][],
+  ): Promise<void> {
+    if (columnArrays[0].length === 0) {
+      return;
+    }
+    const columns = this.createColumnSet(names);
+    const storedValues = columns.formatList(name => `vault_items.${name}`);
+    const inputValues = columns.formatList(name => `input.${name}`);
+    await this.database.query(
+      `UPDATE vault_items SET (${columns.nameList}) = (${inputValues}) FROM ${columns.inputTable}
+       WHERE vault_items.id = input.id AND (${storedValues}) IS DISTINCT FROM (${inputValues})`,
+      columnArrays,
     );
+  }
+
+  private createColumnSet(names: readonly (keyof VaultItem)[]): ColumnSet {
+    return new ColumnSet(this.dataSource, VaultItem, names);
   }
 }

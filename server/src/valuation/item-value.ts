@@ -6,6 +6,7 @@ import {
   type PriceChange,
   type PriceSeries,
 } from '../prices/price-series';
+import type { Tier } from '../prices/tier';
 import type { ItemFields } from './vault-item.entity';
 
 export const COST_SOURCES = [
@@ -20,6 +21,14 @@ export type Holding = Pick<
   ItemFields,
   'quantity' | 'purchasePriceCents' | 'acquiredAt' | 'disposedAt'
 >;
+
+/** The part of a `PriceSeries` that history depends on. */
+export interface PriceSteps {
+  days: ArrayLike<EpochDay>;
+  cents: ArrayLike<Cents>;
+  isNewlyPriced: ArrayLike<boolean>;
+  origins: ArrayLike<{ tier: Tier }>;
+}
 
 interface UnitCost {
   cents: Cents;
@@ -41,7 +50,7 @@ export interface ItemValue {
 /** Returns the cost of one unit while the step at `stepIndex` (0 or more) values the item. */
 export function getUnitCost(
   holding: Holding,
-  series: PriceSeries,
+  series: PriceSteps,
   stepIndex: number,
 ): UnitCost {
   if (holding.purchasePriceCents !== null) {

@@ -15,8 +15,11 @@ import type { ItemFields } from './vault-item.entity';
 export interface ValuedItem {
   item: ItemFields;
   entry: CatalogEntry;
-  series: PriceSeries | null;
   value: ItemValue & { price: PriceQuote | null };
+}
+
+export interface ValuedItemWithSeries extends ValuedItem {
+  series: PriceSeries | null;
 }
 
 /** West of the market, the newest price can be dated after `context.day`. It does not apply yet. */
@@ -39,10 +42,9 @@ function getQuoteOnDay(
       };
 }
 
-export function toPriceTarget(
-  item: Pick<ItemFields, 'refId' | 'finish' | 'tier'>,
-): PriceTarget {
-  const { refId, finish, tier } = item;
+export type SeriesTarget = Pick<ItemFields, 'refId' | 'finish' | 'tier'>;
+
+function toPriceTarget({ refId, finish, tier }: SeriesTarget): PriceTarget {
   return { refId, finish, tiers: getFallbackTiers(tier) };
 }
 
@@ -54,7 +56,7 @@ export function toValuedItem(
   const price = series && getQuoteOnDay(series, context);
   const value = { price, ...valueItem(item, series, context.day) };
   // The catalog never deletes an entry.
-  return { item, entry: entries.get(item.refId)!, series, value };
+  return { item, entry: entries.get(item.refId)!, value };
 }
 
 /** Loads the prices of items and applies the valuation rule. Results keep the order of `items`. */
@@ -69,12 +71,18 @@ export class ItemValuer {
   async valueItems(
     items: readonly ItemFields[],
     context: ValuationContext,
-  ): Promise<ValuedItem[]> {
+  ): Promise<ValuedItemWithSeries[]> {
     const entries = await this.loadEntries(items);
-    const seriesList = await this.prices.loadSeries(items.map(toPriceTarget));
-    return items.map((item, index) =>
-      toValuedItem({ item, series: seriesList[index] }, entries, context),
-    );
+    const seriesList = await this.loadSeries(items);
+    return seriesList.map((series, index) => ({
+      series,
+      ...toValuedItem({ item: items[index], series }, entries, context),
+    }));
+  }
+
+  /** Returns the series that values each item, after tier fallback. */
+  loadSeries(items: readonly SeriesTarget[]): Promise<(PriceSeries | null)[]> {
+    return this.prices.loadSeries(items.map(toPriceTarget));
   }
 
   loadEntries(

@@ -46,7 +46,7 @@ export class ItemWriteService {
     }
     const context = await this.caches.refreshVault(profile);
     const entries = await this.catalog.getEntries(
-      inputs.map(input => input.refId),
+      inputs.map(input => input.refId).sort(),
     );
     const ownerId = profile.id;
     const createdAt = this.clock.now();

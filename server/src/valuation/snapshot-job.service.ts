@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { JOB_PRIORITY, JobQueue } from '../jobs/job-queue';
@@ -91,24 +90,25 @@ export class SnapshotJobService {
     if (vaults.length === 0) {
       return;
     }
-    const items = await this.items.listHoldings(
+    const holdingsByOwner = await this.items.listHoldings(
       vaults.map(vault => vault.ownerId),
     );
-    const seriesList = await this.seriesCache.loadSeries(
-      items,
-      market.revision,
-    );
-    const holdingsByOwner = groupBy(
-      items.map((item, index) => ({ item, series: seriesList[index] })),
-      ({ item }) => item.ownerId,
-    );
-    await this.snapshotUpdater.updateSnapshots(
-      vaults.map(vault => ({
-        ...vault,
-        holdings: holdingsByOwner.get(vault.ownerId) ?? [],
-      })),
+    const updates = await this.snapshotUpdater.createUpdates(
+      vaults,
+      holdingsByOwner,
       market,
     );
+    const holdings = updates.flatMap(({ ownerId, history }) =>
+      (holdingsByOwner.get(ownerId) ?? []).map(item => ({ item, history })),
+    );
+    const seriesList = await this.seriesCache.loadSteps(
+      holdings.map(({ item }) => item),
+      market.revision,
+    );
+    holdings.forEach(({ item, history }, index) =>
+      history.addItem(item, seriesList[index]),
+    );
+    await this.snapshotUpdater.saveUpdates(updates);
   }
 
   /** Takes the locks of `ProfileService.lockProfile` in id order. Deleted accounts are absent. */

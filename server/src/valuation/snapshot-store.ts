@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { type EpochDay, toCalendarDate } from '../common/calendar';
+import { copyRows, type CopyValue } from '../database/copy';
 import { Database } from '../database/database';
 import type { DayRange } from '../prices/series-encoding';
-import { ColumnSet } from './column-set';
-import type { DailyValue } from './value-history';
-import { ValueSnapshot } from './value-snapshot.entity';
+import { ColumnSet, toColumnArrays } from './column-set';
+import type { ValueHistory } from './value-history';
+import { type DailyValue, ValueSnapshot } from './value-snapshot.entity';
 
 const AMOUNT_COLUMNS = [
   'totalCents',
@@ -19,21 +20,31 @@ const AMOUNT_COLUMNS = [
   'addedUnitCount',
   'removedUnitCount',
 ] as const;
+const ROW_COLUMNS = ['ownerId', 'date', ...AMOUNT_COLUMNS] as const;
 
 export interface SnapshotUpdate {
   ownerId: string;
   /** The stored days that are still valid. All other days are deleted. */
   validRange: DayRange;
-  dailyValues: DailyValue[];
+  /** The days after `validRange`. */
+  history: ValueHistory;
 }
 
-function toSnapshots(
-  ownerId: string,
-  dailyValues: DailyValue[],
-): ValueSnapshot[] {
-  return dailyValues
+function toSnapshots(ownerId: string, history: ValueHistory): ValueSnapshot[] {
+  return history
+    .getDailyValues()
     .filter(value => AMOUNT_COLUMNS.some(name => value[name] !== 0))
     .map(value => ({ ownerId, ...value }));
+}
+
+function* listCopyRows(
+  updates: readonly SnapshotUpdate[],
+): Generator<CopyValue[]> {
+  for (const { ownerId, history } of updates) {
+    for (const snapshot of toSnapshots(ownerId, history)) {
+      yield ROW_COLUMNS.map(name => snapshot[name]);
+    }
+  }
 }
 
 /** Reads and writes rows of value_snapshots. A writer holds the owner's profile lock. */
@@ -52,7 +63,7 @@ export class SnapshotStore {
     );
   }
 
-  async replaceSnapshots(updates: SnapshotUpdate[]): Promise<void> {
+  async replaceSnapshots(updates: readonly SnapshotUpdate[]): Promise<void> {
     const ownerIds = updates.map(update => update.ownerId);
     const validRanges = updates.map(update => update.validRange);
     // Two statements, so that each is an index range scan that skips the valid days.
@@ -66,24 +77,27 @@ export class SnapshotStore {
        WHERE owner_id = valid.id AND date > last_date`,
       [ownerIds, validRanges.map(range => toCalendarDate(range.lastDay))],
     );
-    await this.insertSnapshots(
-      updates.flatMap(update =>
-        toSnapshots(update.ownerId, update.dailyValues),
-      ),
+    await copyRows(
+      this.database,
+      'value_snapshots',
+      this.createColumnSet(ROW_COLUMNS).columnNames,
+      listCopyRows(updates),
     );
   }
 
   /** Adds each figure of `differences` to the stored figure of the same day. */
   async addDifferences(
     ownerId: string,
-    differences: DailyValue[],
+    differences: ValueHistory,
   ): Promise<void> {
     const assignments = this.createColumnSet(AMOUNT_COLUMNS).formatList(
       name => `${name} = value_snapshots.${name} + excluded.${name}`,
     );
-    await this.insertSnapshots(
-      toSnapshots(ownerId, differences),
-      `ON CONFLICT (owner_id, date) DO UPDATE SET ${assignments}`,
+    const columns = this.createColumnSet(ROW_COLUMNS);
+    await this.database.query(
+      `INSERT INTO value_snapshots (${columns.nameList}) SELECT * FROM ${columns.inputTable}
+       ON CONFLICT (owner_id, date) DO UPDATE SET ${assignments}`,
+      toColumnArrays(toSnapshots(ownerId, differences), ROW_COLUMNS),
     );
     await this.database.query(
       `DELETE FROM value_snapshots
@@ -110,25 +124,7 @@ export class SnapshotStore {
     );
   }
 
-  private async insertSnapshots(
-    snapshots: ValueSnapshot[],
-    conflictClause = '',
-  ): Promise<void> {
-    const columns = this.createColumnSet([
-      'ownerId',
-      'date',
-      ...AMOUNT_COLUMNS,
-    ]);
-    await this.database.query(
-      `INSERT INTO value_snapshots (${columns.nameList})
-       SELECT * FROM ${columns.inputTable} ${conflictClause}`,
-      columns.toParameters(snapshots),
-    );
-  }
-
-  private createColumnSet(
-    names: readonly (keyof ValueSnapshot)[],
-  ): ColumnSet<ValueSnapshot> {
+  private createColumnSet(names: readonly (keyof ValueSnapshot)[]): ColumnSet {
     return new ColumnSet(this.dataSource, ValueSnapshot, names);
   }
 }

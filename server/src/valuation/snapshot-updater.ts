@@ -3,9 +3,10 @@ import { type EpochDay, toEpochDay } from '../common/calendar';
 import { Database } from '../database/database';
 import { PriceService, type PriceState } from '../prices/price.service';
 import type { DayRange } from '../prices/series-encoding';
+import type { Holding } from './item-value';
 import { SnapshotStore, type SnapshotUpdate } from './snapshot-store';
 import { createContext, getSnapshotRange } from './valuation-context';
-import { computeDailyValues, type PricedHolding } from './value-history';
+import { ValueHistory } from './value-history';
 import { VaultCache } from './vault-cache.entity';
 
 export interface VaultState {
@@ -15,9 +16,8 @@ export interface VaultState {
   cache: VaultCache | undefined;
 }
 
-interface PricedVault extends VaultState {
-  /** All items that are not deleted. */
-  holdings: readonly PricedHolding[];
+export interface VaultUpdate extends SnapshotUpdate {
+  cache: VaultCache;
 }
 
 /**
@@ -25,11 +25,11 @@ interface PricedVault extends VaultState {
  * The vault then stays on that date, so that each owned item counts and no sold one does.
  */
 function getValuationDay(
-  holdings: readonly PricedHolding[],
+  holdings: readonly Holding[],
   localDay: EpochDay,
 ): EpochDay {
   const latestDate = holdings
-    .map(({ item }) => item.disposedAt ?? item.acquiredAt)
+    .map(item => item.disposedAt ?? item.acquiredAt)
     .reduce((latest, date) => (date > latest ? date : latest), '');
   return latestDate ? Math.max(localDay, toEpochDay(latestDate)) : localDay;
 }
@@ -59,36 +59,40 @@ export class SnapshotUpdater {
     private readonly snapshots: SnapshotStore,
   ) {}
 
-  /** The caller holds each owner's profile lock. Returns the new caches in the order of `vaults`. */
-  async updateSnapshots(
-    vaults: readonly PricedVault[],
+  /**
+   * Returns an update for each vault. The caller, which holds each owner's profile lock, adds the
+   * vault's items to its `history` and then saves it.
+   */
+  async createUpdates(
+    vaults: readonly VaultState[],
+    holdingsByOwner: ReadonlyMap<string, readonly Holding[]>,
     market: PriceState,
-  ): Promise<VaultCache[]> {
+  ): Promise<VaultUpdate[]> {
     const firstChangedDays = await this.loadFirstChangedDays(vaults);
-    const updates: SnapshotUpdate[] = [];
-    const caches: VaultCache[] = [];
-    for (const { ownerId, localDay, cache, holdings } of vaults) {
-      const range = getSnapshotRange(
-        createContext(market, getValuationDay(holdings, localDay)),
-      );
+    return vaults.map(({ ownerId, localDay, cache }) => {
+      const day = getValuationDay(holdingsByOwner.get(ownerId) ?? [], localDay);
+      const range = getSnapshotRange(createContext(market, day));
       const firstDay = getFirstInvalidDay(cache, range, firstChangedDays);
-      updates.push({
+      return {
         ownerId,
         validRange: { ...range, lastDay: firstDay - 1 },
-        dailyValues: computeDailyValues(holdings, { ...range, firstDay }),
-      });
-      caches.push({
-        ownerId,
-        localDay,
-        ...range,
-        priceRevision: market.revision,
-        hasItemFigures: false,
-        catalogRevision: cache?.catalogRevision ?? null,
-      });
-    }
+        history: new ValueHistory({ ...range, firstDay }),
+        cache: {
+          ownerId,
+          localDay,
+          ...range,
+          priceRevision: market.revision,
+          hasItemFigures: false,
+          catalogRevision: cache?.catalogRevision ?? null,
+        },
+      };
+    });
+  }
+
+  async saveUpdates(updates: readonly VaultUpdate[]): Promise<void> {
+    const caches = updates.map(update => update.cache);
     await this.snapshots.replaceSnapshots(updates);
     await this.database.manager.upsert(VaultCache, caches, ['ownerId']);
-    return caches;
   }
 
   private async loadFirstChangedDays(

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Cents } from '../common/money';
 import { ItemStore } from './item-store';
 import { ItemValuer, type ValuedItem } from './item-valuer';
+import { mapInMarketOrder } from './market-order';
 import { SnapshotStore } from './snapshot-store';
 import { VaultCacheService, type VaultOwner } from './vault-cache.service';
 
@@ -26,10 +27,15 @@ export class ValuationService {
   async listOwnedItems(owner: VaultOwner): Promise<ValuedItem[]> {
     const items = await this.items.listItems(owner.id);
     const context = await this.caches.refreshVault(owner);
-    return this.valuer.valueItems(
-      items.filter(item => item.state === 'owned'),
-      context,
-    );
+    const ownedItems = items.filter(item => item.state === 'owned');
+    return mapInMarketOrder(ownedItems, async batch => {
+      const valuedItems = await this.valuer.valueItems(batch, context);
+      return valuedItems.map(({ item, entry, value }) => ({
+        item,
+        entry,
+        value,
+      }));
+    });
   }
 
   async getTotalCents(owner: VaultOwner): Promise<Cents> {

@@ -1,16 +1,10 @@
 import { type EpochDay, toCalendarDate, toEpochDay } from '../common/calendar';
 import type { Cents } from '../common/money';
-import { findStepIndex, type PriceSeries } from '../prices/price-series';
+import { findStepIndex } from '../prices/price-series';
 import type { DayRange } from '../prices/series-encoding';
-import { getUnitCost, type Holding } from './item-value';
-import type { ValueSnapshot } from './value-snapshot.entity';
-
-export type DailyValue = Omit<ValueSnapshot, 'ownerId'>;
-
-export interface PricedHolding {
-  item: Holding;
-  series: PriceSeries | null;
-}
+import { getUnitCost, type Holding, type PriceSteps } from './item-value';
+import { getTotalChange } from './period-change';
+import type { DailyValue } from './value-snapshot.entity';
 
 class DailyChange {
   marketMoveCents: Cents = 0;
@@ -24,127 +18,99 @@ class DailyChange {
   removedUnitCount = 0;
 }
 
-/** Index 0 of `changes` is `openingDay`, which collects everything acquired by then. */
-function addHoldingChanges(
-  changes: DailyChange[],
-  openingDay: EpochDay,
-  { item: holding, series }: PricedHolding,
-): void {
-  const { quantity, acquiredAt, disposedAt } = holding;
-  const lastDay = openingDay + changes.length - 1;
-  const addedDay = Math.max(toEpochDay(acquiredAt), openingDay);
-  const removedDay = disposedAt ? toEpochDay(disposedAt) : Infinity;
-  if (addedDay > lastDay || removedDay <= openingDay) {
-    return;
-  }
-  const addition = changes[addedDay - openingDay];
-  const removal = removedDay <= lastDay && changes[removedDay - openingDay];
-  addition.addedUnitCount += quantity;
-  if (removal) {
-    removal.removedUnitCount += quantity;
-  }
-  if (!series || addedDay === removedDay) {
-    return;
-  }
-
-  const firstIndex = findStepIndex(series, addedDay);
-  const lastIndex = findStepIndex(series, Math.min(removedDay - 1, lastDay));
-  let valueCents = 0;
-  let costCents = 0;
-  if (firstIndex >= 0) {
-    valueCents = series.cents[firstIndex] * quantity;
-    costCents = getUnitCost(holding, series, firstIndex).cents * quantity;
-    addition.addedCents += valueCents;
-    addition.costChangeCents += costCents;
-  }
-  for (let index = firstIndex + 1; index <= lastIndex; index++) {
-    const change = changes[series.days[index] - openingDay];
-    const nextValueCents = series.cents[index] * quantity;
-    if (series.isNewlyPriced[index]) {
-      const nextCostCents =
-        getUnitCost(holding, series, index).cents * quantity;
-      change.newlyPricedCents += nextValueCents - valueCents;
-      change.newlyPricedBaseCents += valueCents;
-      change.costChangeCents += nextCostCents - costCents;
-      costCents = nextCostCents;
-    } else {
-      change.marketMoveCents += nextValueCents - valueCents;
-    }
-    valueCents = nextValueCents;
-  }
-  if (removal) {
-    removal.removedCents += valueCents;
-    removal.costChangeCents -= costCents;
-  }
-}
-
 /**
- * Values `holdings` on each day from `firstDay` to `lastDay`. The result is linear in the
- * quantities, so a negative quantity subtracts an item. The running time depends on the number of
+ * Sums items into a value for each day of a range. The running time depends on the number of
  * price changes in the range, not on items times days.
  */
-export function computeDailyValues(
-  holdings: readonly PricedHolding[],
-  { firstDay, lastDay }: DayRange,
-): DailyValue[] {
-  const openingDay = firstDay - 1;
-  const changes = Array.from(
-    { length: lastDay - openingDay + 1 },
-    () => new DailyChange(),
-  );
-  for (const holding of holdings) {
-    addHoldingChanges(changes, openingDay, holding);
+export class ValueHistory {
+  /** The day before the range. It collects everything that was acquired by then. */
+  private readonly openingDay: EpochDay;
+  private readonly lastDay: EpochDay;
+  /** Indexed by the days since `openingDay`. */
+  private readonly changes: DailyChange[];
+
+  constructor({ firstDay, lastDay }: DayRange) {
+    this.openingDay = firstDay - 1;
+    this.lastDay = lastDay;
+    this.changes = Array.from(
+      { length: lastDay - this.openingDay + 1 },
+      () => new DailyChange(),
+    );
   }
 
-  let totalCents = 0;
-  let costCents = 0;
-  let unitCount = 0;
-  const dailyValues = changes.map((change, index): DailyValue => {
-    const { newlyPricedBaseCents, costChangeCents, ...parts } = change;
-    const moveBaseCents =
-      totalCents - parts.removedCents - newlyPricedBaseCents;
-    totalCents += getTotalChange(parts);
-    costCents += costChangeCents;
-    unitCount += parts.addedUnitCount - parts.removedUnitCount;
-    const date = toCalendarDate(openingDay + index);
-    return { date, totalCents, costCents, unitCount, moveBaseCents, ...parts };
-  });
-  return dailyValues.slice(1);
-}
+  /** Every figure is linear in the quantity, so a negative quantity subtracts an item. */
+  addItem(item: Holding, series: PriceSteps | null): void {
+    const { quantity, acquiredAt, disposedAt } = item;
+    const { changes, openingDay, lastDay } = this;
+    const addedDay = Math.max(toEpochDay(acquiredAt), openingDay);
+    const removedDay = disposedAt ? toEpochDay(disposedAt) : Infinity;
+    if (addedDay > lastDay || removedDay <= openingDay) {
+      return;
+    }
+    const addition = changes[addedDay - openingDay];
+    const removal = removedDay <= lastDay && changes[removedDay - openingDay];
+    addition.addedUnitCount += quantity;
+    if (removal) {
+      removal.removedUnitCount += quantity;
+    }
+    if (!series || addedDay === removedDay) {
+      return;
+    }
 
-export type ChangeParts = Pick<
-  DailyValue,
-  'marketMoveCents' | 'addedCents' | 'removedCents' | 'newlyPricedCents'
->;
+    const firstIndex = findStepIndex(series, addedDay);
+    const lastIndex = findStepIndex(series, Math.min(removedDay - 1, lastDay));
+    let valueCents = 0;
+    let costCents = 0;
+    if (firstIndex >= 0) {
+      valueCents = series.cents[firstIndex] * quantity;
+      costCents = getUnitCost(item, series, firstIndex).cents * quantity;
+      addition.addedCents += valueCents;
+      addition.costChangeCents += costCents;
+    }
+    for (let index = firstIndex + 1; index <= lastIndex; index++) {
+      const change = changes[series.days[index] - openingDay];
+      const nextValueCents = series.cents[index] * quantity;
+      if (series.isNewlyPriced[index]) {
+        const nextCostCents = getUnitCost(item, series, index).cents * quantity;
+        change.newlyPricedCents += nextValueCents - valueCents;
+        change.newlyPricedBaseCents += valueCents;
+        change.costChangeCents += nextCostCents - costCents;
+        costCents = nextCostCents;
+      } else {
+        change.marketMoveCents += nextValueCents - valueCents;
+      }
+      valueCents = nextValueCents;
+    }
+    if (removal) {
+      removal.removedCents += valueCents;
+      removal.costChangeCents -= costCents;
+    }
+  }
 
-export function getTotalChange(parts: ChangeParts): Cents {
-  return (
-    parts.marketMoveCents +
-    parts.addedCents -
-    parts.removedCents +
-    parts.newlyPricedCents
-  );
-}
-
-export interface PeriodChange extends ChangeParts {
-  /** Each day's market move over its base, compounded. Null if no day has a base. */
-  marketMoveRatio: number | null;
-}
-
-export function sumPeriod(dailyValues: readonly DailyValue[]): PeriodChange {
-  const sumPart = (name: keyof ChangeParts): Cents =>
-    dailyValues.reduce((sum, value) => sum + value[name], 0);
-  const growthFactors = dailyValues
-    .filter(value => value.moveBaseCents > 0)
-    .map(value => 1 + value.marketMoveCents / value.moveBaseCents);
-  return {
-    marketMoveCents: sumPart('marketMoveCents'),
-    addedCents: sumPart('addedCents'),
-    removedCents: sumPart('removedCents'),
-    newlyPricedCents: sumPart('newlyPricedCents'),
-    marketMoveRatio:
-      growthFactors.length > 0
-        ? growthFactors.reduce((product, factor) => product * factor) - 1
-        : null,
-  };
+  getDailyValues(): DailyValue[] {
+    let totalCents = 0;
+    let costCents = 0;
+    let unitCount = 0;
+    const dailyValues = this.changes.map((change, index): DailyValue => {
+      const moveBaseCents =
+        totalCents - change.removedCents - change.newlyPricedBaseCents;
+      totalCents += getTotalChange(change);
+      costCents += change.costChangeCents;
+      unitCount += change.addedUnitCount - change.removedUnitCount;
+      return {
+        date: toCalendarDate(this.openingDay + index),
+        totalCents,
+        costCents,
+        unitCount,
+        moveBaseCents,
+        marketMoveCents: change.marketMoveCents,
+        addedCents: change.addedCents,
+        removedCents: change.removedCents,
+        newlyPricedCents: change.newlyPricedCents,
+        addedUnitCount: change.addedUnitCount,
+        removedUnitCount: change.removedUnitCount,
+      };
+    });
+    return dailyValues.slice(1);
+  }
 }

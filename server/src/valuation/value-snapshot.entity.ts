@@ -48,3 +48,5 @@ export class ValueSnapshot {
   @Column('integer')
   removedUnitCount!: number;
 }
+
+export type DailyValue = Omit<ValueSnapshot, 'ownerId'>;

@@ -6,10 +6,11 @@ import { Database } from '../database/database';
 import { PriceService, type PriceState } from '../prices/price.service';
 import type { Profile } from '../profiles/profile.entity';
 import { ProfileService } from '../profiles/profile.service';
-import { FIGURE_COLUMNS, getItemLabels, LABEL_COLUMNS } from './item-columns';
+import { getItemLabels, type ItemLabels } from './item-columns';
 import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
 import { ItemValuer } from './item-valuer';
+import { mapInMarketOrder } from './market-order';
 import { SnapshotStore } from './snapshot-store';
 import { SnapshotUpdater, type VaultState } from './snapshot-updater';
 import { createContext, type ValuationContext } from './valuation-context';
@@ -110,38 +111,32 @@ export class VaultCacheService {
     market: PriceState,
   ): Promise<ValuationContext> {
     const items = await this.items.listItems(vault.ownerId);
-    const pricedItems = await this.valuer.loadPrices(items);
-    const [cache] = await this.snapshotUpdater.updateSnapshots(
-      [{ ...vault, holdings: pricedItems }],
+    const [update] = await this.snapshotUpdater.createUpdates(
+      [vault],
+      new Map([[vault.ownerId, items]]),
       market,
     );
-    const context = createContext(market, cache.lastDay);
-    await this.items.updateColumns(
-      FIGURE_COLUMNS,
-      pricedItems.map(pricedItem => ({
-        id: pricedItem.item.id,
-        ...getItemFigures(pricedItem, context),
-      })),
+    const context = createContext(market, update.cache.lastDay);
+    const figures = await mapInMarketOrder(items, async batch =>
+      (await this.valuer.loadPrices(batch)).map(pricedItem => {
+        update.history.addItem(pricedItem.item, pricedItem.series);
+        return getItemFigures(pricedItem, context);
+      }),
     );
     const catalogRevision = await this.catalog.getRevision();
-    if (cache.catalogRevision !== catalogRevision) {
-      await this.updateLabels(items);
-    }
-    await this.database.manager.update(VaultCache, vault.ownerId, {
-      hasItemFigures: true,
-      catalogRevision,
-    });
+    const labels =
+      update.cache.catalogRevision === catalogRevision
+        ? undefined
+        : await mapInMarketOrder(items, batch => this.loadLabels(batch));
+
+    await this.items.updateCachedColumns(items, figures, labels);
+    const cache = { ...update.cache, hasItemFigures: true, catalogRevision };
+    await this.snapshotUpdater.saveUpdates([{ ...update, cache }]);
     return context;
   }
 
-  private async updateLabels(items: ItemFields[]): Promise<void> {
+  private async loadLabels(items: ItemFields[]): Promise<ItemLabels[]> {
     const entries = await this.valuer.loadEntries(items);
-    await this.items.updateColumns(
-      LABEL_COLUMNS,
-      items.map(item => ({
-        id: item.id,
-        ...getItemLabels(item, entries.get(item.refId)!),
-      })),
-    );
+    return items.map(item => getItemLabels(item, entries.get(item.refId)!));
   }
 }

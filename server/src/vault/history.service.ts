@@ -1,19 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { type EpochDay, toCalendarDate, toEpochDay } from '../common/calendar';
 import { formatEuros } from '../common/money';
-import { SnapshotStore } from '../valuation/snapshot-store';
-import { getPeriodRange, type Period } from '../valuation/valuation-context';
+import { toPercent } from '../common/percent';
 import {
-  type DailyValue,
+  type ChangeParts,
   getTotalChange,
   sumPeriod,
-  type ChangeParts,
-} from '../valuation/value-history';
+} from '../valuation/period-change';
+import { SnapshotStore } from '../valuation/snapshot-store';
+import { getPeriodRange, type Period } from '../valuation/valuation-context';
+import type { DailyValue } from '../valuation/value-snapshot.entity';
 import {
   VaultCacheService,
   type VaultOwner,
 } from '../valuation/vault-cache.service';
-import { toPercent } from './percent';
 import type { ChangePartsDto, VaultHistoryDto } from './report.dto';
 
 const EMPTY_DAY: Omit<DailyValue, 'date'> = {

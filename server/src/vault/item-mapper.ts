@@ -1,10 +1,10 @@
 import { type Cents, formatEuros, toCents } from '../common/money';
+import { getPercentOf } from '../common/percent';
 import { toPriceQuoteDto } from '../prices/price-quote';
 import type { ItemChanges, ItemInput } from '../valuation/item-rules';
 import type { ValuedItem } from '../valuation/item-valuer';
 import type { AddItemDto, UpdateItemDto } from './item-request.dto';
 import type { ItemPreviewDto, VaultItemDto } from './item.dto';
-import { getPercentOf } from './percent';
 
 export function toOptionalCents(euros?: string | null): Cents | null {
   return euros ? toCents(euros) : null;

@@ -1,7 +1,11 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { REF_TYPES } from '../catalog/catalog-entry.dto';
-import { dateInputSchema, eurosInputSchema } from '../common/schemas';
+import {
+  catalogKeySchema,
+  dateInputSchema,
+  eurosInputSchema,
+} from '../common/schemas';
 import { CONDITIONS, GRADERS, GRADES_BY_GRADER } from '../prices/tier';
 import {
   MAX_ITEM_QUANTITY,
@@ -12,7 +16,6 @@ const MAX_BATCH_SIZE = 200;
 const MAX_PAGE_SIZE = 200;
 
 const idSchema = z.guid().toLowerCase();
-const catalogKeySchema = z.string().min(1).max(200);
 const quantitySchema = z.int().min(1).max(MAX_ITEM_QUANTITY);
 const gradeSchema = z.number().min(1).max(10);
 const flagSchema = z.enum(['true', 'false']).transform(text => text === 'true');

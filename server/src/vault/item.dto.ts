@@ -1,14 +1,16 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { catalogEntrySchema, REF_TYPES } from '../catalog/catalog-entry.dto';
-import { dateSchema, eurosSchema, timestampSchema } from '../common/schemas';
+import {
+  dateSchema,
+  eurosSchema,
+  percentSchema,
+  timestampSchema,
+} from '../common/schemas';
 import { priceQuoteSchema } from '../prices/price-quote.dto';
 import { CONDITIONS, GRADERS } from '../prices/tier';
 import { COST_SOURCES } from '../valuation/item-value';
 import { ITEM_STATES } from '../valuation/vault-item.entity';
-
-/** In percent, to two decimals. Null where the base is zero or unknown. */
-export const percentSchema = z.number().nullable();
 
 const itemValueSchema = z.object({
   tier: z.string().describe("The item's own tier, such as `PSA_10`."),

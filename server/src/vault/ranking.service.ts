@@ -1,22 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import { type Cents, formatEuros } from '../common/money';
+import { toPercent } from '../common/percent';
 import { Database } from '../database/database';
 import { ItemStore } from '../valuation/item-store';
 import { getPeriodMove } from '../valuation/item-value';
-import { ItemValuer, type ValuedItem } from '../valuation/item-valuer';
+import {
+  ItemValuer,
+  type ValuedItemWithSeries,
+} from '../valuation/item-valuer';
 import {
   PERIOD_DAY_COUNTS,
   type ValuationContext,
 } from '../valuation/valuation-context';
 import type { ItemFields } from '../valuation/vault-item.entity';
 import { toItemDto } from './item-mapper';
-import { toPercent } from './percent';
 import type { AllPsa10Dto, MoversDto, MoversQueryDto } from './report.dto';
 
 const MOVE_COLUMNS = { '7d': 'week_move_cents', '30d': 'month_move_cents' };
 const PSA_10_GAIN_COUNT = 10;
 
-interface RankedItem extends ValuedItem {
+interface RankedItem extends ValuedItemWithSeries {
   amountCents: Cents;
 }
 

@@ -1,7 +1,7 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
-import { dateSchema, eurosSchema } from '../common/schemas';
-import { percentSchema, vaultItemSchema } from './item.dto';
+import { dateSchema, eurosSchema, percentSchema } from '../common/schemas';
+import { vaultItemSchema } from './item.dto';
 
 export class VaultSummaryDto extends createZodDto(
   z.object({

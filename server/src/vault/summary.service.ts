@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { type CalendarDate, toCalendarDate } from '../common/calendar';
 import { type Cents, formatEuros } from '../common/money';
+import { getPercentOf, toPercent } from '../common/percent';
 import { Database } from '../database/database';
 import { PlanService } from '../plans/plan.service';
 import type { Profile } from '../profiles/profile.entity';
@@ -9,9 +10,8 @@ import {
   getPeriodRange,
   type ValuationContext,
 } from '../valuation/valuation-context';
-import { sumPeriod } from '../valuation/value-history';
+import { sumPeriod } from '../valuation/period-change';
 import { VaultCacheService } from '../valuation/vault-cache.service';
-import { getPercentOf, toPercent } from './percent';
 import { RankingService } from './ranking.service';
 import type { AllPsa10Dto, VaultSummaryDto } from './report.dto';
 

@@ -5,6 +5,7 @@ import type { MigrationInterface, QueryRunner } from 'typeorm';
 export class Valuation1799452804000 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
+      -- Free space on each page lets a revaluation update every row without touching an index.
       CREATE TABLE vault_items (
         id uuid PRIMARY KEY,
         owner_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
@@ -37,7 +38,7 @@ export class Valuation1799452804000 implements MigrationInterface {
         split_from_id uuid,
         state_before_deletion text,
         unit_count_before_removal integer
-      );
+      ) WITH (fillfactor = 50);
       CREATE INDEX ON vault_items (owner_id);
 
       CREATE TABLE value_snapshots (
