@@ -52,3 +52,8 @@ body,
   text-align: left;
   white-space: pre-line;
 }
+
+/* react-native-web ignores `thumbColor` while a Switch is on, and draws a teal thumb. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

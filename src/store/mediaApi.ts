@@ -22,10 +22,14 @@ export const mediaApi = api.injectEndpoints({
       transformResponse: readDataUri,
       keepUnusedDataFor: IMAGE_RETENTION_SECONDS,
     }),
-    uploadImage: build.mutation<Schemas['UploadDto'], LocalFile>({
-      query: file => ({
+    uploadImage: build.mutation<
+      Schemas['UploadDto'],
+      { file: LocalFile; purpose: 'post' | 'avatar' }
+    >({
+      query: ({ file, purpose }) => ({
         url: '/media',
         method: 'POST',
+        params: { purpose },
         upload: { fieldName: 'file', file },
       }),
     }),

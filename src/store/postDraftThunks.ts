@@ -46,7 +46,10 @@ function uploadDraftImage(draftId: string): AppThunk<string> {
       throw new Error(`ImageStore has no image for draft "${draftId}".`);
     }
     const { url } = await dispatch(
-      mediaApi.endpoints.uploadImage.initiate(image, { track: false }),
+      mediaApi.endpoints.uploadImage.initiate(
+        { file: image, purpose: 'post' },
+        { track: false },
+      ),
     ).unwrap();
     dispatch(draftImageUploaded({ id: draftId, imageUrl: url }));
     return url;

@@ -3,6 +3,9 @@ import type { Schemas } from '../types/api';
 import type { CollectorListName, CollectorProfile } from '../types/social';
 import { api } from './api';
 
+/** Another user can post, ask, approve or block at any time. */
+export const REFETCH_ON_MOUNT = { refetchOnMountOrArgChange: true };
+
 const CURSOR_PAGING = {
   initialPageParam: null,
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,

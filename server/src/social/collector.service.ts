@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { NotFoundError } from '../common/api-error';
 import { formatEuros } from '../common/money';
+import { type Page, toPage } from '../common/page';
 import { Database } from '../database/database';
 import {
   IS_BLOCKED_BY_VIEWER,
@@ -14,7 +15,6 @@ import {
   type ListName,
 } from './collector-sql';
 import type { Collector, CollectorProfileDto } from './collector.dto';
-import { type Page, toPage } from './page';
 
 const PAGE_SIZE = 50;
 const MAX_SEARCH_RESULT_COUNT = 20;

@@ -9,6 +9,7 @@ import {
   Query,
 } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
+import { IdParamsDto } from '../common/id-params.dto';
 import { HandleParamsDto } from '../follows/follow.dto';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
@@ -20,7 +21,6 @@ import {
   PostPageDto,
   PostPageQueryDto,
 } from './post.dto';
-import { IdParamsDto } from './upload.dto';
 
 @Controller()
 export class PostsController {

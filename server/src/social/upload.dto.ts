@@ -7,7 +7,14 @@ export const uploadUrlSchema = z
   .max(200)
   .describe('The `url` that POST /media returned to the caller.');
 
-export class IdParamsDto extends createZodDto(z.object({ id: z.uuid() })) {}
+export class UploadQueryDto extends createZodDto(
+  z.object({
+    purpose: z
+      .enum(['post', 'avatar'])
+      .default('post')
+      .describe('An avatar is stored smaller.'),
+  }),
+) {}
 
 export class UploadDto extends createZodDto(
   z.object({

@@ -3,6 +3,7 @@ import {
   Get,
   Param,
   Post,
+  Query,
   StreamableFile,
   UploadedFile,
 } from '@nestjs/common';
@@ -11,14 +12,15 @@ import {
   ApiOkResponse,
   ApiProduces,
 } from '@nestjs/swagger';
+import { IdParamsDto } from '../common/id-params.dto';
 import { FileUpload } from '../http/file-upload';
 import { CurrentProfile } from '../http/request-context';
 import { reencodeImage } from '../media/image-encoding';
 import { Profile } from '../profiles/profile.entity';
-import { IdParamsDto, UploadDto } from './upload.dto';
+import { UploadDto, UploadQueryDto } from './upload.dto';
 import { UploadService } from './upload.service';
 
-const MAX_SIDE_PIXELS = 1350;
+const MAX_SIDE_PIXELS = { post: 1350, avatar: 400 };
 
 @Controller('media')
 export class UploadsController {
@@ -29,9 +31,10 @@ export class UploadsController {
   @ApiCreatedResponse({ type: UploadDto })
   async createUpload(
     @CurrentProfile() profile: Profile,
-    @UploadedFile() file: { buffer: Buffer },
+    @UploadedFile() file: Express.Multer.File,
+    @Query() { purpose }: UploadQueryDto,
   ): Promise<UploadDto> {
-    const jpeg = await reencodeImage(file.buffer, MAX_SIDE_PIXELS);
+    const jpeg = await reencodeImage(file.buffer, MAX_SIDE_PIXELS[purpose]);
     return this.uploads.createUpload(profile.id, jpeg);
   }
 

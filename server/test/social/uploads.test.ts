@@ -6,6 +6,7 @@ import {
   MAX_UPLOAD_COUNT,
   UploadService,
 } from '../../src/social/upload.service';
+import { createImage } from '../support/image-fixture';
 import {
   createFollower,
   createPost,
@@ -47,6 +48,16 @@ test('an upload is served as a re-encoded JPEG', async () => {
     .expect('Content-Type', 'image/jpeg');
 
   expect((await sharp(body).metadata()).format).toBe('jpeg');
+});
+
+test('an avatar is stored at 400 pixels', async () => {
+  const { body: upload } = await user.api
+    .post('/media?purpose=avatar')
+    .attach('file', await createImage(1600, 1200).jpeg().toBuffer(), 'me.jpg');
+
+  const { body } = await user.api.get(upload.url);
+
+  expect((await sharp(body).metadata()).width).toBe(400);
 });
 
 test('no HTTP cache may store an upload', async () => {

@@ -10,7 +10,10 @@ import EmptyState from '../../components/states/EmptyState';
 import StaleDataBanner from '../../components/states/StaleDataBanner';
 import { api } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
-import { useListFeedInfiniteQuery } from '../../store/socialApi';
+import {
+  REFETCH_ON_MOUNT,
+  useListFeedInfiniteQuery,
+} from '../../store/socialApi';
 import type { TabScreenProps } from '../../types/routes';
 import DraftList from './DraftList';
 import FollowRequestBanner from './FollowRequestBanner';
@@ -19,7 +22,7 @@ import SuggestedCollectors from './SuggestedCollectors';
 const FeedScreen: FC<TabScreenProps<'Feed'>> = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const feedQuery = useListFeedInfiniteQuery();
+  const feedQuery = useListFeedInfiniteQuery(undefined, REFETCH_ON_MOUNT);
   const handleFindCollectors = (): void =>
     navigation.navigate('FindCollectors');
 

@@ -5,14 +5,17 @@ import { StyleSheet } from 'react-native';
 import Banner from '../../components/states/Banner';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useGetAccountQuery } from '../../store/accountApi';
-import { useGetProfileQuery } from '../../store/socialApi';
+import { REFETCH_ON_MOUNT, useGetProfileQuery } from '../../store/socialApi';
 import { SPACING } from '../../theme';
 
 const FollowRequestBanner: FC = () => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { data: account } = useGetAccountQuery();
-  const { data: profile } = useGetProfileQuery(account?.handle ?? skipToken);
+  const { data: profile } = useGetProfileQuery(
+    account?.handle ?? skipToken,
+    REFETCH_ON_MOUNT,
+  );
   if (!profile?.followRequestCount) {
     return null;
   }

@@ -46,7 +46,7 @@ const EditProfileForm: FC<EditProfileFormProps> = ({ account }) => {
 
   const save = useAsyncAction(async ({ avatar, ...fields }: ProfileForm) => {
     const { url: avatarUrl } = avatar.photo
-      ? await uploadImage(avatar.photo).unwrap()
+      ? await uploadImage({ file: avatar.photo, purpose: 'avatar' }).unwrap()
       : avatar;
     try {
       await updateAccount({ ...fields, avatarUrl }).unwrap();

@@ -20,9 +20,10 @@ const FollowerActions: FC<FollowerActionsProps> = ({ handle, isRequest }) => {
   if (isRequest) {
     return (
       <>
-        <Button
+        <IconButton
+          icon="check-circle"
+          color="primary"
           label={t('profile.request.approve')}
-          variant="text"
           isDisabled={isPending}
           onPress={() => changeRelationship('approve')}
         />

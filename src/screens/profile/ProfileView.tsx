@@ -3,13 +3,11 @@ import PagedList from '../../components/PagedList';
 import PostCard from '../../components/social/PostCard';
 import QueryView from '../../components/states/QueryView';
 import {
+  REFETCH_ON_MOUNT,
   useGetProfileQuery,
   useListProfilePostsInfiniteQuery,
 } from '../../store/socialApi';
 import type { CollectorProfile } from '../../types/social';
-
-// Another user can grant or withdraw access at any time.
-const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
 
 interface ProfileViewProps {
   handle: string;
@@ -23,8 +21,8 @@ const ProfileView: FC<ProfileViewProps> = ({
   renderHeader,
   renderEmptyState,
 }) => {
-  const profileQuery = useGetProfileQuery(handle, QUERY_OPTIONS);
-  const postsQuery = useListProfilePostsInfiniteQuery(handle, QUERY_OPTIONS);
+  const profileQuery = useGetProfileQuery(handle, REFETCH_ON_MOUNT);
+  const postsQuery = useListProfilePostsInfiniteQuery(handle, REFETCH_ON_MOUNT);
   return (
     <QueryView query={profileQuery} secondaryQueries={[postsQuery]}>
       {profile => (
