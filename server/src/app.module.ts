@@ -6,6 +6,7 @@ import {
 import { APP_GUARD } from '@nestjs/core';
 import { ThrottlerGuard } from '@nestjs/throttler';
 import { AccountModule } from './account/account.module';
+import { AlertsModule } from './alerts/alerts.module';
 import { AuthGuard } from './auth/auth.guard';
 import { AuthModule } from './auth/auth.module';
 import { CardPricesModule } from './card-prices/card-prices.module';
@@ -47,6 +48,7 @@ export interface ServerOptions {
     CardPricesModule,
     ScansModule,
     VaultModule,
+    AlertsModule,
     InsightsModule,
     SocialModule,
     MarketLoadModule,

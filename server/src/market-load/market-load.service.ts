@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
+import { AlertJobService } from '../alerts/alert-job.service';
 import { CATALOG_IMAGE_DIRECTORY } from '../catalog/catalog-image.entity';
 import {
   addCalendarDays,
@@ -12,6 +13,7 @@ import { Database } from '../database/database';
 import type { EuroConverter } from '../prices/euro-converter';
 import { ExchangeRateService } from '../prices/exchange-rate.service';
 import { PriceService } from '../prices/price.service';
+import { RecognitionIndexer } from '../recognition/recognition-indexer';
 import { SnapshotJobService } from '../valuation/snapshot-job.service';
 import { updateDerivedData } from './derived-data';
 import { listMarketFiles } from './files/market-files';
@@ -37,7 +39,9 @@ export class MarketLoadService {
     private readonly database: Database,
     private readonly prices: PriceService,
     private readonly exchangeRates: ExchangeRateService,
+    private readonly recognitionIndexer: RecognitionIndexer,
     private readonly snapshotJobs: SnapshotJobService,
+    private readonly alertJobs: AlertJobService,
     private readonly clock: Clock,
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
@@ -87,6 +91,10 @@ export class MarketLoadService {
   private async runFollowUpSteps({ onProgress }: LoadOptions): Promise<void> {
     onProgress?.('The files are stored');
     await this.snapshotJobs.enqueueSnapshotJobs();
+    await this.alertJobs.enqueueCheckJobs();
+    await this.recognitionIndexer.updateIndex((doneCount, totalCount) =>
+      onProgress?.(`Indexed ${doneCount} of ${totalCount} images`),
+    );
   }
 
   private async storeDirectory(

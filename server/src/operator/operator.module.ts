@@ -1,4 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AlertChecksModule } from '../alerts/alert-checks.module';
 import type { Clock } from '../common/clock';
 import { ConfigModule } from '../config/config.module';
 import type { Settings } from '../config/settings';
@@ -18,6 +19,7 @@ import { MigrateCommand } from './migrate.command';
     JobsModule,
     ProfilesModule,
     PlansModule,
+    AlertChecksModule,
     MarketLoadModule,
   ],
   providers: [
