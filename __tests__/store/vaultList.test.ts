@@ -43,3 +43,23 @@ test('a refetch after a long scroll requests only the first pages', async () => 
 
   expect(requests).toHaveLength(40 + MAX_REFETCHED_PAGE_COUNT);
 });
+
+test('newer searches do not displace the default list from the stored cache', async () => {
+  const note = 'x'.repeat(250_000);
+  mockServer(({ params }) => ({
+    status: 200,
+    data: { items: [{ id: params.q ?? 'default', note }], nextCursor: null },
+  }));
+  const services = createMemoryServices(API_URL);
+  const store = await createStore(services);
+  for (const q of [undefined, 'a', 'b']) {
+    await store.dispatch(listVaultItems.initiate({ ...DEFAULT_LIST_QUERY, q }));
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  const restartedStore = await createStore(services);
+
+  expect(selectListedItem(restartedStore.getState(), 'default')?.id).toBe(
+    'default',
+  );
+});

@@ -28,6 +28,7 @@ export function formatProfit(
     profitPercent,
     isEstimated,
   }: Pick<ItemFigures, 'profitEur' | 'profitPercent' | 'isEstimated'>,
+  separator = ' · ',
 ): string {
   if (profitEur === null) {
     return NO_FIGURE;
@@ -37,7 +38,7 @@ export function formatProfit(
       ? NO_FIGURE
       : formatter.formatPercent(Math.abs(profitPercent));
   return markEstimate(
-    `${formatter.formatSignedEuros(profitEur)} · ${percentText}`,
+    `${formatter.formatSignedEuros(profitEur)}${separator}${percentText}`,
     isEstimated,
   );
 }

@@ -44,6 +44,8 @@ export const api = createApi({
     'Account',
     // Every response that depends on the vault's contents.
     'Vault',
+    // Never invalidated. It marks the responses that Home and Vault need to open offline.
+    'KeepOffline',
     // Every response that shows a profile or a post.
     'Social',
     // Watches, alert rules and fired alerts.

@@ -5,7 +5,7 @@ import type { QueryCacheState } from './api';
 const MAX_SNAPSHOT_LENGTH = 600_000;
 const MAX_PAGE_COUNT = 6;
 // Stored first, so that Home and Vault always open offline.
-const PRIORITY_TAGS = ['Account', 'Vault'];
+const PRIORITY_TAGS = ['Account', 'KeepOffline'];
 // A few images would fill the snapshot.
 const EXCLUDED_ENDPOINT = 'getImage';
 

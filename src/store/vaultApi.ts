@@ -21,20 +21,30 @@ export const DEFAULT_LIST_QUERY = { sort: 'value', order: 'desc' } as const;
 export type PreviewQuery =
   paths['/vault/preview']['get']['parameters']['query'];
 
+const OFFLINE_TAGS = ['Vault', 'KeepOffline'] as const;
+
+function isDefaultList({ sort, order, ...filters }: VaultListQuery): boolean {
+  return (
+    sort === DEFAULT_LIST_QUERY.sort &&
+    order === DEFAULT_LIST_QUERY.order &&
+    !Object.values(filters).some(Boolean)
+  );
+}
+
 // Writes go through the outbox: see outboxThunks.ts.
 export const vaultApi = api.injectEndpoints({
   endpoints: build => ({
     getVaultSummary: build.query<VaultSummary, void>({
       query: () => ({ url: '/vault/summary' }),
-      providesTags: ['Vault'],
+      providesTags: OFFLINE_TAGS,
     }),
     getVaultHistory: build.query<VaultHistory, HistoryRange>({
       query: range => ({ url: '/vault/history', params: { range } }),
-      providesTags: ['Vault'],
+      providesTags: OFFLINE_TAGS,
     }),
     getVaultMovers: build.query<Schemas['MoversDto'], void>({
       query: () => ({ url: '/vault/movers' }),
-      providesTags: ['Vault'],
+      providesTags: OFFLINE_TAGS,
     }),
     getVaultSets: build.query<Schemas['VaultSetsDto'], void>({
       query: () => ({ url: '/vault/sets' }),
@@ -66,7 +76,8 @@ export const vaultApi = api.injectEndpoints({
         }
       },
       keepUnusedDataFor: SHORT_RETENTION_SECONDS,
-      providesTags: ['Vault'],
+      providesTags: (_pages, _failure, query) =>
+        isDefaultList(query) ? OFFLINE_TAGS : ['Vault'],
     }),
     getVaultItem: build.query<VaultItem, string>({
       query: itemId => ({ url: `/vault/items/${encodeURIComponent(itemId)}` }),

@@ -19,16 +19,20 @@ interface CatalogImageProps {
 const CatalogImage: FC<CatalogImageProps> = ({ entry, width, onLoadEnd }) => {
   const styles = useStyles();
   const { apiUrl } = useServices();
-  const [failedPath, setFailedPath] = useState<string | null>(null);
-  const path =
+  const [failedPaths, setFailedPaths] = useState<string[]>([]);
+  const preferredPath =
     width <= MAX_THUMBNAIL_WIDTH ? entry.thumbnailUrl : entry.imageUrl;
+  // Offline, the device often has the thumbnail cached but not the full image.
+  const path = [preferredPath, entry.thumbnailUrl].find(
+    candidate => candidate && !failedPaths.includes(candidate),
+  );
   const frame = {
     width,
     height: width / CARD_ASPECT_RATIO,
     borderRadius: width * CORNER_RADIUS_RATIO,
   };
 
-  if (!path || path === failedPath) {
+  if (!path) {
     return (
       <View style={[styles.placeholder, frame]}>
         <Icon
@@ -49,7 +53,7 @@ const CatalogImage: FC<CatalogImageProps> = ({ entry, width, onLoadEnd }) => {
         source={{ uri: apiUrl + path }}
         resizeMode={entry.refType === 'sealed' ? 'contain' : 'cover'}
         onLoadEnd={onLoadEnd}
-        onError={() => setFailedPath(path)}
+        onError={() => setFailedPaths([...failedPaths, path])}
         style={StyleSheet.absoluteFill}
       />
     </View>

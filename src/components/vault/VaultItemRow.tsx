@@ -1,5 +1,6 @@
 import { type FC, memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import {
   formatItemStatus,
@@ -12,6 +13,9 @@ import Badge from '../Badge';
 import CatalogRow from '../catalog/CatalogRow';
 import { getChangeColor } from '../ChangeText';
 
+// A longer line would leave little room for the card's name on a small phone.
+const MAX_PROFIT_LINE_LENGTH = 18;
+
 interface VaultItemRowProps {
   item: VaultItem;
   /** The outbox holds a write to this item. */
@@ -23,6 +27,7 @@ interface VaultItemRowProps {
 const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const profitText = formatProfit(formatter, item);
   const statusText = formatItemStatus(t, formatter, item);
 
   return (
@@ -43,11 +48,18 @@ const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
               align="right"
               color={getChangeColor(item.profitEur)}
             >
-              {formatProfit(formatter, item)}
+              {profitText.length > MAX_PROFIT_LINE_LENGTH
+                ? formatProfit(formatter, item, '\n')
+                : profitText}
             </AppText>
           )}
           {statusText ? (
-            <AppText variant="footnote" align="right" color="textSecondary">
+            <AppText
+              variant="footnote"
+              align="right"
+              color="textSecondary"
+              style={styles.status}
+            >
               {statusText}
             </AppText>
           ) : null}
@@ -57,5 +69,9 @@ const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  status: { maxWidth: 112 },
+});
 
 export default memo(VaultItemRow);

@@ -26,6 +26,10 @@ const ChangeBreakdown: FC<ChangeBreakdownProps> = ({ history, pointIndex }) => {
   const parts = point ?? period;
   // The row depends on the whole period, so that it does not come and go while scrubbing.
   const hasNewlyPriced = points.some(day => Number(day.newlyPricedEur) !== 0);
+  // If the vault's size changed a lot, the compounded percentage can contradict the amount's sign.
+  const showsPercent =
+    !point &&
+    Number(period.marketMovePercent) * Number(period.marketMoveEur) > 0;
 
   return (
     <View style={styles.rows}>
@@ -40,7 +44,7 @@ const ChangeBreakdown: FC<ChangeBreakdownProps> = ({ history, pointIndex }) => {
         amount={formatter.formatSignedEuros(parts.marketMoveEur)}
         color={getChangeColor(parts.marketMoveEur)}
       >
-        {!point && <ChangeText percent={period.marketMovePercent} />}
+        {showsPercent && <ChangeText percent={period.marketMovePercent} />}
       </BreakdownRow>
       <BreakdownRow
         label={t('home.parts.added')}

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import ChartPlaceholder from '../../components/chart/ChartPlaceholder';
 import LineChart from '../../components/chart/LineChart';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/rootReducer';
 import { useGetItemHistoryQuery } from '../../store/vaultApi';
 import type { VaultItem } from '../../types/vault';
 
@@ -19,8 +21,9 @@ const ItemChart: FC<ItemChartProps> = ({ item: { id, price, costEur } }) => {
     () => history?.points.map(point => ({ ...point, costEur })),
     [history, costEur],
   );
-  const hasValues = points ? points.length > 0 : price !== null;
-  if (!hasValues) {
+  const isOnline = useAppSelector(selectIsOnline);
+  const isVisible = points ? points.length > 0 : isOnline && price !== null;
+  if (!isVisible) {
     return null;
   }
   return (

@@ -22,6 +22,18 @@ const ItemLinks: FC<ItemLinksProps> = ({ item }) => {
       />
       {item.state === 'owned' && (
         <ListRow
+          icon="bell-plus-outline"
+          title={t('alerts.setRule')}
+          onPress={() =>
+            navigation.navigate('AlertRule', {
+              ...getItemSelection(item),
+              itemId: item.id,
+            })
+          }
+        />
+      )}
+      {item.state === 'owned' && (
+        <ListRow
           icon="share-variant-outline"
           title={t('item.sharePull')}
           onPress={() => navigation.navigate('SharePull', { itemId: item.id })}

@@ -74,9 +74,9 @@ const OutboxRow: FC<OutboxRowProps> = ({ entry, onDiscard }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row' },
+  content: { flexDirection: 'row', alignItems: 'center' },
   items: { flex: 1 },
-  discard: { marginTop: SPACING.md, marginRight: -SPACING.md },
+  discard: { marginRight: -SPACING.md },
   refusal: { marginBottom: SPACING.lg },
 });
 
