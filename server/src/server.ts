@@ -6,6 +6,7 @@ import { Logger } from 'nestjs-pino';
 import { DataSource } from 'typeorm';
 import { AppModule, type ServerOptions } from './app.module';
 import { JobRunner } from './jobs/job-runner';
+import { RecognitionService } from './recognition/recognition.service';
 import { SearchIndexService } from './search/search-index.service';
 
 /** Keeps private responses out of HTTP caches. A route with cacheable content overrides it. */
@@ -48,6 +49,7 @@ export async function startServer(
   const app = await createServer(options);
   await app.init();
   await app.get(SearchIndexService).startRefreshTimer();
+  await app.get(RecognitionService).startWorkers();
   await app.get(JobRunner).startWorkers();
   await app.listen(options.settings.PORT, options.settings.HOST);
   return app;

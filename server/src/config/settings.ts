@@ -36,6 +36,7 @@ const settingsSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   JOB_CONCURRENCY: positiveInteger.default(4),
+  SCAN_WORKER_COUNT: positiveInteger.default(2),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   RATE_LIMIT_REQUESTS_PER_MINUTE: positiveInteger.default(600),
   RATE_LIMIT_UPLOADS_PER_MINUTE: positiveInteger.default(90),

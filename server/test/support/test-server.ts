@@ -18,6 +18,7 @@ import { JobRunner } from '../../src/jobs/job-runner';
 import { PlanService } from '../../src/plans/plan.service';
 import { ProfileService } from '../../src/profiles/profile.service';
 import { createServer } from '../../src/server';
+import { WorkerHookModule } from './worker-hook.module';
 
 export const TEST_TODAY = '2026-08-22';
 export const TEST_START_TIME = `${TEST_TODAY}T10:00:00Z`;
@@ -48,7 +49,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const settings = parseSettings(environment);
   const clock = new SettableClock();
   clock.setTime(TEST_START_TIME);
-  const app = await createServer({ settings, clock, modules: options.modules });
+  const app = await createServer({
+    settings,
+    clock,
+    modules: [WorkerHookModule, ...(options.modules ?? [])],
+  });
   await app.listen(0, '127.0.0.1');
   const url = await app.getUrl();
   const clientsByProfileId = new Map<string, supertest.Agent>();

@@ -1,0 +1,105 @@
+import type { Rectangle, Size } from '../vision/geometry';
+import {
+  type Bitmap,
+  copyToBitmap,
+  createMat,
+  cv,
+  runWithCleanup,
+} from '../vision/opencv';
+
+export const COMPARISON_SIZE: Size = { width: 120, height: 168 };
+
+const NOISE_KERNEL_SIZE = 3;
+const LIGHTING_KERNEL_SIZE = 9;
+const CONTRAST_KERNEL_SIZE = 17;
+/** In gray levels. Keeps the noise of flat areas from being amplified to full contrast. */
+const CONTRAST_FLOOR = 1.5;
+const DETAIL_GAIN = 40;
+const MID_GRAY = 128;
+/** The remaining cells may be hidden by glare, a stamp or a finger. */
+const COUNTED_CELL_SHARE = 0.8;
+
+/** Correlations from -1 to 1. Unrelated images score near 0. */
+export interface Similarity {
+  /** Of the illustration window. */
+  artwork: number;
+  /** Of the rest of the card: its frame, symbols and text. */
+  layout: number;
+}
+
+function splitIntoCells(
+  { left, top, right, bottom }: Rectangle,
+  columnCount: number,
+  rowCount: number,
+): Rectangle[] {
+  const width = (right - left) / columnCount;
+  const height = (bottom - top) / rowCount;
+  return Array.from({ length: columnCount * rowCount }, (_, index) => {
+    const x = left + (index % columnCount) * width;
+    const y = top + Math.floor(index / columnCount) * height;
+    return { left: x, top: y, right: x + width, bottom: y + height };
+  });
+}
+
+// In pixels of COMPARISON_SIZE.
+const ARTWORK_CELLS = splitIntoCells(
+  { left: 15, top: 27, right: 105, bottom: 78 },
+  5,
+  3,
+);
+const LAYOUT_CELLS = [
+  ...splitIntoCells({ left: 4, top: 4, right: 116, bottom: 24 }, 4, 1),
+  ...splitIntoCells({ left: 4, top: 80, right: 116, bottom: 164 }, 4, 4),
+];
+
+/** Keeps the edges of a grayscale bitmap, and removes its brightness and contrast. */
+export function extractDetail(bitmap: Bitmap): Bitmap {
+  return runWithCleanup(track => {
+    const createKernel = (size: number): Size => new cv.Size(size, size);
+    const image = track(createMat(bitmap));
+    const lighting = track(new cv.Mat());
+    const contrast = track(new cv.Mat());
+    image.convertTo(image, cv.CV_32F);
+    cv.GaussianBlur(image, image, createKernel(NOISE_KERNEL_SIZE), 0);
+    cv.blur(image, lighting, createKernel(LIGHTING_KERNEL_SIZE));
+    cv.absdiff(image, lighting, contrast);
+    cv.blur(contrast, contrast, createKernel(CONTRAST_KERNEL_SIZE));
+    contrast.convertTo(contrast, cv.CV_32F, 1, CONTRAST_FLOOR);
+    cv.subtract(image, lighting, image);
+    cv.divide(image, contrast, image);
+    image.convertTo(image, cv.CV_8U, DETAIL_GAIN, MID_GRAY);
+    return copyToBitmap(image);
+  });
+}
+
+function correlateCell(first: Bitmap, second: Bitmap, cell: Rectangle): number {
+  let product = 0;
+  let firstEnergy = 1;
+  let secondEnergy = 1;
+  for (let y = cell.top; y < cell.bottom; y++) {
+    for (let x = cell.left; x < cell.right; x++) {
+      const firstValue = first.data[y * first.width + x] - MID_GRAY;
+      const secondValue = second.data[y * first.width + x] - MID_GRAY;
+      product += firstValue * secondValue;
+      firstEnergy += firstValue * firstValue;
+      secondEnergy += secondValue * secondValue;
+    }
+  }
+  return product / Math.sqrt(firstEnergy * secondEnergy);
+}
+
+/** Compares two aligned results of `extractDetail`, both of COMPARISON_SIZE. */
+export function compareDetail(first: Bitmap, second: Bitmap): Similarity {
+  const averageBestCells = (cells: Rectangle[]): number => {
+    const correlations = cells
+      .map(cell => correlateCell(first, second, cell))
+      .sort((lower, higher) => higher - lower)
+      .slice(0, Math.round(cells.length * COUNTED_CELL_SHARE));
+    const total = correlations.reduce((sum, value) => sum + value, 0);
+    return total / correlations.length;
+  };
+  return {
+    artwork: averageBestCells(ARTWORK_CELLS),
+    layout: averageBestCells(LAYOUT_CELLS),
+  };
+}

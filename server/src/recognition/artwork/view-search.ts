@@ -1,0 +1,93 @@
+import { readRecord } from '../shared-arrays';
+import {
+  composeTransforms,
+  createScaling,
+  type Transform,
+} from '../vision/geometry';
+import type { Photo } from '../vision/photo';
+import { fitTransform } from '../vision/transform-fitting';
+import { isPlausibleCardRegion } from './alignment';
+import {
+  type ArtworkIndex,
+  getImageFeatures,
+  type ReferenceImage,
+} from './artwork-index';
+import { extractFeatures } from './feature-extraction';
+import { matchFeaturesDirectly, searchFeatures } from './feature-search';
+import { type Features, REFERENCE_SIZE } from './features';
+import { type PoseVote, voteOnPose } from './pose-voting';
+import type { View } from './views';
+
+/** People aim at the card, so the middle of a view gets more features. */
+const GRID_WEIGHTS = [1, 2, 3, 3, 2, 1];
+const CORNER_THRESHOLD = 18;
+const MAX_HYPOTHESIS_COUNT = 10;
+const MIN_AGREEING_MATCH_COUNT = 10;
+const FIT_TOLERANCE = 5;
+
+/** A reference image that may be in the view. */
+export interface Hypothesis extends PoseVote {
+  image: ReferenceImage;
+  features: Features;
+}
+
+/** The features of one view of a photo, and the searches that use them. */
+export class ViewSearch {
+  private readonly features: Features;
+
+  constructor(
+    photo: Photo,
+    private readonly view: View,
+  ) {
+    const pixels = photo.extractGrayscale(view.region, view.size);
+    this.features = extractFeatures(pixels, {
+      featureCount: view.featureCount,
+      octaveCount: view.octaveCount,
+      cornerThreshold: CORNER_THRESHOLD,
+      gridRowWeights: GRID_WEIGHTS,
+      gridColumnWeights: GRID_WEIGHTS,
+    });
+  }
+
+  /** Returns the most likely reference images, best first. Artwork votes count twice. */
+  listHypotheses(index: ArtworkIndex): Hypothesis[] {
+    const sumScores = (vote: PoseVote): number =>
+      vote.score + vote.artworkScore;
+    return searchFeatures(index, this.features)
+      .map(({ imageIndex, matches }) => ({
+        imageIndex,
+        ...voteOnPose(matches),
+      }))
+      .sort((first, second) => sumScores(second) - sumScores(first))
+      .slice(0, MAX_HYPOTHESIS_COUNT)
+      .map(({ imageIndex, ...vote }) => ({
+        ...vote,
+        image: readRecord<ReferenceImage>(index, imageIndex),
+        features: getImageFeatures(index, imageIndex),
+      }));
+  }
+
+  /** Returns the approximate region of a reference image in the photo, or null. */
+  locateReference(reference: Features): Transform | null {
+    const { matches } = voteOnPose(
+      matchFeaturesDirectly(this.features, reference),
+    );
+    if (matches.length < MIN_AGREEING_MATCH_COUNT) {
+      return null;
+    }
+    const referenceToView = fitTransform(
+      matches.map(match => ({ source: match.reference, target: match.query })),
+      FIT_TOLERANCE,
+    );
+    if (!referenceToView) {
+      return null;
+    }
+    const region = [
+      this.view.region,
+      createScaling(1 / this.view.size.width, 1 / this.view.size.height),
+      referenceToView,
+      createScaling(REFERENCE_SIZE.width, REFERENCE_SIZE.height),
+    ].reduce(composeTransforms);
+    return isPlausibleCardRegion(region) ? region : null;
+  }
+}

@@ -1,0 +1,83 @@
+import { type FileHandle, open, rename, writeFile } from 'node:fs/promises';
+import { createSharedArray } from '../shared-arrays';
+
+/** The file starts with a JSON header, padded to this many bytes. The arrays follow in order. */
+const HEADER_SIZE = 1024;
+
+export type NamedArrays = Record<string, Int32Array>;
+
+interface Header {
+  /** Identifies the inputs from which the arrays were computed. */
+  fingerprint: string;
+  lengths: Record<string, number>;
+}
+
+/** Replaces the file atomically: a reader never sees a partial one. */
+export async function writeArrayFile(
+  filePath: string,
+  fingerprint: string,
+  arrays: NamedArrays,
+): Promise<void> {
+  const lengths = Object.fromEntries(
+    Object.entries(arrays).map(([name, array]) => [name, array.length]),
+  );
+  const header: Header = { fingerprint, lengths };
+  const chunks = [
+    Buffer.from(JSON.stringify(header).padEnd(HEADER_SIZE)),
+    ...Object.values(arrays).map(array =>
+      Buffer.from(array.buffer, array.byteOffset, array.byteLength),
+    ),
+  ];
+  const temporaryPath = `${filePath}.tmp`;
+  await writeFile(temporaryPath, chunks, { flush: true });
+  await rename(temporaryPath, filePath);
+}
+
+async function readExactly(file: FileHandle, target: Buffer): Promise<void> {
+  const { bytesRead } = await file.read(target, 0, target.length);
+  if (bytesRead !== target.length) {
+    throw new Error(
+      `Array file is truncated: expected ${target.length} bytes, read ${bytesRead}`,
+    );
+  }
+}
+
+/** Returns null if the file does not exist. */
+async function openArrayFile<Result>(
+  filePath: string,
+  readContent: (header: Header, file: FileHandle) => Promise<Result>,
+): Promise<Result | null> {
+  const file = await open(filePath).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') {
+      throw error;
+    }
+  });
+  if (!file) {
+    return null;
+  }
+  try {
+    const headerBytes = Buffer.alloc(HEADER_SIZE);
+    await readExactly(file, headerBytes);
+    return await readContent(JSON.parse(headerBytes.toString()), file);
+  } finally {
+    await file.close();
+  }
+}
+
+export function readFingerprint(filePath: string): Promise<string | null> {
+  return openArrayFile(filePath, async header => header.fingerprint);
+}
+
+/** Reads the arrays straight into shared memory. */
+export function readArrayFile<Arrays extends NamedArrays>(
+  filePath: string,
+): Promise<Arrays | null> {
+  return openArrayFile(filePath, async (header, file) => {
+    const arrays: NamedArrays = {};
+    for (const [name, length] of Object.entries(header.lengths)) {
+      arrays[name] = createSharedArray(length);
+      await readExactly(file, Buffer.from(arrays[name].buffer));
+    }
+    return arrays as Arrays;
+  });
+}

@@ -1,0 +1,168 @@
+import { ArtworkMatcher } from './artwork/artwork-matcher';
+import {
+  createCardView,
+  createView,
+  FINE_VIEW,
+  STANDARD_VIEW,
+  STRETCHED_VIEWS,
+  type ViewOptions,
+} from './artwork/views';
+import type { RecognitionIndex } from './indexing/index-loader';
+import type { OcrEngine } from './ocr/ocr-engine';
+import { PhotoReader } from './ocr/photo-reader';
+import {
+  getAgreement,
+  isCardSettled,
+  isSettled,
+  type Outcome,
+} from './ranking/outcomes';
+import { Ranker } from './ranking/ranker';
+import { readAlignedCard } from './reading/aligned-reading';
+import { findTextArea, readTextArea } from './reading/unaligned-reading';
+import type { RecognizedSlab } from './recognition';
+import { isLabelText } from './slabs/label-parsing';
+import {
+  type LocatedLine,
+  readLabelLines,
+  recognizeSlab,
+} from './slabs/label-reading';
+import { decodePhoto } from './vision/decode';
+import type { Transform } from './vision/geometry';
+import { Photo } from './vision/photo';
+
+const MAX_PHOTO_SIDE = 2400;
+/** Above this, text has identified the card well enough to skip further searches. */
+const LIKELY_CARD_PROBABILITY = 0.9;
+const MIN_VERIFIED_PROBABILITY = 0.002;
+const MAX_VERIFIED_IMAGE_COUNT = 4;
+
+export interface ScanResult {
+  ranking: Outcome[];
+  slab: RecognizedSlab | null;
+}
+
+/** Runs the stages of recognition on one photo, cheapest first, until the card is known. */
+class PhotoScan {
+  private readonly matcher: ArtworkMatcher;
+  private readonly reader: PhotoReader;
+  private readonly ranker: Ranker;
+  private labelLines: LocatedLine[] = [];
+
+  constructor(
+    private readonly photo: Photo,
+    { artwork, cards, mediaDirectory }: RecognitionIndex,
+    engine: OcrEngine,
+  ) {
+    this.matcher = new ArtworkMatcher(artwork, mediaDirectory, photo);
+    this.reader = new PhotoReader(engine, photo);
+    this.ranker = new Ranker(cards);
+  }
+
+  async runStages(): Promise<ScanResult> {
+    const { region } = this.photo;
+    const stages = [
+      () => this.searchArtwork(region, STANDARD_VIEW),
+      () => this.searchArtwork(region, FINE_VIEW),
+      () => this.searchText(),
+      ...STRETCHED_VIEWS.map(view => () => this.searchArtwork(region, view)),
+    ];
+    for (const runStage of stages) {
+      await runStage();
+      if (this.isCardFound()) {
+        break;
+      }
+    }
+    return {
+      ranking: this.ranker.rankOutcomes(),
+      slab: recognizeSlab(this.photo, this.labelLines),
+    };
+  }
+
+  private isCardFound(): boolean {
+    return (
+      this.matcher.hasArtworkMatch() ||
+      getAgreement(this.ranker.rankOutcomes(), 'card') >=
+        LIKELY_CARD_PROBABILITY
+    );
+  }
+
+  private async searchArtwork(
+    region: Transform,
+    options: ViewOptions,
+  ): Promise<void> {
+    const previousRegion = this.matcher.findCardRegion();
+    await this.matcher.searchView(createView(region, options));
+    const cardRegion = this.matcher.findCardRegion();
+    if (this.matcher.hasArtworkMatch()) {
+      await this.readCard();
+    } else if (cardRegion && !previousRegion) {
+      // Only the frame matched. That locates the card for a closer search, and for reading.
+      await this.matcher.searchView(createCardView(cardRegion));
+      await this.readCard();
+    }
+  }
+
+  private async searchText(): Promise<void> {
+    const area = await findTextArea(this.reader);
+    if (!area) {
+      return;
+    }
+    const lines: LocatedLine[] = [];
+    let hasLabel = false;
+    for await (const locatedLine of readTextArea(this.reader, area)) {
+      lines.push(locatedLine);
+      hasLabel ||= isLabelText(locatedLine.line.rawText);
+      this.ranker.addLine(locatedLine.line, 'card');
+      if (!hasLabel && isSettled(this.ranker.rankOutcomes())) {
+        break;
+      }
+    }
+    if (hasLabel && this.labelLines.length === 0) {
+      this.labelLines = lines;
+    }
+    await this.verifyLikelyImages();
+    if (this.matcher.hasArtworkMatch()) {
+      await this.readCard();
+    }
+  }
+
+  private async readCard(): Promise<void> {
+    const cardRegion = this.matcher.findCardRegion()!;
+    this.ranker.setComparisons(this.matcher.listComparisons());
+    this.labelLines = await readLabelLines(this.reader, cardRegion);
+    this.labelLines.forEach(({ line }) => this.ranker.addLine(line, 'label'));
+    await readAlignedCard(this.reader, this.ranker, cardRegion);
+    if (!isCardSettled(this.ranker.rankOutcomes())) {
+      await this.verifyLikelyImages();
+    }
+  }
+
+  /** Compares the photo with the images of leading candidates that the search did not match. */
+  private async verifyLikelyImages(): Promise<void> {
+    const images = this.ranker
+      .rankOutcomes()
+      .filter(({ probability }) => probability >= MIN_VERIFIED_PROBABILITY)
+      .flatMap(({ card }) => card?.image ?? []);
+    for (const image of [...new Set(images)].slice(
+      0,
+      MAX_VERIFIED_IMAGE_COUNT,
+    )) {
+      await this.matcher.verifyImage(image);
+    }
+    this.ranker.setComparisons(this.matcher.listComparisons());
+  }
+}
+
+/** Recognizes the card in an encoded image. */
+export async function scanPhoto(
+  image: Uint8Array,
+  index: RecognitionIndex,
+  engine: OcrEngine,
+): Promise<ScanResult> {
+  const photo = new Photo(await decodePhoto(image, MAX_PHOTO_SIDE));
+  try {
+    return await new PhotoScan(photo, index, engine).runStages();
+  } finally {
+    photo.releaseMemory();
+  }
+}

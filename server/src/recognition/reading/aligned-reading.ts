@@ -1,0 +1,98 @@
+import type { PhotoReader, TextBox } from '../ocr/photo-reader';
+import {
+  isCardSettled,
+  isLanguageSettled,
+  isSettled,
+  type Outcome,
+} from '../ranking/outcomes';
+import type { Ranker } from '../ranking/ranker';
+import type { Transform } from '../vision/geometry';
+import { type Band, detectBand } from './card-bands';
+
+/** The collector number moved from the right corner to the left one in this year. */
+const FIRST_YEAR_WITH_LEFT_NUMBER = 2017;
+const MAX_ASPECT_RATIO = 10;
+/** A box that is less elongated holds a symbol or a few digits. */
+const MIN_WORD_ASPECT_RATIO = 1.8;
+
+interface ReadingStep extends Band {
+  maxLineCount: number;
+  /** Boxes are read in descending order of priority. */
+  getPriority(box: TextBox): number;
+  /** Tells whether this band has nothing left to decide. */
+  isDone(ranking: Outcome[]): boolean;
+}
+
+/** Names and moves are the largest words on a card. */
+function prioritizeLargeWords({ height, aspectRatio }: TextBox): number {
+  return aspectRatio < MIN_WORD_ASPECT_RATIO ? height / 2 : height;
+}
+
+/** Once the artwork has matched, words tell only the language: reprints have the same ones. */
+function isWordingSettled(ranking: Outcome[]): boolean {
+  return ranking[0].evidence.artwork === 1
+    ? isLanguageSettled(ranking)
+    : isSettled(ranking);
+}
+
+function createCornerStep(left: number, right: number): ReadingStep {
+  return {
+    bounds: { left, top: 0.885, right, bottom: 1.005 },
+    cardWidth: 580,
+    maxLineCount: 5,
+    // The number is a short line in the lower half of the band.
+    getPriority: ({ aspectRatio, center }) =>
+      -Math.abs(Math.log(aspectRatio / 3.3)) - 3 * Math.abs(center.y - 0.57),
+    isDone: isCardSettled,
+  };
+}
+
+const HEADER: ReadingStep = {
+  bounds: { left: 0, top: -0.005, right: 1, bottom: 0.19 },
+  cardWidth: 352,
+  maxLineCount: 3,
+  getPriority: prioritizeLargeWords,
+  isDone: isWordingSettled,
+};
+const BODY: ReadingStep = {
+  bounds: { left: 0, top: 0.48, right: 1, bottom: 0.95 },
+  cardWidth: 384,
+  maxLineCount: 7,
+  getPriority: prioritizeLargeWords,
+  isDone: isWordingSettled,
+};
+const LEFT_CORNER = createCornerStep(0, 0.44);
+const RIGHT_CORNER = createCornerStep(0.61, 1);
+
+/** Reads the parts of a located card in order of usefulness, until the ranking is settled. */
+export async function readAlignedCard(
+  reader: PhotoReader,
+  ranker: Ranker,
+  cardRegion: Transform,
+): Promise<void> {
+  async function runStep(step: ReadingStep): Promise<void> {
+    if (step.isDone(ranker.rankOutcomes())) {
+      return;
+    }
+    const boxes = await detectBand(reader, cardRegion, step);
+    boxes.sort(
+      (first, second) => step.getPriority(second) - step.getPriority(first),
+    );
+    for (const box of boxes.slice(0, step.maxLineCount)) {
+      ranker.addLine(await reader.readBox(box, MAX_ASPECT_RATIO), 'card');
+      if (step.isDone(ranker.rankOutcomes())) {
+        return;
+      }
+    }
+  }
+
+  await runStep(HEADER);
+  const year = ranker.rankOutcomes().find(({ card }) => card)?.card?.year;
+  const [likelyCorner, otherCorner] =
+    (year ?? Infinity) >= FIRST_YEAR_WITH_LEFT_NUMBER
+      ? [LEFT_CORNER, RIGHT_CORNER]
+      : [RIGHT_CORNER, LEFT_CORNER];
+  await runStep(likelyCorner);
+  await runStep(BODY);
+  await runStep(otherCorner);
+}
