@@ -13,6 +13,31 @@ import { getUploadUrl } from './upload.service';
 const PAGE_SIZE = 20;
 const ROW_LIMIT = PAGE_SIZE + 1;
 const FIRST_PAGE_CURSOR = String(Number.MAX_SAFE_INTEGER);
+const SCANNED_POST_COUNT = 3000;
+
+const FOLLOWEE_QUERY = `SELECT followee_id FROM follows WHERE follower_id = $1 AND status = 'accepted'`;
+
+// Scans only the latest posts of all users. That fills a page if the followees post often.
+// IS TRUE makes the IN a hash lookup instead of a join, so the scan stops at a full page.
+const FEED_BY_TIME_QUERY = `
+  SELECT * FROM (
+    SELECT * FROM posts WHERE sequence < $2 ORDER BY sequence DESC LIMIT ${SCANNED_POST_COUNT}
+  ) AS latest_posts
+  WHERE (author_id IN (${FOLLOWEE_QUERY})) IS TRUE`;
+
+// Finds posts of any age. The newest n posts come from the n followees who posted last, so
+// every other followee costs one index lookup.
+const FEED_BY_AUTHOR_QUERY = `
+  SELECT author_posts.* FROM (
+    ${FOLLOWEE_QUERY}
+    ORDER BY (SELECT max(sequence) FROM posts WHERE author_id = followee_id AND sequence < $2)
+      DESC NULLS LAST
+    LIMIT ${ROW_LIMIT}
+  ) AS latest_authors,
+  LATERAL (
+    SELECT * FROM posts WHERE author_id = followee_id AND sequence < $2
+    ORDER BY sequence DESC LIMIT ${ROW_LIMIT}
+  ) AS author_posts`;
 
 interface PostRow extends Post {
   author: Collector;
@@ -43,26 +68,15 @@ export class PostReadService {
     private readonly catalog: CatalogService,
   ) {}
 
-  listFeed(
+  async listFeed(
     viewerId: string,
     cursor: string = FIRST_PAGE_CURSOR,
   ): Promise<Page<PostDto>> {
-    // The newest n posts come from the n followees who posted last, so every other followee
-    // costs one index lookup however many posts exist.
-    return this.loadPage(
-      `SELECT recent_posts.*
-       FROM (
-         SELECT followee_id FROM follows WHERE follower_id = $1 AND status = 'accepted'
-         ORDER BY (SELECT max(sequence) FROM posts WHERE author_id = followee_id AND sequence < $2)
-           DESC NULLS LAST
-         LIMIT ${ROW_LIMIT}
-       ) AS recent_authors,
-       LATERAL (
-         SELECT * FROM posts WHERE author_id = followee_id AND sequence < $2
-         ORDER BY sequence DESC LIMIT ${ROW_LIMIT}
-       ) AS recent_posts`,
-      [viewerId, cursor],
-    );
+    const page = await this.loadPage(FEED_BY_TIME_QUERY, [viewerId, cursor]);
+    const isFullPage = page.nextCursor !== null;
+    return isFullPage
+      ? page
+      : this.loadPage(FEED_BY_AUTHOR_QUERY, [viewerId, cursor]);
   }
 
   listProfilePosts(

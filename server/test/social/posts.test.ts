@@ -123,6 +123,21 @@ test('feed pages hold every followed post once, newest first', async () => {
   expect(actualIds).toEqual(expectedIds);
 });
 
+test('the feed finds a post behind thousands of newer posts by strangers', async () => {
+  const author = await server.createUser();
+  const follower = await createFollower(server, author);
+  const post = await createPost(author, refId);
+  const strangerPost = await createPost(await server.createUser(), refId);
+  await server.database.query(
+    `INSERT INTO posts (id, author_id, upload_id, caption, ref_id, tier, is_estimated, created_at)
+     SELECT gen_random_uuid(), author_id, upload_id, caption, ref_id, tier, is_estimated, created_at
+     FROM posts, generate_series(1, 4000) WHERE id = $1`,
+    [strangerPost.id],
+  );
+
+  expect(await listField(follower, '/feed', 'id')).toEqual([post.id]);
+});
+
 describe('reports', () => {
   async function reportNewPost() {
     const author = await createPublicUser(server);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Purchase } from '../../src/plans/purchase.entity';
 import { RecognitionService } from '../../src/recognition/recognition.service';
+import { RULE_SETTINGS } from './alert-fixture';
 import { listAllRows, subtractRows } from './database-rows';
 import { createImage } from './image-fixture';
 import {
@@ -9,11 +11,12 @@ import {
   requestFollow,
   uploadImage,
 } from './social-fixture';
-import type { TestServer, TestUser } from './test-server';
+import { TEST_TODAY, type TestServer, type TestUser } from './test-server';
 import { createCard } from './vault-fixture';
 
 const NOTE = 'owner-only note';
 const PURCHASE_PRICE = '4321.09';
+const ALERT_SOURCE = 'owner-only alert';
 const CAPTION = 'followers-only caption';
 const UNIT_PRICE = 111.11;
 const QUANTITY = 7;
@@ -53,6 +56,24 @@ async function addQueuedScan(server: TestServer, user: TestUser) {
     .expect(202);
 }
 
+async function addAlerts(server: TestServer, user: TestUser, refId: string) {
+  const { body: watch } = await user.api
+    .post('/watches')
+    .send({ refId })
+    .expect(201);
+  await user.api
+    .put('/alert-rules')
+    .send({ ...RULE_SETTINGS, targetType: 'watch', targetId: watch.id })
+    .expect(200);
+  await user.api.put('/me/device').send({ token: randomUUID() });
+  // Inserted, because firing a rule needs a market load, which adds rows that no user owns.
+  await server.database.query(
+    `INSERT INTO alerts (owner_id, ref_id, tier, base_cents, price_cents, price_date, source, delivered_at)
+     VALUES ($1, $2, 'raw_NM', 100, 200, $3, $4, $5)`,
+    [user.id, refId, TEST_TODAY, ALERT_SOURCE, server.clock.now()],
+  );
+}
+
 /** Creates a private Pro account that has used every feature. A new user table needs a step here. */
 export async function createPopulatedAccount(server: TestServer) {
   const refId = await createCard(server, { raw_NM: { 0: UNIT_PRICE } });
@@ -78,6 +99,11 @@ export async function createPopulatedAccount(server: TestServer) {
     .expect(200);
   await addRelationships(user, follower, blockedUser, post.id);
   await addQueuedScan(server, user);
+  await addAlerts(server, user, refId);
+  await server.database.manager.insert(Purchase, {
+    id: randomUUID(),
+    profileId: user.id,
+  });
 
   return {
     ...user,
@@ -85,7 +111,7 @@ export async function createPopulatedAccount(server: TestServer) {
     post,
     rows: subtractRows(await listAllRows(server), earlierRows),
     earlierRows,
-    ownerOnlyTexts: [user.email, NOTE, PURCHASE_PRICE],
+    ownerOnlyTexts: [user.email, NOTE, PURCHASE_PRICE, ALERT_SOURCE],
     followerOnlyTexts: [CAPTION, VAULT_VALUE],
   };
 }

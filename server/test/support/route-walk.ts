@@ -1,4 +1,5 @@
 import { createOpenApiDocument } from '../../src/openapi';
+import { RULE_SETTINGS } from './alert-fixture';
 import type { PopulatedAccount } from './populated-account';
 import { TEST_TODAY, type TestServer, type TestUser } from './test-server';
 
@@ -8,7 +9,7 @@ export interface Route {
   name: string;
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
-  requiredQueryNames: string[];
+  queryNames: string[];
   requiredBodyNames: string[];
 }
 
@@ -25,10 +26,11 @@ export function listRoutes(server: TestServer): Route[] {
           name: `${method.toUpperCase()} ${path}`,
           method: method as Route['method'],
           path,
-          requiredQueryNames: parameters
+          queryNames: parameters
             .filter(
               (parameter: any) =>
-                parameter.in === 'query' && parameter.required,
+                parameter.in === 'query' &&
+                (parameter.required || parameter.name === 'itemId'),
             )
             .map((parameter: any) => parameter.name),
           requiredBodyNames: components.schemas[schemaName]?.required ?? [],
@@ -43,11 +45,15 @@ function pickFields(names: string[], owner: PopulatedAccount) {
   const valuesByName: Record<string, unknown> = {
     q: owner.handle,
     refId: owner.refId,
+    itemId: owner.post.itemId,
     vaultItemId: owner.post.itemId,
     imageUrl: owner.post.imageUrl,
     quantity: 1,
     disposedAt: TEST_TODAY,
     reason: 'spam',
+    ...RULE_SETTINGS,
+    targetType: 'vault',
+    targetId: owner.post.itemId,
   };
   return Object.fromEntries(names.map(name => [name, valuesByName[name]]));
 }
@@ -69,7 +75,7 @@ export async function callRoute(
       type,
       text = '',
     } = await api[route.method](path)
-      .query(pickFields(route.requiredQueryNames, owner))
+      .query(pickFields(route.queryNames, owner))
       .send(
         route.method === 'get'
           ? undefined
