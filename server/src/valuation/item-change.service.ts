@@ -5,7 +5,6 @@ import { getItemLabels } from './item-columns';
 import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
 import { ItemValuer, toValuedItem, type ValuedItem } from './item-valuer';
-import { mapInMarketOrder } from './market-order';
 import { SnapshotStore } from './snapshot-store';
 import { getSnapshotRange, type ValuationContext } from './valuation-context';
 import { ValueHistory } from './value-history';
@@ -51,26 +50,15 @@ export class ItemChangeService {
     subtractions.forEach((item, index) =>
       differences.addItem(item, subtractionSeries[index]),
     );
-    const rows = await mapInMarketOrder(items, async batch =>
-      (await this.valuer.loadPrices(batch)).map(pricedItem => {
-        const { item, entry, value } = toValuedItem(
-          pricedItem,
-          entries,
-          context,
-        );
-        if (item.state !== 'deleted') {
-          differences.addItem(item, pricedItem.series);
-        }
-        const figures = getItemFigures(pricedItem, context);
-        return {
-          item,
-          entry,
-          value,
-          figures,
-          labels: getItemLabels(item, entry),
-        };
-      }),
-    );
+    const rows = await this.valuer.mapPricedItems(items, pricedItem => {
+      const { item, entry, value } = toValuedItem(pricedItem, entries, context);
+      if (item.state !== 'deleted') {
+        differences.addItem(item, pricedItem.series);
+      }
+      const figures = getItemFigures(pricedItem, context);
+      const labels = getItemLabels(item, entry);
+      return { item, entry, value, figures, labels };
+    });
 
     await this.items.insertRows(rows.slice(0, insertedItems.length));
     await this.items.updateRows(rows.slice(insertedItems.length));

@@ -9,6 +9,7 @@ import { PriceService } from '../prices/price.service';
 import { getFallbackTiers } from '../prices/tier';
 import type { PricedItem } from './item-figures';
 import { type ItemValue, valueItem } from './item-value';
+import { mapInMarketOrder } from './market-order';
 import type { ValuationContext } from './valuation-context';
 import type { ItemFields } from './vault-item.entity';
 
@@ -46,6 +47,10 @@ export type SeriesTarget = Pick<ItemFields, 'refId' | 'finish' | 'tier'>;
 
 function toPriceTarget({ refId, finish, tier }: SeriesTarget): PriceTarget {
   return { refId, finish, tiers: getFallbackTiers(tier) };
+}
+
+function toPsa10Target({ refId, finish }: PriceTarget): PriceTarget {
+  return { refId, finish, tiers: ['PSA_10'] };
 }
 
 export function toValuedItem(
@@ -91,23 +96,27 @@ export class ItemValuer {
     return this.catalog.getEntries(items.map(item => item.refId));
   }
 
-  /** Requests both series in one call, which reads each market once. */
-  async loadPrices(items: readonly ItemFields[]): Promise<PricedItem[]> {
+  /** Calls `mapItem` with each item's prices, which it should not retain: they can be large. */
+  async mapPricedItems<Result>(
+    items: readonly ItemFields[],
+    mapItem: (pricedItem: PricedItem) => Result,
+  ): Promise<Result[]> {
     const targets = items.map(toPriceTarget);
     const salesCounts = await this.activity.getWeeklySalesCounts(targets);
-    const seriesList = await this.prices.loadSeries([
-      ...targets,
-      ...items.map(({ refId, finish }): PriceTarget => ({
-        refId,
-        finish,
-        tiers: ['PSA_10'],
-      })),
-    ]);
-    return items.map((item, index) => ({
-      item,
-      series: seriesList[index],
-      psa10Series: seriesList[items.length + index],
-      weeklySalesCount: salesCounts[index],
-    }));
+    return mapInMarketOrder(targets, async (batch, indexes) => {
+      // One call for both series reads each market once.
+      const seriesList = await this.prices.loadSeries([
+        ...batch,
+        ...batch.map(toPsa10Target),
+      ]);
+      return indexes.map((index, batchIndex) =>
+        mapItem({
+          item: items[index],
+          series: seriesList[batchIndex],
+          psa10Series: seriesList[batch.length + batchIndex],
+          weeklySalesCount: salesCounts[index],
+        }),
+      );
+    });
   }
 }

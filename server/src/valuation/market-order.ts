@@ -9,7 +9,7 @@ const BATCH_SIZE = 1000;
  */
 export async function mapInMarketOrder<Item extends { refId: string }, Result>(
   items: readonly Item[],
-  mapBatch: (batch: Item[]) => Promise<Result[]>,
+  mapBatch: (batch: Item[], indexes: number[]) => Promise<Result[]>,
 ): Promise<Result[]> {
   const keys = items.map(item => getMarketKey(item.refId));
   const sortedIndexes = [...keys.keys()].sort(
@@ -18,7 +18,8 @@ export async function mapInMarketOrder<Item extends { refId: string }, Result>(
   );
   const results = new Array<Result>(items.length);
   for (const indexes of splitIntoBatches(sortedIndexes, BATCH_SIZE)) {
-    const batchResults = await mapBatch(indexes.map(index => items[index]));
+    const batch = indexes.map(index => items[index]);
+    const batchResults = await mapBatch(batch, indexes);
     indexes.forEach((index, batchIndex) => {
       results[index] = batchResults[batchIndex];
     });

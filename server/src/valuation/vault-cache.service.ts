@@ -117,12 +117,10 @@ export class VaultCacheService {
       market,
     );
     const context = createContext(market, update.cache.lastDay);
-    const figures = await mapInMarketOrder(items, async batch =>
-      (await this.valuer.loadPrices(batch)).map(pricedItem => {
-        update.history.addItem(pricedItem.item, pricedItem.series);
-        return getItemFigures(pricedItem, context);
-      }),
-    );
+    const figures = await this.valuer.mapPricedItems(items, pricedItem => {
+      update.history.addItem(pricedItem.item, pricedItem.series);
+      return getItemFigures(pricedItem, context);
+    });
     const catalogRevision = await this.catalog.getRevision();
     const labels =
       update.cache.catalogRevision === catalogRevision

@@ -1,4 +1,9 @@
 import { foldText } from '../catalog/fold-text';
+import {
+  isWesternLanguage,
+  splitRefId,
+  WESTERN_LANGUAGES,
+} from '../catalog/ref-id';
 import type { ItemListQueryDto } from './item-request.dto';
 
 const SORT_EXPRESSIONS = {
@@ -22,6 +27,14 @@ export interface SortPosition {
 
 export function formatCursor({ sortKey, sequence }: SortPosition): string {
   return `${sortKey}_${sequence}`;
+}
+
+/** Returns `refId` in every language that shares its market. */
+function listMarketRefIds(refId: string): string[] {
+  const { prefix, id } = splitRefId(refId);
+  return isWesternLanguage(prefix)
+    ? WESTERN_LANGUAGES.map(language => `${language}:${id}`)
+    : [refId];
 }
 
 /** Builds the query for one page and one more row. Its rows are `selectList` and a `SortPosition`. */
@@ -52,7 +65,9 @@ export function buildItemListQuery(
     conditions.push(`set_key = ${addParameter(query.setId)}`);
   }
   if (query.refId) {
-    conditions.push(`ref_id = ${addParameter(query.refId)}`);
+    conditions.push(
+      `ref_id = ANY(${addParameter(listMarketRefIds(query.refId))})`,
+    );
   }
   for (const word of query.q ? foldText(query.q).split(' ') : []) {
     conditions.push(`strpos(search_text, ${addParameter(word)}) > 0`);

@@ -105,7 +105,9 @@ export class ItemListQueryDto extends createZodDto(
     order: z.enum(['desc', 'asc']).default('desc'),
     q: z.string().max(100).optional(),
     setId: catalogKeySchema.optional(),
-    refId: catalogKeySchema.optional(),
+    refId: catalogKeySchema
+      .optional()
+      .describe('Matches every western printing of a western card.'),
     graded: flagSchema.optional(),
     sealed: flagSchema.optional(),
     unpriced: flagSchema.optional(),

@@ -68,6 +68,8 @@ test.each([
 test.each([
   [{ setId: 'one' }, ['Mossback', 'Émberfox']],
   [{ refId: 'en:one-1' }, ['Émberfox']],
+  [{ refId: 'de:one-1' }, ['Émberfox']],
+  [{ refId: 'ja:one-1' }, []],
   [{ graded: true }, ['Mossback']],
   [{ sealed: true }, ['Gift Tin']],
   [{ unpriced: true }, ['Tidefin']],
