@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { PriceQuote } from '../types/prices';
 import type { Formatter } from './Formatter';
-import { markEstimate, NO_FIGURE } from './vaultLabels';
+
+export const NO_FIGURE = '–';
+
+export function markEstimate(text: string, isEstimated: boolean): string {
+  return isEstimated ? `≈\u00a0${text}` : text;
+}
 
 /** Returns `€5.50`, `≈ €5.50` for an estimate, or a dash for no price. */
 export function formatPriceAmount(

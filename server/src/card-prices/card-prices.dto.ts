@@ -4,11 +4,16 @@ import {
   CARD_LANGUAGES,
   catalogEntrySchema,
 } from '../catalog/catalog-entry.dto';
-import { dateSchema, eurosSchema } from '../common/schemas';
+import {
+  catalogKeySchema,
+  dateSchema,
+  eurosSchema,
+  percentSchema,
+} from '../common/schemas';
 import { priceQuoteSchema } from '../prices/price-quote.dto';
 
 export class CardParamsDto extends createZodDto(
-  z.object({ id: z.string().min(1).max(200) }),
+  z.object({ id: catalogKeySchema }),
 ) {}
 
 export class CardPricesQueryDto extends createZodDto(
@@ -35,7 +40,7 @@ const tierPriceSchema = z
       .nullable()
       .describe('The value divided by that of `raw_NM`, for the other tiers.'),
     change7d: z
-      .object({ amountEur: eurosSchema, percent: z.number().nullable() })
+      .object({ amountEur: eurosSchema, percent: percentSchema })
       .nullable()
       .describe('Null if the week has no two comparable prices.'),
     points: z

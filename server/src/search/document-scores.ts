@@ -1,6 +1,6 @@
 import { FIELD_KINDS } from './search-fields';
 import type { TokenMatches } from './search-index';
-import { MATCH_QUALITY } from './term-matching';
+import { isWholeWordMatch, MATCH_QUALITY } from './term-matching';
 
 /** "MEW 025" is card 25 of the set MEW before it is a Mew with the number 25. */
 const SET_CODE_AND_NUMBER_BONUS = 400;
@@ -22,15 +22,16 @@ export class DocumentScores {
     return this.matchedTokenCounts[documentIndex];
   }
 
-  hasMatchIn(documentIndex: number, fieldKind: number): boolean {
+  /** Tells whether a token matched a whole word, not a prefix, in a field of `fieldKind`. */
+  hasWordIn(documentIndex: number, fieldKind: number): boolean {
     return (this.matchedFieldKinds[documentIndex] & fieldKind) !== 0;
   }
 
   getScore(documentIndex: number): number {
     const isIdentifiedByCode =
-      this.hasMatchIn(documentIndex, FIELD_KINDS.setCode) &&
-      this.hasMatchIn(documentIndex, FIELD_KINDS.number) &&
-      !this.hasMatchIn(documentIndex, FIELD_KINDS.name);
+      this.hasWordIn(documentIndex, FIELD_KINDS.setCode) &&
+      this.hasWordIn(documentIndex, FIELD_KINDS.number) &&
+      !this.hasWordIn(documentIndex, FIELD_KINDS.name);
     const bonus = isIdentifiedByCode ? SET_CODE_AND_NUMBER_BONUS : 0;
     return this.scores[documentIndex] + bonus;
   }
@@ -38,25 +39,21 @@ export class DocumentScores {
   /** A token counts once for a document, in the field where it scores highest. */
   private addToken(tokenMatches: TokenMatches): void {
     const bestScores = new Uint16Array(this.scores.length);
-    const bestFieldKinds = new Uint8Array(this.scores.length);
     for (const [list, quality] of tokenMatches) {
       const score =
         quality === MATCH_QUALITY.exact
           ? list.exactMatchScore
           : Math.round(list.field.weight * quality);
-      const fieldKind = list.field.kind;
+      const fieldKind = isWholeWordMatch(quality) ? list.field.kind : 0;
       for (const documentIndex of list.documentIndexes) {
-        if (score > bestScores[documentIndex]) {
-          bestScores[documentIndex] = score;
-          bestFieldKinds[documentIndex] = fieldKind;
-        }
+        bestScores[documentIndex] = Math.max(bestScores[documentIndex], score);
+        this.matchedFieldKinds[documentIndex] |= fieldKind;
       }
     }
     for (let index = 0; index < bestScores.length; index++) {
       if (bestScores[index] > 0) {
         this.scores[index] += bestScores[index];
         this.matchedTokenCounts[index] += 1;
-        this.matchedFieldKinds[index] |= bestFieldKinds[index];
       }
     }
   }

@@ -10,42 +10,39 @@ export interface LanguageOptions {
   preferredLanguage: CardLanguage;
 }
 
-function containsDocument(
-  { documentIndexes }: PostingList,
-  documentIndex: number,
-): boolean {
-  let low = 0;
-  let high = documentIndexes.length - 1;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (documentIndexes[middle] < documentIndex) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return documentIndexes[low] === documentIndex;
+interface ScoredList {
+  list: PostingList;
+  score: number;
 }
 
 /**
- * Returns the texts of a document that a token matches, in its best field. A prefix counts like
- * a whole word: "team rocket" is no more Spanish than English for "Team Rocket's Mewtwo".
+ * Returns, for each of `documentIndexes`, the texts that a token matches in its best field. A
+ * prefix counts like a word: "team rocket" is as English as Spanish for "Team Rocket's Mewtwo".
  */
 function findMatchedLists(
   tokenMatches: TokenMatches,
-  documentIndex: number,
-): PostingList[] {
-  const matches: { list: PostingList; score: number }[] = [];
-  tokenMatches.forEach((quality, list) => {
-    if (containsDocument(list, documentIndex)) {
-      const score = list.field.weight * Math.min(quality, MATCH_QUALITY.prefix);
-      matches.push({ list, score });
-    }
+  documentIndexes: number[],
+  documentCount: number,
+): PostingList[][] {
+  const resultIndexes = new Int16Array(documentCount).fill(-1);
+  documentIndexes.forEach((documentIndex, resultIndex) => {
+    resultIndexes[documentIndex] = resultIndex;
   });
-  const bestScore = Math.max(...matches.map(({ score }) => score));
-  return matches
-    .filter(({ score }) => score === bestScore)
-    .map(({ list }) => list);
+  const matchesByResult = documentIndexes.map((): ScoredList[] => []);
+  for (const [list, quality] of tokenMatches) {
+    const score = list.field.weight * Math.min(quality, MATCH_QUALITY.prefix);
+    for (const documentIndex of list.documentIndexes) {
+      if (resultIndexes[documentIndex] >= 0) {
+        matchesByResult[resultIndexes[documentIndex]].push({ list, score });
+      }
+    }
+  }
+  return matchesByResult.map(matches => {
+    const bestScore = Math.max(...matches.map(({ score }) => score));
+    return matches
+      .filter(({ score }) => score === bestScore)
+      .map(({ list }) => list);
+  });
 }
 
 /** In order of precedence: the language named, that of the typed name, of the set, the preferred. */
@@ -74,23 +71,25 @@ function selectLanguage(
   return namedLanguage ?? bestLanguage;
 }
 
-/** Returns the refId of the one printing that represents a document in the results. */
-export function selectRefId(
-  index: SearchIndex,
-  documentIndex: number,
+/** Returns the refId of the one printing that represents each of `documentIndexes`. */
+export function selectRefIds(
+  { documents }: SearchIndex,
+  documentIndexes: number[],
   queryMatches: TokenMatches[],
   options: LanguageOptions,
-): string {
-  const { marketKey, productType, languages } = index.documents[documentIndex];
-  if (productType) {
-    return marketKey;
-  }
-  const language =
-    options.language ??
-    selectLanguage(
-      languages,
-      queryMatches.flatMap(matches => findMatchedLists(matches, documentIndex)),
-      options.preferredLanguage,
-    );
-  return `${language}:${splitRefId(marketKey).id}`;
+): string[] {
+  const listsByToken = queryMatches.map(tokenMatches =>
+    findMatchedLists(tokenMatches, documentIndexes, documents.length),
+  );
+  return documentIndexes.map((documentIndex, resultIndex) => {
+    const { marketKey, productType, languages } = documents[documentIndex];
+    if (productType) {
+      return marketKey;
+    }
+    const matchedLists = listsByToken.flatMap(lists => lists[resultIndex]);
+    const language =
+      options.language ??
+      selectLanguage(languages, matchedLists, options.preferredLanguage);
+    return `${language}:${splitRefId(marketKey).id}`;
+  });
 }

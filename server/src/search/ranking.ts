@@ -8,9 +8,7 @@ import {
 import { FIELD_KINDS } from './search-fields';
 import type { DocumentSelector } from './search-filters';
 import type { SearchIndex, TokenMatches } from './search-index';
-import { MATCH_QUALITY } from './term-matching';
-
-const WHOLE_WORD_QUALITIES = [MATCH_QUALITY.exact, MATCH_QUALITY.typo];
+import { isWholeWordMatch } from './term-matching';
 
 export interface Ranking {
   /** The best match is first. */
@@ -48,15 +46,11 @@ function rankPartialMatches(
 ): Ranking {
   const queryMatches = allMatches.map(
     matches =>
-      new Map(
-        [...matches].filter(([, quality]) =>
-          WHOLE_WORD_QUALITIES.includes(quality),
-        ),
-      ),
+      new Map([...matches].filter(([, quality]) => isWholeWordMatch(quality))),
   );
   const scores = new DocumentScores(index.documents.length, queryMatches);
   const matches = selectDocuments(candidate =>
-    scores.hasMatchIn(candidate, FIELD_KINDS.name),
+    scores.hasWordIn(candidate, FIELD_KINDS.name),
   );
   const documentIndexes = sortByScore(matches, scores);
   return { documentIndexes, isPartialMatch: matches.length > 0, queryMatches };

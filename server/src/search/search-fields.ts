@@ -44,8 +44,13 @@ export const SEARCH_FIELDS = {
     weight: 600,
     getTerms: setSize => [getSetSizeTerm(Number(setSize))],
   },
-  // Below the prefix of a name: "gen" is on its way to Gengar more often than it is the set GEN.
-  setCode: { kind: FIELD_KINDS.setCode, weight: 770, requiresExactMatch: true },
+  // Below the prefix of a name: "gen" means Gengar more often than the set GEN.
+  setCode: {
+    kind: FIELD_KINDS.setCode,
+    weight: 770,
+    requiresExactMatch: true,
+    getTerms: code => tokenizeText(code.replace(/[/&]/g, '')),
+  },
   setName: { kind: FIELD_KINDS.other, weight: 520, coverageWeight: 240 },
   language: { kind: FIELD_KINDS.other, weight: 620, requiresExactMatch: true },
   finish: { kind: FIELD_KINDS.other, weight: 350, requiresExactMatch: true },

@@ -4,7 +4,7 @@ import { CatalogService } from '../catalog/catalog.service';
 import { toPriceQuoteDto } from '../prices/price-quote';
 import { PriceService } from '../prices/price.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
-import { selectRefId } from './printing-selection';
+import { selectRefIds } from './printing-selection';
 import { rankDocuments } from './ranking';
 import { createDocumentSelector } from './search-filters';
 import { SearchIndexService } from './search-index.service';
@@ -33,14 +33,12 @@ export class SearchService {
     const totalCount = documentIndexes.length;
     const startOffset = Number(query.cursor ?? 0);
     const endOffset = startOffset + query.limit;
-    const refIds = documentIndexes
-      .slice(startOffset, endOffset)
-      .map(documentIndex =>
-        selectRefId(index, documentIndex, queryMatches, {
-          language: query.language,
-          preferredLanguage,
-        }),
-      );
+    const refIds = selectRefIds(
+      index,
+      documentIndexes.slice(startOffset, endOffset),
+      queryMatches,
+      { language: query.language, preferredLanguage },
+    );
     return {
       items: await this.loadResults(refIds),
       totalCount,

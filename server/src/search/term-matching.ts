@@ -18,6 +18,10 @@ const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 /** Returns a value of MATCH_QUALITY. */
 export type TermMatcher = (term: string) => number;
 
+export function isWholeWordMatch(quality: number): boolean {
+  return quality === MATCH_QUALITY.exact || quality === MATCH_QUALITY.typo;
+}
+
 export function createExactMatcher(token: string): TermMatcher {
   return term => (term === token ? MATCH_QUALITY.exact : MATCH_QUALITY.none);
 }
@@ -66,11 +70,16 @@ export function allowsTypos(token: string): boolean {
 export function createTypoMatcher(token: string): TermMatcher {
   const matchLiterally = createLiteralMatcher(token);
   const maxEditCount = token.length >= MIN_LENGTH_FOR_TWO_TYPOS ? 2 : 1;
+  const lastLetter = token.slice(-1);
   const transpositions = new Set(listTranspositions(token));
   return term => {
     const literalQuality = matchLiterally(term);
     if (literalQuality !== MATCH_QUALITY.none) {
       return literalQuality;
+    }
+    // Skips most of the vocabulary: typos are rarely at both ends of a word.
+    if (term[0] !== token[0] && !term.endsWith(lastLetter)) {
+      return MATCH_QUALITY.none;
     }
     const editCount =
       Math.abs(term.length - token.length) <= maxEditCount

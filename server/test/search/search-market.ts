@@ -11,6 +11,8 @@ const NAMES_BY_REF_ID = {
   'en:old2-4': 'Emberfox',
   'en:old2-25': 'Zip',
   'en:old2-30': 'Ko-Koa',
+  'en:old2-150': 'Zip',
+  'en:nw03.5-150': 'Ziptwo',
   'en:nw03.5-025': 'Voltmole',
   'de:nw03.5-025': 'Voltmole',
   'en:nw03.5-199': 'Emberfox ex',

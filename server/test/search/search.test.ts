@@ -29,6 +29,7 @@ describe('the first result', () => {
     ['a name without its accent', 'BRASENARD', 'fr:old1-4'],
     ['a name without its hyphen', 'kokoa', 'en:old2-30'],
     ['a set code that is also a card name', 'ZIP 025', 'en:nw03.5-025'],
+    ['a set code that begins the card name', 'ZIP 150', 'en:nw03.5-150'],
     ['a set code joined to the number', 'zip025', 'en:nw03.5-025'],
     ['a set code with a language code', 'ZIP DE 025/165', 'de:nw03.5-025'],
     ['a card id', 'nw03.5-025', 'en:nw03.5-025'],

@@ -11,8 +11,11 @@ import {
 } from '../../domain/gradingOutcomes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatTier } from '../../i18n/catalogLabels';
-import { formatPriceAmount, formatPriceCaveat } from '../../i18n/priceLabels';
-import { markEstimate } from '../../i18n/vaultLabels';
+import {
+  formatPriceAmount,
+  formatPriceCaveat,
+  markEstimate,
+} from '../../i18n/priceLabels';
 import type { PriceQuote } from '../../types/prices';
 
 interface GradingOutcomesProps {

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import LineChart from '../../components/chart/LineChart';
 import Surface from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
-import { NO_FIGURE } from '../../i18n/vaultLabels';
+import { NO_FIGURE } from '../../i18n/priceLabels';
 import { SPACING } from '../../theme';
 import type { TierPrice } from '../../types/prices';
 
