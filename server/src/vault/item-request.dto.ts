@@ -15,7 +15,7 @@ import {
 const MAX_BATCH_SIZE = 200;
 const MAX_PAGE_SIZE = 200;
 
-const idSchema = z.guid().toLowerCase();
+const idSchema = z.uuid().toLowerCase();
 const quantitySchema = z.int().min(1).max(MAX_ITEM_QUANTITY);
 const gradeSchema = z.number().min(1).max(10);
 const flagSchema = z.enum(['true', 'false']).transform(text => text === 'true');
@@ -54,8 +54,6 @@ const openItemSchema = z.object({
     .optional()
     .describe("The new item's id, if `quantity` is only a part of the item."),
 });
-
-export class ItemParamsDto extends createZodDto(z.object({ id: idSchema })) {}
 
 export class AddItemDto extends createZodDto(addItemSchema) {}
 

@@ -14,6 +14,7 @@ import {
   ApiNoContentResponse,
   ApiOkResponse,
 } from '@nestjs/swagger';
+import { IdParamsDto } from '../common/id-params.dto';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { ItemRemovalService } from '../valuation/item-removal.service';
@@ -30,7 +31,6 @@ import {
   AddItemDto,
   AddItemsDto,
   ItemListQueryDto,
-  ItemParamsDto,
   OpenItemDto,
   SellItemDto,
   UpdateItemDto,
@@ -85,7 +85,7 @@ export class ItemsController {
   @ApiOkResponse({ type: VaultItemDto })
   async getItem(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
   ): Promise<VaultItemDto> {
     return toItemDto(await this.valuation.getValuedItem(profile, id));
   }
@@ -94,7 +94,7 @@ export class ItemsController {
   @ApiOkResponse({ type: ItemHistoryDto })
   getItemHistory(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
   ): Promise<ItemHistoryDto> {
     return this.reads.getItemHistory(profile, id);
   }
@@ -103,7 +103,7 @@ export class ItemsController {
   @ApiOkResponse({ type: VaultItemDto })
   async updateItem(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
     @Body() body: UpdateItemDto,
   ): Promise<VaultItemDto> {
     const changes = toItemChanges(body);
@@ -115,7 +115,7 @@ export class ItemsController {
   @ApiNoContentResponse()
   deleteItem(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
   ): Promise<void> {
     return this.removals.deleteItem(profile, id);
   }
@@ -125,7 +125,7 @@ export class ItemsController {
   @ApiOkResponse({ type: VaultItemDto })
   async restoreItem(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
   ): Promise<VaultItemDto> {
     return toItemDto(await this.removals.restoreItem(profile, id));
   }
@@ -134,7 +134,7 @@ export class ItemsController {
   @ApiCreatedResponse({ type: VaultItemDto, description: 'The sold item.' })
   async sellItem(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
     @Body() { salePriceEur, ...fields }: SellItemDto,
   ): Promise<VaultItemDto> {
     const item = await this.removals.disposeItem(profile, id, {
@@ -149,7 +149,7 @@ export class ItemsController {
   @ApiCreatedResponse({ type: VaultItemDto, description: 'The opened item.' })
   async openItem(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
     @Body() body: OpenItemDto,
   ): Promise<VaultItemDto> {
     const item = await this.removals.disposeItem(profile, id, {
@@ -164,7 +164,7 @@ export class ItemsController {
   @ApiOkResponse({ type: VaultItemDto, description: 'The owned item.' })
   async undoDisposal(
     @CurrentProfile() profile: Profile,
-    @Param() { id }: ItemParamsDto,
+    @Param() { id }: IdParamsDto,
   ): Promise<VaultItemDto> {
     return toItemDto(await this.removals.undoDisposal(profile, id));
   }

@@ -88,6 +88,32 @@ test('vaults of one batch each get the price of their own tier and language', as
   ]);
 });
 
+test('a grade that only PriceCharting prices does not share the raw price in a batch', async () => {
+  const refId = 'en:pch-3';
+  await loadMarket(server, {
+    sets: [{ id: 'pch', name: 'Ember Skies' }],
+    cards: [{ refId, name: 'Potion' }],
+  });
+  const vaults = [
+    await createVaultWithItem(refId),
+    await createVaultWithItem(refId, { grader: 'PSA', grade: 9 }),
+  ];
+
+  await loadMarket(server, {
+    rates: { [TEST_TODAY]: { USD: 2 } },
+    files: {
+      [`prices/pricecharting_${TEST_TODAY}.csv`]:
+        'id,console-name,product-name,loose-price,graded-price\n7,Pokemon Ember Skies,Potion #3,$6.00,$50.00\n',
+    },
+  });
+  await server.runJobs();
+
+  expect(await Promise.all(vaults.map(listStoredTotals))).toEqual([
+    [0, 300],
+    [0, 2500],
+  ]);
+});
+
 test("a load recomputes a large vault's item figures before any read", async () => {
   const refId = await createCard(server, { raw_NM: { 1: 10 } });
   const vault = await createVault(server, { plan: 'pro' });
