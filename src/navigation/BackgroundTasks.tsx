@@ -1,4 +1,5 @@
 import type { FC } from 'react';
+import { useAlertNotifications } from '../hooks/useAlertNotifications';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useScanQueue } from '../hooks/useScanQueue';
@@ -13,6 +14,7 @@ const BackgroundTasks: FC = () => {
   useScanQueue();
   useLanguageSync();
   useEntitlementSync();
+  useAlertNotifications();
   return null;
 };
 

@@ -6,11 +6,15 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type FC, useContext } from 'react';
 import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
+import AlertRuleScreen from '../screens/alerts/AlertRuleScreen';
+import AlertsScreen from '../screens/alerts/AlertsScreen';
+import NewAlertRuleScreen from '../screens/alerts/NewAlertRuleScreen';
 import EnterCodeScreen from '../screens/auth/EnterCodeScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import CardDetailScreen from '../screens/card/CardDetailScreen';
 import FindCollectorsScreen from '../screens/feed/FindCollectorsScreen';
 import SharePullScreen from '../screens/feed/SharePullScreen';
+import InsightsScreen from '../screens/insights/InsightsScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
 import CollectorListScreen from '../screens/profile/CollectorListScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
@@ -79,6 +83,10 @@ const RootNavigation: FC = () => {
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Insights" component={InsightsScreen} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="NewAlertRule" component={NewAlertRuleScreen} />
+            <Stack.Screen name="AlertRule" component={AlertRuleScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </Stack.Group>

@@ -22,6 +22,8 @@ export const LINKING: LinkingOptions<StackRoutes> = {
       Import: 'import',
       Insights: 'insights',
       Alerts: 'alerts',
+      NewAlertRule: 'alerts/new',
+      AlertRule: 'card/:refId/alert',
       Paywall: 'pro',
       SharePull: 'share',
       FindCollectors: 'collectors',

@@ -10,6 +10,7 @@ import { postDraftsSlice } from './postDraftsSlice';
 import { scanStackSlice } from './scanStackSlice';
 import { gradingFeeSlice } from './gradingFeeSlice';
 import { sessionSlice } from './sessionSlice';
+import { shownAlertsSlice } from './shownAlertsSlice';
 
 /** Each of these slices is stored on the device under its name. */
 export const persistedReducers = {
@@ -18,6 +19,7 @@ export const persistedReducers = {
   outbox: outboxSlice.reducer,
   postDrafts: postDraftsSlice.reducer,
   scanStack: scanStackSlice.reducer,
+  shownAlerts: shownAlertsSlice.reducer,
 };
 
 const combinedReducer = combineReducers({

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AlertListName } from './alerts';
 import type { CollectorListName } from './social';
 import type { VaultFilters } from './vault';
 
@@ -40,7 +41,10 @@ export type StackRoutes = {
   ScanSearch: { entryId: string };
   Import: undefined;
   Insights: undefined;
-  Alerts: undefined;
+  Alerts: { listName?: AlertListName } | undefined;
+  NewAlertRule: undefined;
+  /** The rule of the vault item `itemId`, or else of a watch on the selection. */
+  AlertRule: CatalogSelection & { itemId?: string };
   Paywall: { reason?: PaywallReason } | undefined;
   SharePull: { itemId?: string } | undefined;
   FindCollectors: undefined;

@@ -1,3 +1,4 @@
+import alerts from './alerts.json';
 import auth from './auth.json';
 import card from './card.json';
 import catalog from './catalog.json';
@@ -6,6 +7,7 @@ import common from './common.json';
 import errors from './errors.json';
 import feed from './feed.json';
 import home from './home.json';
+import insights from './insights.json';
 import item from './item.json';
 import outbox from './outbox.json';
 import paywall from './paywall.json';
@@ -17,6 +19,7 @@ import settings from './settings.json';
 import vault from './vault.json';
 
 export default {
+  alerts,
   auth,
   card,
   catalog,
@@ -25,6 +28,7 @@ export default {
   errors,
   feed,
   home,
+  insights,
   item,
   outbox,
   paywall,

@@ -7,6 +7,7 @@ import QueryView from '../../components/states/QueryView';
 import { getBaseTier } from '../../domain/tierPrices';
 import { useGetCardPricesQuery } from '../../store/catalogApi';
 import type { StackScreenProps } from '../../types/routes';
+import CardAlertActions from '../alerts/CardAlertActions';
 import CardSections from './CardSections';
 
 /** Shows a card or a sealed product. The route's params hold the language, finish and tier. */
@@ -29,6 +30,7 @@ const CardDetailScreen: FC<StackScreenProps<'CardDetail'>> = ({
   return (
     <Screen
       title={card?.entry.name ?? t('card.title')}
+      actions={card && <CardAlertActions selection={selection} />}
       footer={
         card && (
           <Button
