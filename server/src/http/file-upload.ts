@@ -22,6 +22,8 @@ const MAX_TEXT_FIELD_BYTES = 4096;
 interface UploadOptions {
   fieldName: string;
   maxMegabytes: number;
+  /** Replaces the content before the write transaction begins, so it holds no connection. */
+  transformContent?(content: Buffer): Promise<Buffer>;
 }
 
 const UploadMetadata = Reflector.createDecorator<UploadOptions>();
@@ -105,6 +107,9 @@ export class FileUploadInterceptor implements NestInterceptor {
         'file_empty',
         `Multipart file "${options.fieldName}" is missing or empty.`,
       );
+    }
+    if (options.transformContent) {
+      request.file.buffer = await options.transformContent(request.file.buffer);
     }
   }
 }

@@ -20,21 +20,29 @@ import { Profile } from '../profiles/profile.entity';
 import { UploadDto, UploadQueryDto } from './upload.dto';
 import { UploadService } from './upload.service';
 
-const MAX_SIDE_PIXELS = { post: 1350, avatar: 400 };
+const MAX_SIDE_PIXELS = 1350;
+const MAX_AVATAR_SIDE_PIXELS = 400;
 
 @Controller('media')
 export class UploadsController {
   constructor(private readonly uploads: UploadService) {}
 
   @Post()
-  @FileUpload({ fieldName: 'file', maxMegabytes: 15 })
+  @FileUpload({
+    fieldName: 'file',
+    maxMegabytes: 15,
+    transformContent: image => reencodeImage(image, MAX_SIDE_PIXELS),
+  })
   @ApiCreatedResponse({ type: UploadDto })
   async createUpload(
     @CurrentProfile() profile: Profile,
     @UploadedFile() file: Express.Multer.File,
     @Query() { purpose }: UploadQueryDto,
   ): Promise<UploadDto> {
-    const jpeg = await reencodeImage(file.buffer, MAX_SIDE_PIXELS[purpose]);
+    const jpeg =
+      purpose === 'avatar'
+        ? await reencodeImage(file.buffer, MAX_AVATAR_SIDE_PIXELS)
+        : file.buffer;
     return this.uploads.createUpload(profile.id, jpeg);
   }
 
