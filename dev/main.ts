@@ -9,6 +9,7 @@ import { ensureDatabase, getDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
 import { loadMarket, loadSampleMarket } from './server/load-market';
 import { seedTestAccounts } from './server/seed-test-accounts';
+import { seedTestAlerts } from './server/seed-test-alerts';
 import { seedTestPosts } from './server/seed-test-posts';
 import { createViteConfig, createViteServerOptions } from './vite-config';
 
@@ -56,6 +57,7 @@ async function main(): Promise<void> {
     await loadSampleMarket(server.app, path.join(dataDirectory, 'market'));
   }
   await seedTestAccounts(server.app);
+  await seedTestAlerts(server.app);
   await seedTestPosts(server.app);
 
   const vite = await createViteServer({

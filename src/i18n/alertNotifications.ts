@@ -6,13 +6,13 @@ import { formatEntrySubtitle, formatTier } from './catalogLabels';
 import type { Formatter } from './Formatter';
 import { formatPriceAmount } from './priceLabels';
 
-/** Returns `€100.00 → €112.00 · Cardmarket, 22 Aug`. */
+/** Returns `€100.00 → €112.00` above `Cardmarket, 22 Aug`. */
 export function formatAlertMove(
   formatter: Formatter,
   { basePriceEur, price }: PriceAlert,
 ): string {
   const move = `${formatter.formatEuros(basePriceEur)} → ${formatPriceAmount(formatter, price)}`;
-  return `${move} · ${price.source}, ${formatter.formatDate(price.date)}`;
+  return `${move}\n${price.source}, ${formatter.formatDate(price.date)}`;
 }
 
 export function createAlertNotification(

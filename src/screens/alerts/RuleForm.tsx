@@ -61,7 +61,9 @@ const RuleForm: FC<RuleFormProps> = ({ target, itemId }) => {
       await push.requestPermission();
     }
     showToast({ message: t('alerts.rule.saved') });
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }, 'inline');
 
   return (

@@ -1,13 +1,16 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import CatalogRow from '../../components/catalog/CatalogRow';
 import ChangeText from '../../components/ChangeText';
 import PriceLabel from '../../components/prices/PriceLabel';
+import Section from '../../components/Section';
 import EmptyState from '../../components/states/EmptyState';
 import { getTargetSelection } from '../../domain/alertTargets';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useListWatchesInfiniteQuery } from '../../store/alertsApi';
+import { SPACING } from '../../theme';
 import type { CatalogSelection } from '../../types/routes';
 import TargetList from './TargetList';
 
@@ -19,9 +22,17 @@ const WatchList: FC<WatchListProps> = ({ onSelect }) => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useListWatchesInfiniteQuery();
+  const hasWatches = Boolean(query.data?.pages[0]?.items.length);
   return (
     <TargetList
       query={query}
+      header={
+        hasWatches ? (
+          <View style={styles.header}>
+            <Section title={t('alerts.watch.heading')} />
+          </View>
+        ) : undefined
+      }
       emptyState={
         <EmptyState
           icon="star-outline"
@@ -48,7 +59,7 @@ const WatchList: FC<WatchListProps> = ({ onSelect }) => {
               {watch.change7dPercent !== null && (
                 <ChangeText
                   percent={watch.change7dPercent}
-                  period={t('alerts.watch.period')}
+
                   variant="footnote"
                 />
               )}
@@ -60,5 +71,9 @@ const WatchList: FC<WatchListProps> = ({ onSelect }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.sm },
+});
 
 export default WatchList;

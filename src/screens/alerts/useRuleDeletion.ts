@@ -8,6 +8,8 @@ export function useRuleDeletion(): AsyncAction<[ruleId: string]> {
   const [deleteRule] = useDeleteAlertRuleMutation();
   return useAsyncAction(async ruleId => {
     await deleteRule(ruleId).unwrap();
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 }
