@@ -76,7 +76,7 @@ export class AlertRuleService {
   ): Promise<AlertTargetDto> {
     const target = itemId
       ? await this.getOwnedItem(ownerId, itemId)
-      : await this.targets.resolveTarget(input);
+      : await this.watches.resolveTarget(ownerId, input);
     const watch = itemId ? null : await this.watches.findWatch(ownerId, target);
     const targetId = itemId ?? watch?.id;
     const rule = targetId && (await this.rules.findRule(ownerId, targetId));

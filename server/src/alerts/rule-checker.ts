@@ -83,6 +83,8 @@ export class RuleChecker {
   }
 
   async resetBases(ownerId: string): Promise<void> {
+    // This covers the rules of sold and deleted items, which an undo can bring back.
+    await this.rules.invalidateBases(ownerId);
     const rules = await this.rules.listEnabledRules([ownerId]);
     const seriesList = await this.targets.loadSeries(rules);
     await this.rules.updateStates(

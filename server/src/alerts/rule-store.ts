@@ -84,6 +84,14 @@ export class RuleStore {
     );
   }
 
+  async invalidateBases(ownerId: string): Promise<void> {
+    await this.database.manager.update(
+      AlertRule,
+      { ownerId },
+      { baseDay: null },
+    );
+  }
+
   /** Writes the base, the firing time and the cooldown flag of each rule. */
   async updateStates(rules: AlertRule[]): Promise<void> {
     const columns = this.stateColumns;

@@ -41,9 +41,22 @@ export class WatchService {
     });
   }
 
+  /** A watched target stays valid if the catalog drops its finish, so that it can be removed. */
+  async resolveTarget(
+    ownerId: string,
+    input: TargetInputDto,
+  ): Promise<AlertTarget> {
+    const { refId, finish, tier } = input;
+    const watch =
+      finish &&
+      tier &&
+      (await this.findWatch(ownerId, { refId, finish, tier }));
+    return watch || this.targets.resolveTarget(input);
+  }
+
   /** Returns the existing watch if there is one. The profile lock prevents duplicates. */
   async addWatch(ownerId: string, input: TargetInputDto): Promise<WatchDto> {
-    const target = await this.targets.resolveTarget(input);
+    const target = await this.resolveTarget(ownerId, input);
     const watch =
       (await this.findWatch(ownerId, target)) ??
       (await this.insertWatch(ownerId, target));

@@ -19,8 +19,8 @@ function createReceipt(purchaseId: string) {
 }
 
 /** Pro ends on 23 August, and the price then rises from €100 to €150. */
-async function createLapsedScenario() {
-  const scenario = await createAlertScenario(server);
+async function createLapsedScenario(options?: object) {
+  const scenario = await createAlertScenario(server, options);
   await server.app
     .get(PlanService)
     .grantPro(scenario.id, new Date('2026-08-23'));
@@ -97,6 +97,17 @@ test('a renewal by grant-pro takes a new base', async () => {
   expect(await scenario.listRules()).toMatchObject([
     { basePriceEur: '150.00' },
   ]);
+});
+
+test('an item that is restored after a renewal does not fire on moves of the lapse', async () => {
+  const scenario = await createLapsedScenario({ item: {} });
+  await scenario.deleteItem(scenario.targetId);
+  await scenario.api.post('/receipts').send(createReceipt(scenario.id));
+
+  await scenario.restoreItem(scenario.targetId);
+  await scenario.loadPrice('2026-08-25T10:00Z', 150);
+
+  expect(await scenario.listAlerts()).toEqual([]);
 });
 
 test('extending a running plan keeps the base', async () => {

@@ -1,5 +1,6 @@
 import { MAX_WATCH_COUNT } from '../../src/alerts/watch.service';
 import { CARD_TIERS } from '../../src/prices/tier';
+import { loadMarket } from '../support/market-fixture';
 import { setUpTestServer } from '../support/test-server';
 import { createCard } from '../support/vault-fixture';
 
@@ -78,6 +79,25 @@ test.each(['abc', '-1', '1.5', '1e30'])(
     expect((await api.get('/watches').query({ cursor })).status).toBe(400);
   },
 );
+
+test('a watch is still found after the catalog drops its finish', async () => {
+  const { api } = await server.createUser();
+  const target = { refId: 'en:drop-1', finish: 'holo', tier: 'raw_NM' };
+  await loadMarket(server, {
+    cards: [{ refId: target.refId, finishes: ['holo'] }],
+  });
+  const { body: watch } = await api.post('/watches').send(target);
+  await loadMarket(server, {
+    cards: [{ refId: target.refId, finishes: ['normal'] }],
+  });
+
+  const { body } = await api.get('/alert-rules/target').query(target);
+
+  expect(body).toMatchObject({
+    watchId: watch.id,
+    entry: { finishes: ['normal'] },
+  });
+});
 
 test('a watch above the maximum count is refused', async () => {
   const { id, api } = await server.createUser();

@@ -30,7 +30,11 @@ const CardDetailScreen: FC<StackScreenProps<'CardDetail'>> = ({
   return (
     <Screen
       title={card?.entry.name ?? t('card.title')}
-      actions={card && <CardAlertActions selection={selection} />}
+      actions={
+        card || params.finish ? (
+          <CardAlertActions selection={selection} />
+        ) : null
+      }
       footer={
         card && (
           <Button
