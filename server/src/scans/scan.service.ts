@@ -14,6 +14,7 @@ import {
   ScanCompletionService,
 } from './scan-completion.service';
 import { ScanJobService } from './scan-job.service';
+import { isPendingStatus } from './scan-status';
 import { Scan } from './scan.entity';
 
 // Validation decodes the whole file and discards the output, which is fastest at a small size.
@@ -44,7 +45,7 @@ export class ScanService {
     const request = { ownerId: profile.id, idempotencyKey, imageHash };
     const previousScan = await this.findPreviousScan(request);
     if (previousScan) {
-      return this.getScan(profile.id, previousScan.id);
+      return this.getScan(profile, previousScan.id);
     }
     this.plans.assertScanAvailable(profile);
     await reencodeImage(image, VALIDATION_SIDE_PIXELS);
@@ -63,12 +64,14 @@ export class ScanService {
   }
 
   /** A withheld scan is revealed and counted by the first read that finds a scan left. */
-  getScan(ownerId: string, id: string): Promise<OwnedScan> {
-    return this.runWithOwnerLock(ownerId, async owner => {
-      const scan = await this.database.manager.findOneBy(Scan, { id, ownerId });
-      if (!scan) {
-        throw new NotFoundError('Scan', id);
-      }
+  async getScan(profile: Profile, id: string): Promise<OwnedScan> {
+    const unlockedScan = await this.loadScan(profile.id, id);
+    // Polling must not compete with the job for the lock.
+    if (isPendingStatus(unlockedScan.status)) {
+      return { scan: unlockedScan, owner: profile };
+    }
+    return this.runWithOwnerLock(profile.id, async owner => {
+      const scan = await this.loadScan(owner.id, id);
       return scan.status === 'withheld' &&
         this.plans.getRemainingScans(owner) !== 0
         ? this.completion.completeScan({ scan, owner }, scan.recognition)
@@ -100,6 +103,14 @@ export class ScanService {
       await this.database.manager.insert(Scan, scan);
       return onInsert({ scan, owner });
     });
+  }
+
+  private async loadScan(ownerId: string, id: string): Promise<Scan> {
+    const scan = await this.database.manager.findOneBy(Scan, { id, ownerId });
+    if (!scan) {
+      throw new NotFoundError('Scan', id);
+    }
+    return scan;
   }
 
   private async findPreviousScan({

@@ -71,7 +71,7 @@ export class ScansController {
     @CurrentProfile() profile: Profile,
     @Param() { id }: ScanParamsDto,
   ): Promise<ScanDto> {
-    return this.toScanDto(await this.scans.getScan(profile.id, id));
+    return this.toScanDto(await this.scans.getScan(profile, id));
   }
 
   private async toScanDto({ scan, owner }: OwnedScan): Promise<ScanDto> {
