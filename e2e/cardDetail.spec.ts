@@ -110,6 +110,12 @@ test('the grading fee is remembered after a restart', async ({
 }) => {
   await backend.openApp(await backend.createUser(), CARD_PATH);
   await page.getByLabel('Grading fee').fill('25');
+  // The write is asynchronous, and a reload would abort it.
+  await expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({ indexedDB: true })),
+    )
+    .toMatch(/feeEur\W+25/);
 
   await page.reload();
 

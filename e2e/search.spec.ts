@@ -1,7 +1,8 @@
 import { expect, test } from './support/fixtures';
 
-test.beforeEach(async ({ backend }) => {
+test.beforeEach(async ({ backend, page }) => {
   await backend.openApp(await backend.createUser(), '/search');
+  await page.getByRole('heading', { name: 'Most valuable' }).waitFor();
 });
 
 test('a misspelled German name leads to the German card', async ({ page }) => {
