@@ -19,6 +19,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
+    '<rootDir>/babel.config.js',
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
 };

@@ -1,11 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this setting, so a cached transform is valid for one value only.
+  cacheVersion: `api-url=${process.env.FOILWORTH_API_URL ?? ''}`,
+});
