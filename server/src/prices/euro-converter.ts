@@ -5,6 +5,11 @@ import type { DailyRates } from './daily-rates.entity';
 
 const MAX_RATE_AGE_DAYS = 7;
 
+/** Rounds a quotient to a whole number, half up. */
+const WholeBig = Big();
+WholeBig.DP = 0;
+WholeBig.RM = Big.roundHalfUp;
+
 export class EuroConverter {
   private readonly ratesByDate: Map<CalendarDate, DailyRates['rates']>;
 
@@ -24,7 +29,7 @@ export class EuroConverter {
     for (let ageDays = 0; ageDays <= MAX_RATE_AGE_DAYS; ageDays++) {
       const rates = this.ratesByDate.get(addCalendarDays(date, -ageDays));
       if (rates && Object.hasOwn(rates, currency)) {
-        return toCents(new Big(amount).div(rates[currency]));
+        return new WholeBig(amount).times(100).div(rates[currency]).toNumber();
       }
     }
     return null;

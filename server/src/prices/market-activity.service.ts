@@ -60,10 +60,10 @@ export class MarketActivityService {
       const firstDay = newestMarketDay - SALES_WINDOW_DAYS + 1;
       const markets = await this.database.query<Market>(
         `SELECT ${this.database.getSelectList(Market)} FROM markets
-         WHERE market_key IN (
-           SELECT unnest($1::text[]) INTERSECT (
-             SELECT market_key FROM price_points WHERE date = $2 AND sales_count IS NOT NULL
-             UNION SELECT market_key FROM market_sales WHERE date >= $3))`,
+         WHERE market_key = ANY($1) AND (
+           EXISTS (SELECT FROM price_points
+             WHERE market_key = markets.market_key AND date = $2 AND sales_count IS NOT NULL)
+           OR EXISTS (SELECT FROM market_sales WHERE market_key = markets.market_key AND date >= $3))`,
         [
           targets.map(target => getMarketKey(target.refId)),
           toCalendarDate(newestMarketDay),

@@ -32,11 +32,19 @@ export interface SeriesLayer extends PriceLayer {
 }
 
 interface LayerCursor {
-  runs: PriceRun[];
+  layer: SeriesLayer;
   runIndex: number;
   origin: PriceOrigin;
-  /** A step between different keys is a change of source, not a market move. */
-  sourceKey: string;
+}
+
+/** Individual sales are one source, whichever marketplaces a week's sales came from. */
+function isSameSource(first: PriceLayer, second: PriceLayer): boolean {
+  return (
+    first.tier === second.tier &&
+    first.language === second.language &&
+    (first.source === second.source ||
+      (first.kind.startsWith('sales_') && second.kind.startsWith('sales_')))
+  );
 }
 
 function getEstimateReason(
@@ -62,12 +70,9 @@ function createCursor(
   tier: Tier,
   layer: SeriesLayer,
 ): LayerCursor {
-  // Individual sales are one source, whichever marketplaces a week's sales came from.
-  const sourceName = layer.kind.startsWith('sales_') ? '' : layer.source;
   return {
-    runs: layer.runs,
+    layer,
     runIndex: 0,
-    sourceKey: `${layer.tier}|${layer.language}|${sourceName}`,
     origin: {
       tier,
       estimateReason: getEstimateReason(target, market, tier, layer),
@@ -103,7 +108,7 @@ class SeriesBuilder {
       // The next day on which another value or layer can take over.
       let nextDay = endDay;
       for (const cursor of cursors) {
-        const { runs } = cursor;
+        const { runs } = cursor.layer;
         while (
           cursor.runIndex < runs.length &&
           runs[cursor.runIndex].lastDay < day
@@ -133,7 +138,8 @@ class SeriesBuilder {
   ): void {
     const { series } = this;
     const isNewlyPriced =
-      cursor.sourceKey !== this.lastCursor?.sourceKey ||
+      !this.lastCursor ||
+      !isSameSource(cursor.layer, this.lastCursor.layer) ||
       firstDay - series.lastObservedDay > MAX_CONTINUOUS_GAP_DAYS;
     if (
       isNewlyPriced ||
@@ -170,7 +176,10 @@ export function resolveSeries(
         createCursor(target, market, tier, layer),
       );
       periods.unshift({ cursors, endDay });
-      endDay = Math.min(endDay, ...cursors.map(({ runs }) => runs[0].firstDay));
+      endDay = Math.min(
+        endDay,
+        ...cursors.map(({ layer }) => layer.runs[0].firstDay),
+      );
     }
   }
   const builder = new SeriesBuilder(

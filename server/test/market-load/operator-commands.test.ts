@@ -1,38 +1,21 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import {
   type FixtureMarket,
   writeMarketDirectory,
 } from '../support/market-directory';
 import { loadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
+import { runOperator } from '../support/operator';
 
 const { server, getValue } = setUpMarketServer();
-
-function runOperator(...args: string[]) {
-  return promisify(execFile)(
-    process.execPath,
-    [
-      '--require',
-      './dev/register-typescript.js',
-      'server/src/operator/main.ts',
-      ...args,
-    ],
-    {
-      cwd: path.join(__dirname, '../../..'),
-      env: { ...process.env, ...server.environment },
-    },
-  );
-}
 
 async function runLoad(market: FixtureMarket) {
   const directory = await mkdtemp(
     path.join(server.settings.MEDIA_DIR, 'market-'),
   );
   await writeMarketDirectory(directory, market);
-  return runOperator('load', directory);
+  return runOperator(server, 'load', directory);
 }
 
 test('load prints a summary with each bad row', async () => {
@@ -78,7 +61,7 @@ test('the output of doubtful-links loads as links.csv', async () => {
     })),
     guides: { '2026-08-22': [{ idProduct: 2, trend: 7 }] },
   });
-  const { stdout } = await runOperator('doubtful-links');
+  const { stdout } = await runOperator(server, 'doubtful-links');
 
   await loadMarket(server, { files: { 'products/links.csv': stdout } });
 

@@ -82,6 +82,18 @@ describe('the value', () => {
     ]);
   });
 
+  test.each([
+    ['the same source as a market move', 'Shop', '2026-08-22 20.00'],
+    ['another source as newly priced', 'Auctions', '2026-08-22 20.00 new'],
+  ])('steps from a trend to sales of %s', async (_, source, expected) => {
+    await loadMarket(server, {
+      prices: [{ refId, source: 'Shop', trend: { '2026-08-21': 10 } }],
+      sales: [{ refId, source, date: '2026-08-22', price: 20 }],
+    });
+
+    expect((await listSteps(refId))[1]).toBe(expected);
+  });
+
   test('is dated no later than the newest market day', async () => {
     await loadMarket(server, { sales: createSales('2026-08-10', [10]) });
 

@@ -15,7 +15,8 @@ import { CARDMARKET_CATEGORIES } from '../linking/cardmarket-product.entity';
 import type { FileContext } from '../load-context';
 import type { FileReport } from '../load-report';
 import { encodeSnapshot, type GuideRow } from '../series/guide-snapshot';
-import { checkMarketDate, MAX_PRICE_EUROS } from './csv-fields';
+import { MAX_PRICE_EUROS } from './csv-amounts';
+import { checkMarketDate } from './csv-fields';
 import { assertNoPriceJump } from './price-jump';
 
 const CARDMARKET_TIMEZONE = 'Europe/Berlin';

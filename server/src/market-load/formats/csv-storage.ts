@@ -1,5 +1,6 @@
 import type { EntityTarget } from 'typeorm';
-import type { EpochDay } from '../../common/calendar';
+import { type EpochDay, toCalendarDate } from '../../common/calendar';
+import type { Database } from '../../database/database';
 import { stageRows, upsertStagedRows } from '../../database/staged-rows';
 import { refreshStatistics } from '../../database/statistics';
 import { MarketSale } from '../../prices/market-sale.entity';
@@ -7,6 +8,7 @@ import { PricePoint } from '../../prices/price-point.entity';
 import type { FileContext } from '../load-context';
 import { assertNoPriceJump } from './price-jump';
 
+const JUMP_SAMPLE_SIZE = 10_000;
 const PROVENANCE_COLUMNS = ['file_id', 'line', 'file_modified_at'];
 
 interface MarketChange {
@@ -22,6 +24,25 @@ export function getReplaceCondition(alias: string): string {
 
 function listColumns(alias: string, columnNames: readonly string[]): string {
   return columnNames.map(name => `${alias}.${name}`).join(', ');
+}
+
+/** Returns the SQL condition that joins a `stored` row to the `staged` row with its key. */
+async function createKeyCondition(
+  database: Database,
+  keyNames: readonly string[],
+): Promise<string> {
+  const condition = `(${listColumns('stored', keyNames)}) = (${listColumns('staged', keyNames)})`;
+  if (!keyNames.includes('date')) {
+    return condition;
+  }
+  // The file's date range lets PostgreSQL leave the rest of history unread.
+  const [{ first, last }] = await database.query<{
+    first: string;
+    last: string;
+  }>(
+    'SELECT quote_nullable(min(date)) AS first, quote_nullable(max(date)) AS last FROM staged_rows',
+  );
+  return `${condition} AND stored.date BETWEEN ${first} AND ${last}`;
 }
 
 // A row that an edit removed from its file is deleted. Rows are kept if the file has moved on to
@@ -51,9 +72,9 @@ async function mergeRecords<Row extends PricePoint | MarketSale>(
     .map(column => column.databaseName)
     .filter(name => !PROVENANCE_COLUMNS.includes(name));
   const centsNames = valueNames.filter(name => name.endsWith('_cents'));
-  const keyCondition = `(${listColumns('stored', keyNames)}) = (${listColumns('staged', keyNames)})`;
 
   await stageRows(database, entity, rows);
+  const keyCondition = await createKeyCondition(database, keyNames);
   // An amount is converted once: a rate loaded since then does not change it.
   await database.query(
     `UPDATE staged_rows AS staged SET (${centsNames.join(', ')}) = ROW(${listColumns('stored', centsNames)})
@@ -107,17 +128,18 @@ export async function storePricePoints(
     await assertNoPriceJump(
       context,
       `SELECT staged.date, coalesce(trend_cents, sold_average_cents) AS cents, reference_cents
-       FROM staged_rows AS staged, LATERAL (
+       FROM (
+         SELECT * FROM staged_rows WHERE date >= $1
+         ORDER BY md5(row_index::text) LIMIT ${JUMP_SAMPLE_SIZE}
+       ) AS staged, LATERAL (
          SELECT coalesce(trend_cents, sold_average_cents) AS reference_cents FROM price_points
          WHERE date < staged.date AND (market_key, finish, language, tier, source)
            = (staged.market_key, staged.finish, staged.language, staged.tier, staged.source)
          ORDER BY date DESC LIMIT 1
-       ) AS previous
-       WHERE staged.date >= DATE 'epoch' + $1::integer`,
+       ) AS previous`,
       [
-        marketChanges.reduce(
-          (day, change) => Math.min(day, change.firstDay),
-          Infinity,
+        toCalendarDate(
+          Math.min(...new Set(marketChanges.map(change => change.firstDay))),
         ),
       ],
     );

@@ -1,8 +1,8 @@
 import type { PricePoint } from '../../prices/price-point.entity';
 import { readCsvTable, type TableRow } from '../files/csv-table';
 import type { FileContext } from '../load-context';
+import { createAmountReader } from './csv-amounts';
 import {
-  createAmountReader,
   getCsvRecord,
   MARKET_COLUMNS,
   parseMarketFields,

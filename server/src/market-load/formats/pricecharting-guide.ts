@@ -1,7 +1,7 @@
 import { NO_FINISH } from '../../catalog/market.entity';
 import { parseDate } from '../../common/date-parsing';
 import { InputError } from '../../common/input-error';
-import { upsertRows } from '../../database/staged-rows';
+import { stageRows, upsertStagedRows } from '../../database/staged-rows';
 import {
   ALL_LANGUAGES,
   getPricechartingKey,
@@ -11,9 +11,9 @@ import type { PricePoint } from '../../prices/price-point.entity';
 import { readCsvTable, type TableRow } from '../files/csv-table';
 import { PricechartingProduct } from '../linking/pricecharting-product.entity';
 import type { FileContext } from '../load-context';
+import { createAmountReader } from './csv-amounts';
 import {
   checkMarketDate,
-  createAmountReader,
   getCsvRecord,
   parseOptionalWholeNumber,
   parseRequiredText,
@@ -35,12 +35,30 @@ const TIER_BY_COLUMN = {
   condition_17_price: 'CGC_10',
 };
 
+async function storeProducts(
+  { database, changes }: FileContext,
+  products: readonly PricechartingProduct[],
+): Promise<void> {
+  await stageRows(database, PricechartingProduct, products);
+  // A newer date alone changes no link.
+  const changedProducts = await database.query(
+    `SELECT id, set_name, name, tcgplayer_id FROM staged_rows
+     EXCEPT SELECT id, set_name, name, tcgplayer_id FROM pricecharting_products LIMIT 1`,
+  );
+  await upsertStagedRows(
+    database,
+    PricechartingProduct,
+    'excluded.date >= stored.date',
+  );
+  changes.haveProductsChanged ||= changedProducts.length > 0;
+}
+
 /** Stores prices under PriceCharting's own ids, so that cards can be linked to them later. */
 export async function loadPricechartingGuide(
   text: string,
   context: FileContext,
 ): Promise<void> {
-  const { database, report, changes } = context;
+  const { report } = context;
   const dateMatch = /pricecharting[_-](\d{4}-?\d\d-?\d\d)[^/]*$/i.exec(
     report.name,
   );
@@ -91,11 +109,5 @@ export async function loadPricechartingGuide(
     context,
     readCsvTable(text, REQUIRED_COLUMNS, report, parsePoints),
   );
-  const changedProductCount = await upsertRows(
-    database,
-    PricechartingProduct,
-    products,
-    'excluded.date >= stored.date',
-  );
-  changes.haveProductsChanged ||= changedProductCount > 0;
+  await storeProducts(context, products);
 }

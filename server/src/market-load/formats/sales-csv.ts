@@ -2,8 +2,8 @@ import { InputError } from '../../common/input-error';
 import type { MarketSale } from '../../prices/market-sale.entity';
 import { readCsvTable, type TableRow } from '../files/csv-table';
 import type { FileContext } from '../load-context';
+import { createAmountReader } from './csv-amounts';
 import {
-  createAmountReader,
   getCsvRecord,
   MARKET_COLUMNS,
   parseMarketFields,

@@ -1,6 +1,6 @@
 import type { Market } from '../../catalog/market.entity';
 import { isBaseFinish, isFirstEdition, isReverseFinish } from './finishes';
-import type { FinishLink, LinkCard } from './link-card';
+import type { LinkCard } from './link-card';
 
 /** Sellers list such cards as reverse by mistake. None was printed as one. */
 const RARITY_WITHOUT_REVERSE = /ultra|secret/i;
