@@ -5,6 +5,21 @@ import type { LoadContext } from './load-context';
 import { updateCsvSeries } from './series/csv-series-update';
 import { updateGuideSeries } from './series/guide-series-update';
 
+// Points from sales end on the newest market day, so moving it changes the days in between too.
+const INSERT_PRICE_REVISION = `
+  INSERT INTO price_revisions (revision, first_changed_date, newest_market_date)
+  SELECT coalesce(previous.revision, 0) + 1,
+    least($1::date, previous.newest_market_date + 1, newest.date + 1), newest.date
+  FROM (
+    SELECT greatest(
+      (SELECT max(date) FROM price_guides),
+      (SELECT max(date) FROM market_sales),
+      (SELECT max(date) FROM price_points
+       WHERE num_nonnulls(ask_low_cents, trend_cents, sold_average_cents, sales_count) > 0)
+    ) AS date
+  ) AS newest
+  LEFT JOIN (SELECT * FROM price_revisions ORDER BY revision DESC LIMIT 1) AS previous ON true`;
+
 async function addRevisions({ database, changes }: LoadContext): Promise<void> {
   if (changes.hasCatalogChanged || changes.hasCatalogAdditions) {
     await database.query(
@@ -18,17 +33,9 @@ async function addRevisions({ database, changes }: LoadContext): Promise<void> {
         ...new Set(changes.firstDayByMarketKey.values()),
       ];
   if (changedDays.length > 0) {
-    await database.query(
-      `INSERT INTO price_revisions (revision, first_changed_date, newest_market_date)
-       SELECT coalesce(max(revision), 0) + 1, $1, greatest(
-         (SELECT max(date) FROM price_guides),
-         (SELECT max(date) FROM market_sales),
-         (SELECT date FROM price_points
-          WHERE num_nonnulls(ask_low_cents, trend_cents, sold_average_cents, sales_count) > 0
-          ORDER BY date DESC LIMIT 1))
-       FROM price_revisions`,
-      [toCalendarDate(Math.min(...changedDays))],
-    );
+    await database.query(INSERT_PRICE_REVISION, [
+      toCalendarDate(Math.min(...changedDays)),
+    ]);
   }
 }
 

@@ -2,7 +2,7 @@ import type { Market } from '../catalog/market.entity';
 import { splitRefId } from '../catalog/ref-id';
 import { getFileTiers, isGradedTier, isPooledTier, type Tier } from './tier';
 
-export const CARDMARKET_SOURCE = 'Cardmarket';
+const CARDMARKET_SOURCE = 'Cardmarket';
 export const PRICECHARTING_SOURCE = 'PriceCharting';
 export const PRICECHARTING_KEY_PREFIX = 'pricecharting:';
 

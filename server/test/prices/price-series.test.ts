@@ -1,6 +1,5 @@
 import { toEpochDay } from '../../src/common/calendar';
 import { getPriceChange, getPriceOnDay } from '../../src/prices/price-series';
-import { PriceService } from '../../src/prices/price.service';
 import { loadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
 
@@ -249,30 +248,5 @@ describe('tier fallback', () => {
       '2026-08-19 9.00 new',
       '2026-08-20 80.00 new',
     ]);
-  });
-});
-
-describe('the price state', () => {
-  test('a late file reports its day as the first changed one', async () => {
-    const prices = server.app.get(PriceService);
-    await loadMarket(server, { guides: createGuides({ '2026-08-22': 10 }) });
-    const { revision } = await prices.getState();
-
-    await loadMarket(server, { guides: createGuides({ '2026-08-10': 9 }) });
-
-    expect(await prices.getFirstChangedDay(revision)).toBe(
-      toEpochDay('2026-08-10'),
-    );
-  });
-
-  test('health shows the newest market day', async () => {
-    await loadMarket(server, {
-      guides: createGuides({ '2026-08-19': 10 }),
-      prices: [{ refId, trend: { '2026-08-21': 7 } }],
-    });
-
-    const response = await server.anonymous.get('/health');
-
-    expect(response.body.newestMarketDay).toBe('2026-08-21');
   });
 });

@@ -9,7 +9,7 @@ const MAX_FILE_MEGABYTES = 256;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 const SIZE_MESSAGE = `The file holds more than ${MAX_FILE_MEGABYTES} MB of text. Split it.`;
 
-export const MARKET_SUBDIRECTORIES = [
+const MARKET_SUBDIRECTORIES = [
   'catalog',
   'products',
   'rates',

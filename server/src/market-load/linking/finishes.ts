@@ -1,7 +1,7 @@
 import { foldText } from '../../catalog/fold-text';
 
 /** The finishes that a card-level product prices, in order of preference as the default. */
-export const BASE_FINISHES = ['normal', 'holo', 'reverse'];
+const BASE_FINISHES = ['normal', 'holo', 'reverse'];
 
 const FIRST_EDITION_SUFFIX = '-1st-edition';
 
