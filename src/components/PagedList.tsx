@@ -70,6 +70,16 @@ const PagedList = <Item,>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listKey]);
 
+  // So does a list whose refetch dropped several pages. Left past its end, it would load them all again.
+  const pageCount = data?.pages.length ?? 0;
+  const previousPageCountRef = useRef(pageCount);
+  useEffect(() => {
+    if (previousPageCountRef.current - pageCount > 1) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+    previousPageCountRef.current = pageCount;
+  }, [pageCount]);
+
   const handleEndReached = (): void => {
     if (query.hasNextPage && !query.isFetching && !hasFailed) {
       query.fetchNextPage();

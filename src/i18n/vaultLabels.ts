@@ -1,13 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ItemFigures, VaultItem } from '../types/vault';
 import type { Formatter } from './Formatter';
-import { formatPriceCaveat } from './priceLabels';
-
-export const NO_FIGURE = '–';
-
-export function markEstimate(text: string, isEstimated: boolean): string {
-  return isEstimated ? `≈\u00a0${text}` : text;
-}
+import { formatPriceCaveat, markEstimate, NO_FIGURE } from './priceLabels';
 
 /** Returns the value of an owned item, or the proceeds of a sold one. */
 export function formatItemValue(

@@ -24,6 +24,7 @@ const ChartMarks: FC<ChartMarksProps> = ({ marks, baselineY }) => {
       <Path
         d={marks.map(({ x }) => `M${x},${baselineY}v${-TICK_HEIGHT}`).join('')}
         stroke={colors.primary}
+        strokeOpacity={0.5}
       />
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { markEstimate, NO_FIGURE } from '../../i18n/vaultLabels';
+import { markEstimate, NO_FIGURE } from '../../i18n/priceLabels';
 import { SPACING } from '../../theme';
 import type { Post } from '../../types/social';
 import AppText from '../AppText';

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { getItemSelection } from '../../domain/itemSelection';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { markEstimate } from '../../i18n/vaultLabels';
+import { markEstimate } from '../../i18n/priceLabels';
 import type { Schemas } from '../../types/api';
 import AppText from '../AppText';
 import CatalogRow from '../catalog/CatalogRow';

@@ -15,7 +15,7 @@ import Surface from '../../components/Surface';
 import TotalValue from '../../components/vault/TotalValue';
 import { getItemSelection } from '../../domain/itemSelection';
 import { useFormatter } from '../../hooks/useFormatter';
-import { markEstimate } from '../../i18n/vaultLabels';
+import { markEstimate } from '../../i18n/priceLabels';
 import { useGetAllPsa10Query } from '../../store/vaultApi';
 import { SPACING } from '../../theme';
 import type { StackScreenProps } from '../../types/routes';

@@ -10,13 +10,12 @@ import StatRow from '../../components/StatRow';
 import Surface from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatEntrySubtitle } from '../../i18n/catalogLabels';
-import { formatPriceSource } from '../../i18n/priceLabels';
+import { formatPriceSource, NO_FIGURE } from '../../i18n/priceLabels';
 import {
   formatItemStatus,
   formatItemValue,
   formatProfit,
   getProfitLabel,
-  NO_FIGURE,
 } from '../../i18n/vaultLabels';
 import { SPACING } from '../../theme';
 import type { VaultItem } from '../../types/vault';
