@@ -1,8 +1,10 @@
 import { ArtworkMatcher } from './artwork/artwork-matcher';
 import {
+  CENTER_VIEW,
   createCardView,
   createView,
   FINE_VIEW,
+  getRegionAroundText,
   STANDARD_VIEW,
   STRETCHED_VIEWS,
   type ViewOptions,
@@ -10,12 +12,7 @@ import {
 import type { RecognitionIndex } from './indexing/index-loader';
 import type { OcrEngine } from './ocr/ocr-engine';
 import { PhotoReader } from './ocr/photo-reader';
-import {
-  getAgreement,
-  isCardSettled,
-  isSettled,
-  type Outcome,
-} from './ranking/outcomes';
+import { isCardLikely, isSettled, type Outcome } from './ranking/outcomes';
 import { Ranker } from './ranking/ranker';
 import { readAlignedCard } from './reading/aligned-reading';
 import { findTextArea, readTextArea } from './reading/unaligned-reading';
@@ -30,10 +27,9 @@ import { decodePhoto } from './vision/decode';
 import type { Transform } from './vision/geometry';
 import { Photo } from './vision/photo';
 
-const MAX_PHOTO_SIDE = 2400;
-/** Above this, text has identified the card well enough to skip further searches. */
-const LIKELY_CARD_PROBABILITY = 0.9;
-const MIN_VERIFIED_PROBABILITY = 0.002;
+const MAX_PHOTO_SIDE = 4096;
+/** Relative to the leading card. */
+const MIN_VERIFIED_ODDS = 0.01;
 const MAX_VERIFIED_IMAGE_COUNT = 4;
 
 export interface ScanResult {
@@ -46,7 +42,7 @@ class PhotoScan {
   private readonly matcher: ArtworkMatcher;
   private readonly reader: PhotoReader;
   private readonly ranker: Ranker;
-  private labelLines: LocatedLine[] = [];
+  private slab: RecognizedSlab | null = null;
 
   constructor(
     private readonly photo: Photo,
@@ -62,9 +58,10 @@ class PhotoScan {
     const { region } = this.photo;
     const stages = [
       () => this.searchArtwork(region, STANDARD_VIEW),
-      () => this.searchArtwork(region, FINE_VIEW),
+      () => this.searchArtwork(region, CENTER_VIEW),
       () => this.searchText(),
       ...STRETCHED_VIEWS.map(view => () => this.searchArtwork(region, view)),
+      () => this.searchArtwork(region, FINE_VIEW),
     ];
     for (const runStage of stages) {
       await runStage();
@@ -74,15 +71,13 @@ class PhotoScan {
     }
     return {
       ranking: this.ranker.rankOutcomes(),
-      slab: recognizeSlab(this.photo, this.labelLines),
+      slab: this.slab,
     };
   }
 
   private isCardFound(): boolean {
     return (
-      this.matcher.hasArtworkMatch() ||
-      getAgreement(this.ranker.rankOutcomes(), 'card') >=
-        LIKELY_CARD_PROBABILITY
+      this.matcher.hasArtworkMatch() || isCardLikely(this.ranker.rankOutcomes())
     );
   }
 
@@ -117,31 +112,41 @@ class PhotoScan {
         break;
       }
     }
-    if (hasLabel && this.labelLines.length === 0) {
-      this.labelLines = lines;
+    if (hasLabel) {
+      this.addLabelLines(lines);
+    }
+    if (isSettled(this.ranker.rankOutcomes()) && !hasLabel) {
+      return;
     }
     await this.verifyLikelyImages();
     if (this.matcher.hasArtworkMatch()) {
       await this.readCard();
+    } else if (!this.isCardFound()) {
+      await this.searchArtwork(getRegionAroundText(area), STANDARD_VIEW);
     }
+  }
+
+  private addLabelLines(lines: LocatedLine[]): void {
+    lines.forEach(({ line }) => this.ranker.addLine(line, 'label'));
+    this.slab = recognizeSlab(this.photo, lines) ?? this.slab;
   }
 
   private async readCard(): Promise<void> {
     const cardRegion = this.matcher.findCardRegion()!;
     this.ranker.setComparisons(this.matcher.listComparisons());
-    this.labelLines = await readLabelLines(this.reader, cardRegion);
-    this.labelLines.forEach(({ line }) => this.ranker.addLine(line, 'label'));
+    this.addLabelLines(await readLabelLines(this.reader, cardRegion));
     await readAlignedCard(this.reader, this.ranker, cardRegion);
-    if (!isCardSettled(this.ranker.rankOutcomes())) {
-      await this.verifyLikelyImages();
-    }
+    await this.verifyLikelyImages();
   }
 
   /** Compares the photo with the images of leading candidates that the search did not match. */
   private async verifyLikelyImages(): Promise<void> {
-    const images = this.ranker
-      .rankOutcomes()
-      .filter(({ probability }) => probability >= MIN_VERIFIED_PROBABILITY)
+    const outcomes = this.ranker.rankOutcomes().filter(({ card }) => card);
+    const images = outcomes
+      .filter(
+        ({ probability }) =>
+          probability >= outcomes[0].probability * MIN_VERIFIED_ODDS,
+      )
       .flatMap(({ card }) => card?.image ?? []);
     for (const image of [...new Set(images)].slice(
       0,

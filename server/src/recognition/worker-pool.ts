@@ -7,29 +7,17 @@ export const WORKER_EXEC_ARGV = Symbol('WORKER_EXEC_ARGV');
 type WorkerModule<Exports> = Record<keyof Exports, (input: never) => unknown>;
 
 /**
- * Runs the exported functions of one module on threads, which start on demand. A thread that
+ * Runs the exported functions of one module on threads, which start with the first task. A thread that
  * crashes fails its current task and is replaced.
  */
 export class WorkerPool<Exports extends WorkerModule<Exports>> {
-  private readonly piscina: Piscina;
+  private piscina?: Piscina;
 
   constructor(
     private readonly filename: string,
-    maxThreads: number,
-    execArgv?: string[],
-  ) {
-    // ONNX Runtime reads the real environment, which only the main thread can change.
-    process.env.ORT_DISABLE_TELEMETRY = '1';
-    this.piscina = new Piscina({
-      minThreads: 0,
-      maxThreads,
-      idleTimeout: Infinity,
-      // An idle thread must keep running its event loop to free native memory.
-      atomics: 'disabled',
-      execArgv,
-    });
-    this.piscina.on('error', error => Logger.error(error, WorkerPool.name));
-  }
+    private readonly threadCount: number,
+    private readonly execArgv?: string[],
+  ) {}
 
   /** Aborting `signal` terminates the task's thread. */
   runTask<Name extends keyof Exports & string>(
@@ -37,13 +25,28 @@ export class WorkerPool<Exports extends WorkerModule<Exports>> {
     input: Parameters<Exports[Name]>[0],
     signal?: AbortSignal,
   ): Promise<Awaited<ReturnType<Exports[Name]>>> {
+    this.piscina ??= this.startThreads();
     // Named per task, a module that fails to load rejects the task instead of stalling the pool.
     return this.piscina.run(input, { filename: this.filename, name, signal });
   }
 
   /** Waits for the running tasks, and rejects the waiting ones. */
-  stopThreads(): Promise<void> {
-    return this.piscina.close({ force: true });
+  async stopThreads(): Promise<void> {
+    await this.piscina?.close({ force: true });
+  }
+
+  private startThreads(): Piscina {
+    // ONNX Runtime reads the real environment, which only the main thread can change.
+    process.env.ORT_DISABLE_TELEMETRY = '1';
+    const piscina = new Piscina({
+      minThreads: this.threadCount,
+      maxThreads: this.threadCount,
+      // An idle thread must keep running its event loop to free native memory.
+      atomics: 'disabled',
+      execArgv: this.execArgv,
+    });
+    piscina.on('error', error => Logger.error(error, WorkerPool.name));
+    return piscina;
   }
 }
 
@@ -55,8 +58,8 @@ export class WorkerPoolFactory {
 
   createPool<Exports extends WorkerModule<Exports>>(
     filename: string,
-    maxThreads: number,
+    threadCount: number,
   ): WorkerPool<Exports> {
-    return new WorkerPool(filename, maxThreads, this.execArgv);
+    return new WorkerPool(filename, threadCount, this.execArgv);
   }
 }

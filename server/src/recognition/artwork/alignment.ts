@@ -14,11 +14,11 @@ import {
   fitTransform,
   type PointPair,
 } from '../vision/transform-fitting';
+import { type Similarity, sumSimilarity } from './comparison';
 import {
   compareDetail,
   COMPARISON_SIZE,
   extractDetail,
-  type Similarity,
 } from './pixel-comparison';
 
 const MIN_CARD_WIDTH = 40;
@@ -103,10 +103,6 @@ function refineRegion(
       createScaling(width, height),
     ].reduce(composeTransforms)
   );
-}
-
-export function sumSimilarity({ artwork, layout }: Similarity): number {
-  return artwork + layout;
 }
 
 /** Adjusts `initialRegion` until the photo's pixels fit the detail of a reference image. */

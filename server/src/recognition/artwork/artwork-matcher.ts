@@ -6,35 +6,23 @@ import {
   type Transform,
 } from '../vision/geometry';
 import type { Photo } from '../vision/photo';
-import { alignToReference, sumSimilarity } from './alignment';
+import { alignToReference } from './alignment';
 import type { ArtworkIndex, ReferenceImage } from './artwork-index';
-import { extractReferenceFeatures } from './feature-extraction';
 import {
-  COMPARISON_SIZE,
-  extractDetail,
-  type Similarity,
-} from './pixel-comparison';
+  type Comparison,
+  isSameArtwork,
+  locatesCard,
+  sumSimilarity,
+} from './comparison';
+import { extractReferenceFeatures } from './feature-extraction';
+import { COMPARISON_SIZE, extractDetail } from './pixel-comparison';
 import { type Hypothesis, ViewSearch } from './view-search';
 import type { View } from './views';
 
-/** The same artwork mostly correlates above 0.8, and another below 0.3. */
-const MIN_ARTWORK_SIMILARITY = 0.55;
-/** A card with the same frame correlates above this, which still tells where the card is. */
-const MIN_LAYOUT_SIMILARITY = 0.4;
 /** An image with this share of the confirmed image's artwork votes may be a reprint of it. */
 const MIN_RIVAL_VOTE_SHARE = 0.2;
 const MAX_RIVAL_COUNT = 3;
 const MAX_COMPARISONS_PER_VIEW = 4;
-
-export interface Comparison {
-  image: ReferenceImage;
-  region: Transform;
-  similarity: Similarity;
-}
-
-export function isSameArtwork({ similarity }: Comparison): boolean {
-  return similarity.artwork >= MIN_ARTWORK_SIMILARITY;
-}
 
 function isSameCardRegion(first: Transform, second: Transform): boolean {
   const [from, to] = [first, second].map(getRegionCenter);
@@ -68,12 +56,8 @@ export class ArtworkMatcher {
   /** Returns the card's region, if its artwork or at least its frame has been found. */
   findCardRegion(): Transform | undefined {
     const comparisons = this.listComparisons();
-    const best =
-      comparisons.find(isSameArtwork) ??
-      comparisons.find(
-        ({ similarity }) => similarity.layout >= MIN_LAYOUT_SIMILARITY,
-      );
-    return best?.region;
+    return (comparisons.find(isSameArtwork) ?? comparisons.find(locatesCard))
+      ?.region;
   }
 
   async searchView(view: View): Promise<void> {
@@ -107,7 +91,7 @@ export class ArtworkMatcher {
     }
     const cardRegion = this.findCardRegion();
     if (cardRegion) {
-      await this.compareImage(image, cardRegion);
+      this.storeComparison(await this.compareImage(image, cardRegion));
     }
     if (this.hasArtworkMatch()) {
       return;
@@ -117,7 +101,7 @@ export class ArtworkMatcher {
       const region =
         !this.hasArtworkMatch() && search.locateReference(features);
       if (region) {
-        await this.compareImage(image, region);
+        await this.testRegion(image, region);
       }
     }
   }
@@ -133,23 +117,39 @@ export class ArtworkMatcher {
     if (!region || (match && !isSameCardRegion(match.region, region))) {
       return false;
     }
-    await this.compareImage(image, region);
+    await this.testRegion(image, region);
     return true;
+  }
+
+  /** A low correlation in an unconfirmed region says nothing about the image, and is not kept. */
+  private async testRegion(
+    image: ReferenceImage,
+    region: Transform,
+  ): Promise<void> {
+    const comparison = await this.compareImage(image, region);
+    if (locatesCard(comparison)) {
+      this.storeComparison(comparison);
+    }
   }
 
   private async compareImage(
     image: ReferenceImage,
     initialRegion: Transform,
-  ): Promise<void> {
+  ): Promise<Comparison> {
     const pixels = await decodeReference(this.getPath(image), COMPARISON_SIZE);
     const { region, similarity } = alignToReference(
       this.photo,
       initialRegion,
       extractDetail(pixels),
     );
+    return { image, region, similarity };
+  }
+
+  private storeComparison(comparison: Comparison): void {
+    const { image, similarity } = comparison;
     const previous = this.comparisonsByRefId.get(image.refId)?.similarity;
     if (!previous || sumSimilarity(similarity) > sumSimilarity(previous)) {
-      this.comparisonsByRefId.set(image.refId, { image, region, similarity });
+      this.comparisonsByRefId.set(image.refId, comparison);
     }
   }
 

@@ -4,10 +4,9 @@ import { type Features, type Keypoint, unpackKeypoint } from './features';
 import { NearestList } from './nearest-list';
 import { createWordFinder } from './vocabulary-tree';
 
-const BEAM_WIDTHS = [4, 8, 10];
 const NEIGHBOR_COUNT = 24;
 const MAX_HAMMING_DISTANCE = 72;
-const SHORTLIST_LENGTH = 600;
+const SHORTLIST_LENGTH = 1500;
 const MAX_DIRECT_HAMMING_DISTANCE = 60;
 
 export interface FeatureMatch {
@@ -31,9 +30,13 @@ interface Neighbor {
  * Finds the indexed features nearest to each query feature, at most one per image. A weight is
  * the lead over the farthest neighbor, so a feature that many cards share counts for little.
  */
-function findNeighbors(index: ArtworkIndex, query: Features): Neighbor[] {
+function findNeighbors(
+  index: ArtworkIndex,
+  query: Features,
+  beamWidths: number[],
+): Neighbor[] {
   const { wordOffsets, descriptors, imageIndexes } = index;
-  const findWords = createWordFinder(index.tree, BEAM_WIDTHS);
+  const findWords = createWordFinder(index.tree, beamWidths);
   const nearest = new NearestList(NEIGHBOR_COUNT);
   const lastQueryIndexes = new Int32Array(countRecords(index)).fill(-1);
   const neighbors: Neighbor[] = [];
@@ -64,8 +67,9 @@ function findNeighbors(index: ArtworkIndex, query: Features): Neighbor[] {
 export function searchFeatures(
   index: ArtworkIndex,
   query: Features,
+  beamWidths: number[],
 ): ImageMatches[] {
-  const neighbors = findNeighbors(index, query);
+  const neighbors = findNeighbors(index, query, beamWidths);
   const votes = new Int32Array(countRecords(index));
   for (const { featureIndex, weight } of neighbors) {
     votes[index.imageIndexes[featureIndex]] += weight;

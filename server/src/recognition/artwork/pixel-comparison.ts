@@ -6,6 +6,7 @@ import {
   cv,
   runWithCleanup,
 } from '../vision/opencv';
+import type { Similarity } from './comparison';
 
 export const COMPARISON_SIZE: Size = { width: 120, height: 168 };
 
@@ -18,14 +19,6 @@ const DETAIL_GAIN = 40;
 const MID_GRAY = 128;
 /** The remaining cells may be hidden by glare, a stamp or a finger. */
 const COUNTED_CELL_SHARE = 0.8;
-
-/** Correlations from -1 to 1. Unrelated images score near 0. */
-export interface Similarity {
-  /** Of the illustration window. */
-  artwork: number;
-  /** Of the rest of the card: its frame, symbols and text. */
-  layout: number;
-}
 
 function splitIntoCells(
   { left, top, right, bottom }: Rectangle,

@@ -4,6 +4,13 @@ import {
   createScaling,
   type Transform,
 } from '../vision/geometry';
+import {
+  type Bitmap,
+  copyToBitmap,
+  createMat,
+  cv,
+  runWithCleanup,
+} from '../vision/opencv';
 import type { Photo } from '../vision/photo';
 import { fitTransform } from '../vision/transform-fitting';
 import { isPlausibleCardRegion } from './alignment';
@@ -18,10 +25,7 @@ import { type Features, REFERENCE_SIZE } from './features';
 import { type PoseVote, voteOnPose } from './pose-voting';
 import type { View } from './views';
 
-/** People aim at the card, so the middle of a view gets more features. */
-const GRID_WEIGHTS = [1, 2, 3, 3, 2, 1];
 const CORNER_THRESHOLD = 18;
-const MAX_HYPOTHESIS_COUNT = 10;
 const MIN_AGREEING_MATCH_COUNT = 10;
 const FIT_TOLERANCE = 5;
 
@@ -29,6 +33,15 @@ const FIT_TOLERANCE = 5;
 export interface Hypothesis extends PoseVote {
   image: ReferenceImage;
   features: Features;
+}
+
+/** Foil sparkle and sensor noise would give corners that no reference image has. */
+function removeNoise(bitmap: Bitmap): Bitmap {
+  return runWithCleanup(track => {
+    const image = track(createMat(bitmap));
+    cv.GaussianBlur(image, image, new cv.Size(3, 3), 0);
+    return copyToBitmap(image);
+  });
 }
 
 /** The features of one view of a photo, and the searches that use them. */
@@ -40,12 +53,12 @@ export class ViewSearch {
     private readonly view: View,
   ) {
     const pixels = photo.extractGrayscale(view.region, view.size);
-    this.features = extractFeatures(pixels, {
+    this.features = extractFeatures(removeNoise(pixels), {
       featureCount: view.featureCount,
       octaveCount: view.octaveCount,
       cornerThreshold: CORNER_THRESHOLD,
-      gridRowWeights: GRID_WEIGHTS,
-      gridColumnWeights: GRID_WEIGHTS,
+      gridRowWeights: view.gridWeights,
+      gridColumnWeights: view.gridWeights,
     });
   }
 
@@ -53,13 +66,13 @@ export class ViewSearch {
   listHypotheses(index: ArtworkIndex): Hypothesis[] {
     const sumScores = (vote: PoseVote): number =>
       vote.score + vote.artworkScore;
-    return searchFeatures(index, this.features)
+    return searchFeatures(index, this.features, this.view.beamWidths)
       .map(({ imageIndex, matches }) => ({
         imageIndex,
         ...voteOnPose(matches),
       }))
       .sort((first, second) => sumScores(second) - sumScores(first))
-      .slice(0, MAX_HYPOTHESIS_COUNT)
+      .slice(0, this.view.hypothesisCount)
       .map(({ imageIndex, ...vote }) => ({
         ...vote,
         image: readRecord<ReferenceImage>(index, imageIndex),

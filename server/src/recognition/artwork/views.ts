@@ -8,47 +8,84 @@ import {
 const MIN_VIEW_SIDE = 64;
 /** Packed keypoints have 11 bits per coordinate. */
 const MAX_VIEW_SIDE = 2047;
+/** In widths of the text area, from its middle to the artwork's far edge. */
+const TEXT_TO_ARTWORK_DISTANCE = 0.9;
+
+interface SearchEffort {
+  featureCount: number;
+  octaveCount: number;
+  /** The share of features per grid row and column. People aim the middle at the card. */
+  gridWeights: number[];
+  /** How many branches are followed on each level of the vocabulary tree. */
+  beamWidths: number[];
+  /** How many of the best-voted images are examined. */
+  hypothesisCount: number;
+}
 
 /** A region of the photo, and the resolution at which it is searched for artwork. */
-export interface View {
+export interface View extends SearchEffort {
   region: Transform;
   size: Size;
-  featureCount: number;
-  octaveCount: number;
 }
 
-export interface ViewOptions {
+export interface ViewOptions extends SearchEffort {
   pixelCount: number;
-  featureCount: number;
-  octaveCount: number;
+  /** The share of the region that is left out on each side. */
+  margin: number;
   /** Multiplies the aspect ratio. */
-  stretch?: number;
+  stretch: number;
 }
 
-/** Finds a card that spans a third of the region's width or more. */
+/** Finds a card that spans about 40% of the region's width or more. */
 export const STANDARD_VIEW: ViewOptions = {
-  pixelCount: 300_000,
-  featureCount: 1000,
-  octaveCount: 5,
+  pixelCount: 260_000,
+  margin: 0.03,
+  stretch: 1,
+  featureCount: 800,
+  octaveCount: 6,
+  gridWeights: [1, 2, 3, 3, 2, 1],
+  beamWidths: [4, 9, 12],
+  hypothesisCount: 8,
 };
 
-/** Finds a card that is small in the region. */
+/** Finds a smaller card, or one with much glare, in the middle of the region. */
+export const CENTER_VIEW: ViewOptions = {
+  ...STANDARD_VIEW,
+  margin: 0.18,
+  featureCount: 1100,
+  octaveCount: 5,
+  beamWidths: [6, 16, 24],
+  hypothesisCount: 16,
+};
+
+/** Finds a small card anywhere in the region. */
 export const FINE_VIEW: ViewOptions = {
-  pixelCount: 900_000,
-  featureCount: 2000,
+  ...CENTER_VIEW,
+  pixelCount: 1_400_000,
+  margin: 0.03,
+  featureCount: 4000,
   octaveCount: 4,
+  gridWeights: [1, 2, 2, 2, 2, 2, 2, 2, 2, 1],
 };
 
 /** Find a card that is steeply tilted, or in a photo resized to another aspect ratio. */
 export const STRETCHED_VIEWS: ViewOptions[] = [1 / 1.5, 1.5].map(stretch => ({
   ...STANDARD_VIEW,
+  margin: 0.12,
+  featureCount: 1100,
   stretch,
 }));
 
 export function createView(
-  region: Transform,
-  { pixelCount, stretch = 1, ...options }: ViewOptions,
+  outerRegion: Transform,
+  { pixelCount, margin, stretch, ...options }: ViewOptions,
 ): View {
+  const region = cropRegion(outerRegion, {
+    left: margin,
+    top: margin,
+    right: 1 - margin,
+    bottom: 1 - margin,
+  });
   const size = measureRegion(region);
   const aspectRatio = (size.width / size.height) * stretch;
   const [width, height] = [aspectRatio, 1 / aspectRatio].map(ratio => {
@@ -62,9 +99,23 @@ export function createView(
 export function createCardView(cardRegion: Transform): View {
   const bounds = { left: 0, top: 0, right: 1, bottom: 0.6 };
   return {
+    ...CENTER_VIEW,
     region: cropRegion(cardRegion, bounds),
     size: { width: 256, height: 215 },
-    featureCount: 400,
+    featureCount: 300,
     octaveCount: 4,
+    hypothesisCount: 3,
   };
+}
+
+/** Returns the region that holds the artwork if `textArea` is a card's text or a slab's label. */
+export function getRegionAroundText(textArea: Transform): Transform {
+  const { width, height } = measureRegion(textArea);
+  const reach = (TEXT_TO_ARTWORK_DISTANCE * width) / height;
+  return cropRegion(textArea, {
+    left: 0,
+    top: 0.5 - reach,
+    right: 1,
+    bottom: 0.5 + reach,
+  });
 }

@@ -37,7 +37,9 @@ export function createWordFinder(
   const firstLeaf = countNodes(branchCount, TREE_DEPTH - 1);
   const root = { indexes: Int32Array.of(0), length: 1 };
   const beams = beamWidths.map(width => new NearestList(width));
-  const words = new Int32Array(beamWidths[TREE_DEPTH - 1]);
+  const words = new Int32Array(
+    Math.min(beamWidths[TREE_DEPTH - 1], countWords(tree)),
+  );
 
   return (descriptors, index) => {
     let parents = root;

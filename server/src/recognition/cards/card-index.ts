@@ -64,6 +64,7 @@ function listTerms(card: IndexedCard): string[] {
     ...card.printedNumbers,
     card.illustrator,
     card.setCode,
+    card.setCode && card.printedNumbers[0].split('/')[0],
   ]);
   return [...terms].filter(term => term !== null);
 }

@@ -61,7 +61,8 @@ export function convertCatalog(
     return {
       marketKey: row.marketKey,
       printings,
-      name: normalizeText(row.name),
+      // The catalog calls the same card "Fire Energy" or "Basic Fire Energy".
+      name: normalizeText(row.name.replace(/^Basic /, '')),
       shortNumber: normalizeText(row.number).replace(/^0+(?=\d)/, ''),
       printedNumbers: listPrintedNumbers(row, year),
       setCode: getPrintedSetCode(row, set, year),

@@ -23,18 +23,17 @@ export function mayShareArtwork(
   ) {
     return false;
   }
+  const haveSameDamages = first.damages.join() === second.damages.join();
   if (isJapaneseCard(first) === isJapaneseCard(second)) {
-    return (
-      first.name === second.name &&
-      first.damages.join() === second.damages.join()
-    );
-  }
-  const areSpeciesKnown = first.dexIds.length > 0 && second.dexIds.length > 0;
-  if (areSpeciesKnown && !second.dexIds.includes(first.dexIds[0])) {
-    return false;
+    return first.name === second.name && haveSameDamages;
   }
   const delay = Math.abs((first.year ?? 0) - (second.year ?? 0));
+  const areContemporary = delay <= MAX_TRANSLATION_DELAY;
+  if (first.dexIds.length === 0 || second.dexIds.length === 0) {
+    return haveSameDamages && areContemporary;
+  }
   return (
-    (areIllustratorsKnown && areSpeciesKnown) || delay <= MAX_TRANSLATION_DELAY
+    second.dexIds.includes(first.dexIds[0]) &&
+    (areIllustratorsKnown || areContemporary)
   );
 }

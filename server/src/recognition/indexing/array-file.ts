@@ -33,16 +33,22 @@ export async function writeArrayFile(
   await rename(temporaryPath, filePath);
 }
 
-async function readExactly(file: FileHandle, target: Buffer): Promise<void> {
-  const { bytesRead } = await file.read(target, 0, target.length);
-  if (bytesRead !== target.length) {
-    throw new Error(
-      `Array file is truncated: expected ${target.length} bytes, read ${bytesRead}`,
-    );
+/** Returns null if the file is shorter than its header says, as after an interrupted copy. */
+async function readHeader(file: FileHandle): Promise<Header | null> {
+  const { size } = await file.stat();
+  if (size < HEADER_SIZE) {
+    return null;
   }
+  const { buffer } = await file.read(Buffer.alloc(HEADER_SIZE));
+  const header: Header = JSON.parse(buffer.toString());
+  const expectedSize = Object.values(header.lengths).reduce(
+    (sum, length) => sum + length * Int32Array.BYTES_PER_ELEMENT,
+    HEADER_SIZE,
+  );
+  return size === expectedSize ? header : null;
 }
 
-/** Returns null if the file does not exist. */
+/** Returns null if the file is absent or truncated. */
 async function openArrayFile<Result>(
   filePath: string,
   readContent: (header: Header, file: FileHandle) => Promise<Result>,
@@ -56,9 +62,8 @@ async function openArrayFile<Result>(
     return null;
   }
   try {
-    const headerBytes = Buffer.alloc(HEADER_SIZE);
-    await readExactly(file, headerBytes);
-    return await readContent(JSON.parse(headerBytes.toString()), file);
+    const header = await readHeader(file);
+    return header && (await readContent(header, file));
   } finally {
     await file.close();
   }
@@ -76,7 +81,7 @@ export function readArrayFile<Arrays extends NamedArrays>(
     const arrays: NamedArrays = {};
     for (const [name, length] of Object.entries(header.lengths)) {
       arrays[name] = createSharedArray(length);
-      await readExactly(file, Buffer.from(arrays[name].buffer));
+      await file.read(Buffer.from(arrays[name].buffer));
     }
     return arrays as Arrays;
   });

@@ -16,9 +16,25 @@ export interface OcrEngine {
   readLine(bitmap: Bitmap): Promise<TextLine>;
 }
 
-/** Both models take one plane per channel, in BGR order, with values from -1 to 1. */
+/** How a model's input channels were scaled in training, in gray levels. */
+interface Normalization {
+  means: number[];
+  deviation: number;
+}
+
+const DETECTOR_INPUT: Normalization = {
+  means: [123.7, 116.3, 103.5],
+  deviation: 57.6,
+};
+const READER_INPUT: Normalization = {
+  means: [127.5, 127.5, 127.5],
+  deviation: 127.5,
+};
+
+/** Both models take one plane per channel, in BGR order. */
 async function runModel(
   session: InferenceSession,
+  { means, deviation }: Normalization,
   { data, width, height }: Bitmap,
 ): Promise<Float32Array> {
   const pixelCount = width * height;
@@ -26,7 +42,7 @@ async function runModel(
   for (let plane = 0; plane < 3; plane++) {
     for (let pixel = 0; pixel < pixelCount; pixel++) {
       planes[plane * pixelCount + pixel] =
-        data[pixel * 3 + 2 - plane] / 127.5 - 1;
+        (data[pixel * 3 + 2 - plane] - means[plane]) / deviation;
     }
   }
   const outputs = await session.run({
@@ -51,8 +67,8 @@ export async function createOcrEngine(): Promise<OcrEngine> {
   const alphabet = createAlphabet(dictionary.split('\n'));
   return {
     detectLines: async bitmap =>
-      findTextBoxes(await runModel(detector, bitmap), bitmap),
+      findTextBoxes(await runModel(detector, DETECTOR_INPUT, bitmap), bitmap),
     readLine: async bitmap =>
-      decodeTextLine(await runModel(reader, bitmap), alphabet),
+      decodeTextLine(await runModel(reader, READER_INPUT, bitmap), alphabet),
   };
 }

@@ -13,6 +13,7 @@ import type { OcrEngine } from './ocr-engine';
 import type { TextLine } from './text-line';
 
 const DETECTION_STRIDE = 32;
+const MAX_DETECTION_SIDE = 2048;
 const LINE_HEIGHT = 48;
 const MIN_LINE_WIDTH = 32;
 
@@ -28,7 +29,10 @@ export interface TextBox {
 }
 
 function roundToStride(length: number): number {
-  return Math.max(1, Math.round(length / DETECTION_STRIDE)) * DETECTION_STRIDE;
+  const strideCount = Math.round(
+    Math.min(length, MAX_DETECTION_SIDE) / DETECTION_STRIDE,
+  );
+  return Math.max(1, strideCount) * DETECTION_STRIDE;
 }
 
 /** Finds and reads text lines in any region of one photo. */

@@ -1,6 +1,5 @@
 import { getMarketKey, splitRefId } from '../../catalog/ref-id';
-import { sumSimilarity } from '../artwork/alignment';
-import type { Comparison } from '../artwork/artwork-matcher';
+import { type Comparison, sumSimilarity } from '../artwork/comparison';
 import {
   type CardIndex,
   findCard,
@@ -10,7 +9,7 @@ import { type IndexedCard, isJapaneseCard } from '../cards/indexed-card';
 import type { Evidence } from './evidence';
 
 /** Artwork evidence rises from 0 to 1 between these correlations. */
-const ARTWORK_RANGE = [0.3, 0.7];
+const ARTWORK_RANGE = [0.35, 0.8];
 /** The layout correlates about as well as the artwork only if the text is the same too. */
 const TEXT_SHAPE_RANGE = [0.85, 1];
 /** The chance that any of the cards related to a matched one really has its artwork. */
@@ -34,7 +33,7 @@ function describeComparison(
 ): ArtworkCandidate {
   const artwork = scaleToRange(similarity.artwork, ARTWORK_RANGE);
   if (artwork === 0) {
-    return { card, evidence: { isArtworkAbsent: 1 } };
+    return { card, evidence: { isArtworkDifferent: 1 } };
   }
   const similarityDeficit =
     sumSimilarity(best.similarity) - sumSimilarity(similarity);

@@ -19,7 +19,11 @@ export const OBSERVATION_WEIGHTS = {
   similarityDeficit: -8,
   /** The card has a reference image, which was not found in the photo. */
   isArtworkAbsent: -3,
+  /** The card's reference image was compared with the photo, and differs. */
+  isArtworkDifferent: -6,
   name: 5,
+  /** Digits were legible, but neither the Latin name nor a move was found. */
+  missingWords: -2,
   moves: 4,
   illustrator: 3,
   /** Hit points and attack damage. */
@@ -29,8 +33,9 @@ export const OBSERVATION_WEIGHTS = {
   numberConflict: -3,
   /** The set's size, code and year. */
   set: 2.5,
-  /** The card's name, number, set and year on a slab label. */
-  label: 2.5,
+  /** The card's name, set and year on a slab label. */
+  labelText: 2.5,
+  labelNumber: 5,
   labelLanguage: 7,
   /** How much better the name and moves match in another language. */
   wordingDeficit: -6,

@@ -11,7 +11,10 @@ import type { Transcript } from './transcript';
 const MIN_WORD_MATCH = 0.4;
 const MAX_WORD_DEFICIT = 2.5;
 const HIT_POINT_LABEL_SCORE = 0.5;
+/** A label that names no language usually holds an English card. */
+const UNSTATED_LANGUAGE_SCORE = 0.25;
 const JAPANESE_CHARACTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
+const LATIN_WORD = /[a-z]{6}/;
 const HIT_POINTS = /(hp|kp|pv|ps|pi)\d{1,2}0|\d0(hp|kp|pv|ps|pi)/;
 
 const STOCK_WORDS = new Map(
@@ -47,9 +50,19 @@ function scoreJapaneseScript(cardText: Transcript): number {
   const counts = cardText.lines.map(({ text }) => {
     const count = text.match(JAPANESE_CHARACTERS)?.length ?? 0;
     // An energy symbol is often read as one such character.
-    return count >= 2 && count * 3 >= text.length ? count : 0;
+    return LATIN_WORD.test(text) ? 0 : Math.max(0, count - 0.5);
   });
   return Math.log1p(sumValues(counts));
+}
+
+function scoreLabelLanguage(
+  labelText: Transcript,
+  language: CardLanguage,
+): number {
+  if (language !== 'en') {
+    return scoreWords(labelText, WORDS_BY_LANGUAGE[language].labelNames);
+  }
+  return labelText.lines.length > 0 ? UNSTATED_LANGUAGE_SCORE : 0;
 }
 
 /** Collects the evidence for each language that does not depend on the card. */
@@ -71,10 +84,7 @@ export function collectLanguageEvidence(
           bestWordScore - wordScores[index],
         ),
         japaneseScript: language === 'ja' ? 0 : scoreJapaneseScript(cardText),
-        labelLanguage: scoreWords(
-          labelText,
-          WORDS_BY_LANGUAGE[language].labelNames,
-        ),
+        labelLanguage: scoreLabelLanguage(labelText, language),
       },
     ]),
   );

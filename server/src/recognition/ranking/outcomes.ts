@@ -6,6 +6,7 @@ import { type Evidence, sumValues } from './evidence';
 
 const MAX_CANDIDATE_COUNT = 3;
 const MIN_CANDIDATE_CONFIDENCE = 0.002;
+const LIKELY_CARD_PROBABILITY = 0.9;
 const SETTLED_CARD_PROBABILITY = 0.995;
 const SETTLED_LANGUAGE_PROBABILITY = 0.98;
 const MIN_READ_NUMBER_SCORE = 0.25;
@@ -25,7 +26,7 @@ export function getOutcomeRefId({ card, language }: Outcome): string | null {
 }
 
 /** Sums the outcomes that agree with the most probable one on `property`. */
-export function getAgreement(
+function getAgreement(
   ranking: Outcome[],
   property: 'card' | 'language',
 ): number {
@@ -34,6 +35,10 @@ export function getAgreement(
     outcome => value && outcome[property] === value,
   );
   return sumValues(agreeing.map(outcome => outcome.probability));
+}
+
+export function isCardLikely(ranking: Outcome[]): boolean {
+  return getAgreement(ranking, 'card') >= LIKELY_CARD_PROBABILITY;
 }
 
 /** Tells whether more reading is unlikely to change the card. */
@@ -51,9 +56,9 @@ export function isSettled(ranking: Outcome[]): boolean {
 
 /** Only the collector number or a slab label reliably tells reprints of one artwork apart. */
 function hasUnresolvedReprint(outcome: Outcome, ranking: Outcome[]): boolean {
-  const { number = 0, label = 0 } = outcome.evidence;
+  const { number = 0, labelNumber = 0 } = outcome.evidence;
   return (
-    Math.max(number, label) < MIN_READ_NUMBER_SCORE &&
+    Math.max(number, labelNumber) < MIN_READ_NUMBER_SCORE &&
     ranking.some(
       other =>
         other !== outcome &&

@@ -2,7 +2,7 @@ import {
   CARD_LANGUAGES,
   type CardLanguage,
 } from '../../catalog/catalog-entry.dto';
-import type { Comparison } from '../artwork/artwork-matcher';
+import type { Comparison } from '../artwork/comparison';
 import type { CardIndex } from '../cards/card-index';
 import { type IndexedCard, isJapaneseCard } from '../cards/indexed-card';
 import { TextSearch } from '../cards/text-search';
@@ -17,6 +17,7 @@ import type { Outcome } from './outcomes';
 import {
   collectDesignEvidence,
   collectEditionEvidence,
+  collectLabelEvidence,
   measureWordingDeficit,
 } from './text-evidence';
 import { Transcript } from './transcript';
@@ -96,7 +97,10 @@ export class Ranker {
 
   private listPrintings(candidate: ArtworkCandidate): UnscoredOutcome[] {
     const { card, evidence } = candidate;
-    const edition = collectEditionEvidence(card, this.cardText, this.labelText);
+    const edition = {
+      ...collectEditionEvidence(card, this.cardText),
+      ...collectLabelEvidence(card, this.labelText),
+    };
     return card.printings.map(({ language, isDerived }) => ({
       card,
       language,
@@ -127,8 +131,9 @@ export class Ranker {
         ...best.evidence,
         ...(hasScriptOf(best.card, language)
           ? this.collectWordingEvidence(best, language)
-          : { name: 0, moves: 0 }),
+          : { name: 0, moves: 0, missingWords: 0 }),
         isArtworkAbsent: 0,
+        isArtworkDifferent: 0,
         [language === 'ja' ? 'isUnlistedJapanese' : 'isUnlistedWestern']: 1,
       },
     }));
@@ -138,13 +143,8 @@ export class Ranker {
     { card, textShape }: ArtworkCandidate,
     language: CardLanguage,
   ): Evidence {
-    const printing = card.printings.find(other => other.language === language);
     return {
-      wordingDeficit: measureWordingDeficit(
-        card,
-        printing?.phrases ?? [],
-        this.cardText,
-      ),
+      wordingDeficit: measureWordingDeficit(card, language, this.cardText),
       textShape: textShape?.language === language ? textShape.score : 0,
     };
   }

@@ -1,16 +1,25 @@
 import type { PhotoReader, TextBox } from '../ocr/photo-reader';
 import {
+  isCardLikely,
   isCardSettled,
   isLanguageSettled,
   isSettled,
   type Outcome,
 } from '../ranking/outcomes';
 import type { Ranker } from '../ranking/ranker';
-import type { Transform } from '../vision/geometry';
+import {
+  CARD_ASPECT_RATIO,
+  cropRegion,
+  type Transform,
+} from '../vision/geometry';
 import { type Band, detectBand } from './card-bands';
+import { listNumberStrips } from './number-strips';
 
 /** The collector number moved from the right corner to the left one in this year. */
 const FIRST_YEAR_WITH_LEFT_NUMBER = 2017;
+const MIN_STRIP_PROBABILITY = 0.02;
+const MATCHED_ARTWORK_EVIDENCE = 0.7;
+const MAX_STRIP_COUNT = 4;
 const MAX_ASPECT_RATIO = 10;
 /** A box that is less elongated holds a symbol or a few digits. */
 const MIN_WORD_ASPECT_RATIO = 1.8;
@@ -30,20 +39,20 @@ function prioritizeLargeWords({ height, aspectRatio }: TextBox): number {
 
 /** Once the artwork has matched, words tell only the language: reprints have the same ones. */
 function isWordingSettled(ranking: Outcome[]): boolean {
-  return ranking[0].evidence.artwork === 1
+  return (ranking[0].evidence.artwork ?? 0) >= MATCHED_ARTWORK_EVIDENCE
     ? isLanguageSettled(ranking)
     : isSettled(ranking);
 }
 
 function createCornerStep(left: number, right: number): ReadingStep {
   return {
-    bounds: { left, top: 0.885, right, bottom: 1.005 },
-    cardWidth: 580,
-    maxLineCount: 5,
+    bounds: { left, top: 0.895, right, bottom: 1.005 },
+    cardWidth: 860,
+    maxLineCount: 4,
     // The number is a short line in the lower half of the band.
     getPriority: ({ aspectRatio, center }) =>
       -Math.abs(Math.log(aspectRatio / 3.3)) - 3 * Math.abs(center.y - 0.57),
-    isDone: isCardSettled,
+    isDone: isCardLikely,
   };
 }
 
@@ -63,6 +72,40 @@ const BODY: ReadingStep = {
 };
 const LEFT_CORNER = createCornerStep(0, 0.44);
 const RIGHT_CORNER = createCornerStep(0.61, 1);
+
+/** Lists the release years of the leading cards. An unknown year counts as recent. */
+function listLikelyYears(ranking: Outcome[]): number[] {
+  const years = ranking
+    .filter(({ card }) => card !== null)
+    .filter(
+      ({ probability }, rank) =>
+        rank === 0 || probability >= MIN_STRIP_PROBABILITY,
+    )
+    .map(({ card }) => card?.year ?? Infinity);
+  return years.length > 0 ? years : [Infinity];
+}
+
+/** The detection model often misses print this small, so the usual positions are read first. */
+async function readNumberStrips(
+  reader: PhotoReader,
+  ranker: Ranker,
+  cardRegion: Transform,
+): Promise<void> {
+  const strips = listNumberStrips(listLikelyYears(ranker.rankOutcomes()));
+  for (const strip of strips.slice(0, MAX_STRIP_COUNT)) {
+    if (isCardSettled(ranker.rankOutcomes())) {
+      return;
+    }
+    const region = cropRegion(cardRegion, strip);
+    const aspectRatio =
+      (CARD_ASPECT_RATIO * (strip.right - strip.left)) /
+      (strip.bottom - strip.top);
+    ranker.addLine(
+      await reader.readBox({ region, aspectRatio }, MAX_ASPECT_RATIO),
+      'card',
+    );
+  }
+}
 
 /** Reads the parts of a located card in order of usefulness, until the ranking is settled. */
 export async function readAlignedCard(
@@ -87,12 +130,12 @@ export async function readAlignedCard(
   }
 
   await runStep(HEADER);
-  const year = ranker.rankOutcomes().find(({ card }) => card)?.card?.year;
-  const [likelyCorner, otherCorner] =
-    (year ?? Infinity) >= FIRST_YEAR_WITH_LEFT_NUMBER
-      ? [LEFT_CORNER, RIGHT_CORNER]
-      : [RIGHT_CORNER, LEFT_CORNER];
-  await runStep(likelyCorner);
+  await readNumberStrips(reader, ranker, cardRegion);
   await runStep(BODY);
-  await runStep(otherCorner);
+  const corners = listLikelyYears(ranker.rankOutcomes()).map(year =>
+    year >= FIRST_YEAR_WITH_LEFT_NUMBER ? LEFT_CORNER : RIGHT_CORNER,
+  );
+  for (const corner of new Set(corners)) {
+    await runStep(corner);
+  }
 }

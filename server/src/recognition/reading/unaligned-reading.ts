@@ -12,18 +12,23 @@ import {
   type Transform,
 } from '../vision/geometry';
 
-const SURVEY_PIXEL_COUNT = 200_000;
+const SURVEY_PIXEL_COUNT = 300_000;
 const DETAIL_PIXEL_COUNT = 380_000;
+const FOOTER_PIXEL_COUNT = 200_000;
+const FOOTER_ASPECT_RATIO = 5.5;
 const MIN_LINE_ASPECT_RATIO = 2.2;
 const MAX_ANGLE_DIFFERENCE = Math.PI / 12;
 const MIN_LINE_COUNT = 2;
 const ORIENTATION_SAMPLE_COUNT = 3;
 const ORIENTATION_ASPECT_RATIO = 5;
+const UPRIGHT_LEGIBILITY_LEAD = 2;
 const DECISIVE_LEGIBILITY_LEAD = 4;
 /** Small print that the survey missed lies within this share of the text area's longer side. */
 const AREA_MARGIN = 0.14;
 const MAX_ASPECT_RATIO = 10;
-const MAX_LINE_COUNT = 20;
+const LARGE_LINE_COUNT = 5;
+const FOOTER_LINE_COUNT = 7;
+const MAX_LINE_COUNT = 16;
 
 function detectInRegion(
   reader: PhotoReader,
@@ -68,7 +73,8 @@ async function findTextAngle(
   const samples = lines
     .toSorted((first, second) => second.height - first.height)
     .slice(0, ORIENTATION_SAMPLE_COUNT);
-  const leads: number[] = [];
+  // Most photos are upright, which decides when neither way is legible, as with kana.
+  const leads = [UPRIGHT_LEGIBILITY_LEAD * Math.cos(angle)];
   for (const box of samples) {
     const scores: number[] = [];
     for (const region of [box.region, rotateRegionHalfTurn(box.region)]) {
@@ -115,23 +121,42 @@ export async function findTextArea(
     : encloseLines(lines, await findTextAngle(reader, lines));
 }
 
-/** Alternates between the largest lines (name, moves) and the lowest ones (number, illustrator). */
-function orderBoxes(boxes: TextBox[]): TextBox[] {
-  const getSizePriority = ({ height, aspectRatio }: TextBox): number =>
-    aspectRatio < MIN_LINE_ASPECT_RATIO || aspectRatio > MAX_ASPECT_RATIO
-      ? height / 2
-      : height;
-  const largest = boxes.toSorted(
-    (first, second) => getSizePriority(second) - getSizePriority(first),
-  );
-  const lowest = boxes
-    .filter(box => box.aspectRatio <= MAX_ASPECT_RATIO)
-    .sort((first, second) => second.center.y - first.center.y);
-  const alternating = largest.flatMap((box, index) => [
-    box,
-    lowest[index] ?? box,
-  ]);
-  return [...new Set(alternating)];
+/** Names and moves are the largest words on a card, and shorter than its rule text. */
+function getReadingPriority({ height, aspectRatio }: TextBox): number {
+  const isWord =
+    aspectRatio >= MIN_LINE_ASPECT_RATIO && aspectRatio <= MAX_ASPECT_RATIO;
+  return isWord ? height : height / 2;
+}
+
+/** Detects the small print around the lowest line at a higher resolution, short lines first. */
+async function detectFooter(
+  reader: PhotoReader,
+  area: Transform,
+  boxes: TextBox[],
+): Promise<TextBox[]> {
+  const lines = boxes.filter(box => box.aspectRatio >= MIN_LINE_ASPECT_RATIO);
+  const lowestY = Math.max(0, ...lines.map(line => line.center.y));
+  const { width, height } = measureRegion(area);
+  const halfHeight = width / height / FOOTER_ASPECT_RATIO / 2;
+  const footer = cropRegion(area, {
+    left: 0,
+    top: lowestY - halfHeight,
+    right: 1,
+    bottom: lowestY + halfHeight,
+  });
+  return (await detectInRegion(reader, footer, FOOTER_PIXEL_COUNT))
+    .filter(box => box.aspectRatio >= MIN_LINE_ASPECT_RATIO)
+    .sort((first, second) => first.aspectRatio - second.aspectRatio);
+}
+
+async function* readBoxes(
+  reader: PhotoReader,
+  boxes: TextBox[],
+): AsyncGenerator<LocatedLine> {
+  for (const box of boxes) {
+    const line = await reader.readBox(box, MAX_ASPECT_RATIO);
+    yield { line, region: box.region };
+  }
 }
 
 /** Reads the lines of a text area one at a time, for as long as the caller iterates. */
@@ -140,8 +165,11 @@ export async function* readTextArea(
   area: Transform,
 ): AsyncGenerator<LocatedLine> {
   const boxes = await detectInRegion(reader, area, DETAIL_PIXEL_COUNT);
-  for (const box of orderBoxes(boxes).slice(0, MAX_LINE_COUNT)) {
-    const line = await reader.readBox(box, MAX_ASPECT_RATIO);
-    yield { line, region: box.region };
-  }
+  boxes.sort(
+    (first, second) => getReadingPriority(second) - getReadingPriority(first),
+  );
+  yield* readBoxes(reader, boxes.slice(0, LARGE_LINE_COUNT));
+  const footerBoxes = await detectFooter(reader, area, boxes);
+  yield* readBoxes(reader, footerBoxes.slice(0, FOOTER_LINE_COUNT));
+  yield* readBoxes(reader, boxes.slice(LARGE_LINE_COUNT, MAX_LINE_COUNT));
 }

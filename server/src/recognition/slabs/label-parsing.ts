@@ -3,10 +3,11 @@ import type { RecognizedSlab } from '../recognition';
 
 /** A number this much taller than the label's median line is the grade, not a subgrade. */
 const MIN_GRADE_HEIGHT_RATIO = 1.35;
+const MAX_PSA_GRADE_HEIGHT_RATIO = 1.6;
 
 // All patterns apply to upper-case text without spaces.
 const OTHER_GRADERS =
-  /^(TAG|ACE|SGC|PCA|AGS|ARS|AOG|GSG|PGS|GMA|MNT|CCC|HGA|CSG|EGS|MGC|SFG)(GRADING|GRADE)?$|GRAAD|GETGRADED|COLLECTAURA|APGRADING|PURE?GRADING/;
+  /^(TAG|ACE|SGC|AGS|ARS|AOG|GSG|PGS|GMA|MNT|CCC|HGA|CSG|EGS|MGC|SFG)(GRADING|GRADE)?$|GRAAD|GETGRADED|COLLECTAURA|APGRADING|PURE?GRADING/;
 const CGC_MARKS = /^.?CGC|CGC$|GUARANTY|UNIVERSALGRADE/;
 const BGS_MARKS = /BECKET|ECKETT|^BGS/;
 const BGS_CERTIFICATE = /(^|\D)00\d{8}$/;
@@ -59,7 +60,7 @@ export function isLabelText(rawText: string): boolean {
 }
 
 /** Every grader uses the same grade words, so a grader needs a mark of its own. */
-function identifyGrader(texts: string[], hasRedBorder: boolean): Grader | null {
+function identifyGrader(texts: string[], hasPsaDesign: boolean): Grader | null {
   const hasText = (pattern: RegExp): boolean =>
     texts.some(text => pattern.test(text));
   if (hasText(OTHER_GRADERS)) {
@@ -71,9 +72,10 @@ function identifyGrader(texts: string[], hasRedBorder: boolean): Grader | null {
   if (hasText(BGS_MARKS) || hasText(BGS_CERTIFICATE)) {
     return 'BGS';
   }
-  // PSA's older labels have no logo on the front.
-  const hasPsaLayout = hasText(PSA_CERTIFICATE) || hasText(PSA_CARD_NUMBER);
-  return hasText(PSA_MARKS) || (hasRedBorder && hasPsaLayout) ? 'PSA' : null;
+  // PSA's older labels have no logo on the front, and its logo can read as PCA, another grader.
+  const traitCount = [PSA_CERTIFICATE, PSA_CARD_NUMBER].filter(hasText).length;
+  const hasPsaNumbers = traitCount >= (texts.includes('PCA') ? 2 : 1);
+  return hasText(PSA_MARKS) || (hasPsaDesign && hasPsaNumbers) ? 'PSA' : null;
 }
 
 function findWordGrade(texts: string[], grader: Grader): number | undefined {
@@ -109,15 +111,18 @@ export function parseLabel(
   hasRedBorder: boolean,
 ): RecognizedSlab | null {
   const texts = lines.map(line => compactText(line.rawText));
-  const grader = identifyGrader(texts, hasRedBorder);
-  if (!grader) {
-    return null;
-  }
   const heights = lines
     .map(line => line.height)
     .sort((low, high) => low - high);
   const medianHeight = heights[Math.floor(heights.length / 2)];
   // PSA prints its grade at the size of the other text, and has no subgrades.
+  const hasLargeGrade =
+    findNumberGrade(lines, medianHeight * MAX_PSA_GRADE_HEIGHT_RATIO) !==
+    undefined;
+  const grader = identifyGrader(texts, hasRedBorder && !hasLargeGrade);
+  if (!grader) {
+    return null;
+  }
   const minHeight =
     grader === 'PSA' ? 0 : medianHeight * MIN_GRADE_HEIGHT_RATIO;
   const numberGrade = findNumberGrade(lines, minHeight);

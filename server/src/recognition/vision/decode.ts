@@ -19,10 +19,10 @@ export async function decodePhoto(
 
 /** Decodes a reference image to grayscale pixels of exactly the given size. */
 export async function decodeReference(
-  filePath: string,
+  source: string | Uint8Array,
   { width, height }: Size,
 ): Promise<Bitmap> {
-  const data = await sharp(filePath)
+  const data = await sharp(source)
     .resize(width, height, { fit: 'fill' })
     .flatten({ background: 'white' })
     .grayscale()
