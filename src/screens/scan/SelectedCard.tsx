@@ -13,6 +13,9 @@ import { SPACING } from '../../theme';
 import type { ScannedCard, ScannedCardQuery } from '../../types/scan';
 import CandidateRow from './CandidateRow';
 
+// More finishes than this would push the languages off the screen, so each group gets a line.
+const MAX_INLINE_FINISH_COUNT = 2;
+
 interface SelectedCardProps {
   entryId: string;
   card: ScannedCard;
@@ -43,7 +46,11 @@ const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.chipRow}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[
+          styles.chips,
+          entry.finishes.length > MAX_INLINE_FINISH_COUNT &&
+            styles.stackedChips,
+        ]}
       >
         {entry.finishes.length > 1 && (
           <ChipGroup
@@ -76,7 +83,8 @@ const styles = StyleSheet.create({
   pending: { opacity: 0.6 },
   // The chips scroll under the parent's padding, up to its edge.
   chipRow: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  chips: { columnGap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  stackedChips: { flexDirection: 'column' },
 });
 
 export default SelectedCard;
