@@ -17,6 +17,7 @@ import type { Settings } from './config/settings';
 import { DatabaseModule } from './database/database.module';
 import { HealthModule } from './health/health.module';
 import { HttpModule } from './http/http.module';
+import { ImportsModule } from './imports/imports.module';
 import { InsightsModule } from './insights/insights.module';
 import { JobsModule } from './jobs/jobs.module';
 import { MarketLoadModule } from './market-load/market-load.module';
@@ -52,6 +53,7 @@ export interface ServerOptions {
     InsightsModule,
     SocialModule,
     MarketLoadModule,
+    ImportsModule,
     AccountModule,
     HealthModule,
   ],

@@ -14,6 +14,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import CardDetailScreen from '../screens/card/CardDetailScreen';
 import FindCollectorsScreen from '../screens/feed/FindCollectorsScreen';
 import SharePullScreen from '../screens/feed/SharePullScreen';
+import ImportScreen from '../screens/import/ImportScreen';
 import InsightsScreen from '../screens/insights/InsightsScreen';
 import PaywallScreen from '../screens/paywall/PaywallScreen';
 import CollectorListScreen from '../screens/profile/CollectorListScreen';
@@ -83,6 +84,7 @@ const RootNavigation: FC = () => {
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="MyProfile" component={MyProfileScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Insights" component={InsightsScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="NewAlertRule" component={NewAlertRuleScreen} />

@@ -42,6 +42,7 @@ export const api = createApi({
   baseQuery: sendApiRequest,
   tagTypes: [
     'Account',
+    'ImportRows',
     // Every response that depends on the vault's contents.
     'Vault',
     // Never invalidated. It marks the responses that Home and Vault need to open offline.

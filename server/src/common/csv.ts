@@ -5,6 +5,8 @@ import { InputError } from './input-error';
 export interface CsvRow {
   /** The line on which the row starts, counted from 1. */
   line: number;
+  /** As a spreadsheet shows it: a `sep=` line is hidden, and a cell can hold several lines. */
+  rowNumber: number;
   cells: string[];
 }
 
@@ -68,13 +70,15 @@ export async function* readCsvRows(text: string): AsyncGenerator<CsvRow> {
     }),
   );
   let line = 1;
+  let rowNumber = SEPARATOR_HINT.test(text) ? 0 : 1;
   try {
     for await (const record of records) {
       const cells = record.map(cell => cell.trim());
       if (cells.some(cell => cell !== '')) {
-        yield { line, cells };
+        yield { line, rowNumber, cells };
       }
       line += countLines(record);
+      rowNumber++;
     }
   } catch (error) {
     throw error instanceof CsvError

@@ -61,7 +61,7 @@ test('readCsvRows numbers rows by their first line, after a separator hint and a
   }
 
   expect(rows).toEqual([
-    { line: 2, cells: ['a', 'b\r\nc'] },
-    { line: 5, cells: ['d', '1,5'] },
+    { line: 2, rowNumber: 1, cells: ['a', 'b\r\nc'] },
+    { line: 5, rowNumber: 3, cells: ['d', '1,5'] },
   ]);
 });

@@ -100,6 +100,10 @@ export async function createPopulatedAccount(server: TestServer) {
   await addRelationships(user, follower, blockedUser, post.id);
   await addQueuedScan(server, user);
   await addAlerts(server, user, refId);
+  await user.api
+    .post('/imports')
+    .attach('file', Buffer.from(`name\n${NOTE}`), 'cards.csv')
+    .expect(201);
   await server.database.manager.insert(Purchase, {
     id: randomUUID(),
     profileId: user.id,

@@ -7,6 +7,7 @@ import common from './common.json';
 import errors from './errors.json';
 import feed from './feed.json';
 import home from './home.json';
+import imports from './imports.json';
 import insights from './insights.json';
 import item from './item.json';
 import outbox from './outbox.json';
@@ -28,6 +29,7 @@ export default {
   errors,
   feed,
   home,
+  imports,
   insights,
   item,
   outbox,

@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import { useGetAccountQuery } from '../../store/accountApi';
 import type { StackScreenProps } from '../../types/routes';
 import DeleteAccountRow from './DeleteAccountRow';
+import ExportRow from './ExportRow';
 import SignOutRow from './SignOutRow';
 import TimezoneRow from './TimezoneRow';
 
@@ -76,6 +77,7 @@ const SettingsScreen: FC<StackScreenProps<'Settings'>> = ({ navigation }) => {
               />
             </RowGroup>
             <RowGroup title={t('settings.groups.data')}>
+              <ExportRow />
               <DeleteAccountRow />
             </RowGroup>
             <AppText variant="footnote" color="textSecondary">

@@ -1,0 +1,43 @@
+import type { FC } from 'react';
+import AppText from '../../components/AppText';
+import CatalogRow from '../../components/catalog/CatalogRow';
+import { getTier } from '../../domain/grading';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ImportRow } from '../../types/imports';
+import { useTranslation } from 'react-i18next';
+
+interface MatchedRowProps {
+  candidate: ImportRow['candidates'][number];
+  values: NonNullable<ImportRow['values']>;
+}
+
+const MatchedRow: FC<MatchedRowProps> = ({
+  candidate,
+  values: { quantity, grading, purchasePriceEur, acquiredAt },
+}) => {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <CatalogRow
+      {...candidate}
+      quantity={quantity}
+      tier={grading && getTier(grading)}
+      trailing={
+        <>
+          {purchasePriceEur !== null && (
+            <AppText variant="captionStrong">
+              {t('imports.paid', {
+                amount: formatter.formatEuros(purchasePriceEur),
+              })}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {formatter.formatDate(acquiredAt)}
+          </AppText>
+        </>
+      }
+    />
+  );
+};
+
+export default MatchedRow;
