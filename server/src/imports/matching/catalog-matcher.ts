@@ -82,7 +82,7 @@ export class CatalogMatcher {
     return new CatalogMatcher(
       await CardIndex.fromSnapshot(snapshot),
       new SealedIndex(snapshot.sealedProducts),
-      new SetIndex(snapshot.sets),
+      new SetIndex(snapshot),
     );
   }
 
