@@ -8,6 +8,7 @@ test.each([
     'Emberfox,Ash and Ember,001/100',
     'en:tst-1',
   ],
+  ['a number formatted as a decimal', 'Emberfox,AEM,1.0', 'en:tst-1'],
   ['a TCGdex set id', 'Emberfox,two,7', 'en:two-7'],
   ['a series prefix', 'Emberfox - 7/50,SV04: Deep Tide,', 'en:two-7'],
   ['a number and set size alone', 'Emberfox,,7/50', 'en:two-7'],

@@ -25,6 +25,7 @@ test.each([
     { grader: null, condition: 'MP' },
   ],
   ['Date', '', { acquiredAt: TEST_TODAY, quantity: 1, condition: 'NM' }],
+  ['Price', 'n/a', { purchasePriceEur: null }],
   ['Average Cost Paid', '0.0000', { purchasePriceEur: null }],
   ['Market Price (As of 2026-08-01)', '9.99', { purchasePriceEur: null }],
   [

@@ -12,10 +12,10 @@ export function toCardNameKey(name: string): string {
   return foldText(name.replace(QUALIFIER, ' ')).replace(OPTIONAL_WORDS, '');
 }
 
-/** Removes case, spacing and leading zeros: `TG 05` gives `tg5`. */
+/** Removes case, spacing and padding zeros: `TG 05` gives `tg5`, and `4.0` gives `4`. */
 export function toNumberKey(number: string): string {
   return number
     .toLowerCase()
-    .replace(/^(#|no\.)|\s/g, '')
+    .replace(/^(#|no\.)|\s|[.,]0+$/g, '')
     .replace(/(?<!\d)0+(?=\d)/g, '');
 }
