@@ -1,25 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap(directory =>
-        ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-          path.join(directory, name),
-        ),
-      )
-      .find(existsSync);
-  if (!executablePath) {
-    throw new Error(
-      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
-    );
-  }
-  return executablePath;
-}
+import { findChromium } from './dev/find-chromium';
 
 export default defineConfig({
   testDir: 'e2e',
