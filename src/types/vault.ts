@@ -5,14 +5,13 @@ export type VaultItem = Schemas['VaultItemDto'];
 export type VaultSummary = Schemas['VaultSummaryDto'];
 export type VaultHistory = Schemas['VaultHistoryDto'];
 export type ItemFigures = Schemas['ItemPreviewDto'];
-export type Condition = NonNullable<VaultItem['condition']>;
 export type Grader = NonNullable<VaultItem['grader']>;
 export type Grading = Partial<
   Pick<VaultItem, 'condition' | 'grader' | 'grade'>
 >;
 
 export type HistoryRange = '30d' | '90d' | '1y';
-export type VaultSort = 'value' | 'change' | 'added';
+type VaultSort = 'value' | 'change' | 'added';
 export type VaultFlag = 'graded' | 'sealed' | 'estimated' | 'unpriced' | 'sold';
 
 export interface VaultFilters {
