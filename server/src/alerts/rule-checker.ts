@@ -6,6 +6,7 @@ import { Database } from '../database/database';
 import { getCurrentQuote } from '../prices/price-quote';
 import type { PriceSeries } from '../prices/price-series';
 import { ColumnSet, toColumnArrays } from '../valuation/column-set';
+import { mapInMarketOrder } from '../valuation/market-order';
 import { Alert } from './alert.entity';
 import { createBase, evaluateRule, type TargetedRule } from './rule-evaluation';
 import { RuleStore } from './rule-store';
@@ -40,6 +41,34 @@ function createAlert(rule: TargetedRule, series: PriceSeries): NewAlert {
   };
 }
 
+function resetBase(
+  rule: TargetedRule,
+  series: PriceSeries | null,
+): TargetedRule {
+  return { ...rule, ...createBase(rule, series) };
+}
+
+function checkRule(
+  rule: TargetedRule,
+  series: PriceSeries | null,
+  now: Date,
+): { changedRule?: TargetedRule; alert?: NewAlert } {
+  const outcome = series && evaluateRule(rule, series, now);
+  if (series && outcome === 'fire') {
+    return {
+      changedRule: { ...resetBase(rule, series), lastFiredAt: now },
+      alert: createAlert(rule, series),
+    };
+  }
+  if (outcome === 'reset_base') {
+    return { changedRule: resetBase(rule, series) };
+  }
+  const isHeldByCooldown = outcome === 'cooldown';
+  return isHeldByCooldown === rule.isHeldByCooldown
+    ? {}
+    : { changedRule: { ...rule, isHeldByCooldown } };
+}
+
 /** Each method runs in a transaction that holds the profile locks of the rules' owners. */
 @Injectable()
 export class RuleChecker {
@@ -57,42 +86,31 @@ export class RuleChecker {
 
   /** Firing moves the base to the current price, so a repeated check stores no second alert. */
   async checkRules(rules: TargetedRule[]): Promise<void> {
-    const seriesList = await this.targets.loadSeries(rules);
     const now = this.clock.now();
-    const alerts: NewAlert[] = [];
-    const changedRules: TargetedRule[] = [];
-    for (const [index, rule] of rules.entries()) {
-      const series = seriesList[index];
-      const outcome = series && evaluateRule(rule, series, now);
-      const isHeldByCooldown = outcome === 'cooldown';
-      if (series && outcome === 'fire') {
-        alerts.push(createAlert(rule, series));
-        changedRules.push({
-          ...rule,
-          ...createBase(rule, series),
-          lastFiredAt: now,
-        });
-      } else if (outcome === 'reset_base') {
-        changedRules.push({ ...rule, ...createBase(rule, series) });
-      } else if (isHeldByCooldown !== rule.isHeldByCooldown) {
-        changedRules.push({ ...rule, isHeldByCooldown });
-      }
-    }
-    await this.rules.updateStates(changedRules);
-    await this.insertAlerts(alerts);
+    const results = await this.mapRules(rules, (rule, series) =>
+      checkRule(rule, series, now),
+    );
+    await this.rules.updateStates(
+      results.flatMap(result => result.changedRule ?? []),
+    );
+    await this.insertAlerts(results.flatMap(result => result.alert ?? []));
   }
 
   async resetBases(ownerId: string): Promise<void> {
     // This covers the rules of sold and deleted items, which an undo can bring back.
     await this.rules.invalidateBases(ownerId);
     const rules = await this.rules.listEnabledRules([ownerId]);
-    const seriesList = await this.targets.loadSeries(rules);
-    await this.rules.updateStates(
-      rules.map((rule, index) => ({
-        ...rule,
-        ...createBase(rule, seriesList[index]),
-      })),
-    );
+    await this.rules.updateStates(await this.mapRules(rules, resetBase));
+  }
+
+  private mapRules<Result>(
+    rules: TargetedRule[],
+    mapRule: (rule: TargetedRule, series: PriceSeries | null) => Result,
+  ): Promise<Result[]> {
+    return mapInMarketOrder(rules, async batch => {
+      const seriesList = await this.targets.loadSeries(batch);
+      return batch.map((rule, index) => mapRule(rule, seriesList[index]));
+    });
   }
 
   private async insertAlerts(alerts: NewAlert[]): Promise<void> {

@@ -1,3 +1,4 @@
+import { AlertDeliveryService } from '../../src/alerts/alert-delivery.service';
 import { AlertJobService } from '../../src/alerts/alert-job.service';
 import { Device } from '../../src/alerts/device.entity';
 import { JobQueue } from '../../src/jobs/job-queue';
@@ -47,7 +48,7 @@ test('parallel checks store one alert', async () => {
 test('a check that fails while queueing is rolled back, and its retry delivers once', async () => {
   const scenario = await createUncheckedScenario();
   jest
-    .spyOn(server.app.get(JobQueue), 'enqueue')
+    .spyOn(server.app.get(AlertDeliveryService), 'deliverAlerts')
     .mockRejectedValueOnce(new Error('Connection lost'));
   await expect(scenario.checkRules()).rejects.toThrow('Connection lost');
 
@@ -65,6 +66,22 @@ test('an e-mail that is delayed into quiet hours is not sent then', async () => 
   await scenario.checkRules();
 
   await server.setTime('2026-08-22T23:00+02:00');
+  await server.runJobs();
+
+  expect(scenario.listMail()).toEqual([]);
+});
+
+test('deleting the account removes its queued e-mail', async () => {
+  const scenario = await createUncheckedScenario();
+  await scenario.checkRules();
+  const listJobs = () =>
+    server.database.query(
+      'SELECT 1 FROM graphile_worker.jobs WHERE flags ? $1',
+      [scenario.id],
+    );
+  expect(await listJobs()).toHaveLength(1);
+
+  await scenario.api.delete('/me');
   await server.runJobs();
 
   expect(scenario.listMail()).toEqual([]);
