@@ -115,7 +115,7 @@ test('signing out with nothing unsent asks no question', async ({
 test('signing out warns about an unsent draft', async ({ page, backend }) => {
   const user = await backend.createUser();
   const item = await user.sendRequest('POST', '/vault/items', ITEM);
-  await page.route('**/api/media', route => route.abort());
+  await page.route('**/api/media?*', route => route.abort());
   await backend.openApp(user, `/share?itemId=${item.id}`);
   await page.getByRole('button', { name: 'Post to feed' }).click();
   await expect(page.getByText('Saved as a draft')).toBeVisible();

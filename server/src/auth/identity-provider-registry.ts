@@ -11,7 +11,7 @@ import { getErrorMessage } from '../common/error-message';
 import type { IdentityProvider } from '../config/identity-providers';
 import { SETTINGS, type Settings } from '../config/settings';
 
-const REQUEST_TIMEOUT_SECONDS = 5;
+const REQUEST_TIMEOUT_SECONDS = 10;
 const MAX_CACHED_PROVIDER_COUNT = 100;
 
 function discoverConfiguration({

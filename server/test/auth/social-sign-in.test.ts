@@ -14,6 +14,8 @@ let server: TestServer;
 
 beforeAll(async () => {
   provider = await startIdentityProvider(PUBLIC_URL);
+  // The first request loads the provider, which can take longer than the server's timeout.
+  await supertest(provider.browserReturnUrl).get('');
   server = await startTestServer({
     environment: { ...provider.environment, LOG_LEVEL: 'error' },
   });
