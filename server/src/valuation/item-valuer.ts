@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
 import { CatalogService } from '../catalog/catalog.service';
 import { MarketActivityService } from '../prices/market-activity.service';
@@ -12,6 +13,8 @@ import { type ItemValue, valueItem } from './item-value';
 import { mapInMarketOrder } from './market-order';
 import type { ValuationContext } from './valuation-context';
 import type { ItemFields } from './vault-item.entity';
+
+const RECENT_SERIES_COUNT = 4000;
 
 export interface ValuedItem {
   item: ItemFields;
@@ -67,6 +70,12 @@ export function toValuedItem(
 /** Loads the prices of items and applies the valuation rule. Results keep the order of `items`. */
 @Injectable()
 export class ItemValuer {
+  /** The app reads the same items again after each write, and previews one as the user types. */
+  private readonly recentSeries = new LRUCache<
+    string,
+    { series: PriceSeries | null }
+  >({ max: RECENT_SERIES_COUNT });
+
   constructor(
     private readonly catalog: CatalogService,
     private readonly prices: PriceService,
@@ -78,7 +87,7 @@ export class ItemValuer {
     context: ValuationContext,
   ): Promise<ValuedItemWithSeries[]> {
     const entries = await this.loadEntries(items);
-    const seriesList = await this.loadSeries(items);
+    const seriesList = await this.loadRecentSeries(items, context.revision);
     return seriesList.map((series, index) => ({
       series,
       ...toValuedItem({ item: items[index], series }, entries, context),
@@ -118,5 +127,24 @@ export class ItemValuer {
         }),
       );
     });
+  }
+
+  private async loadRecentSeries(
+    items: readonly SeriesTarget[],
+    revision: number,
+  ): Promise<(PriceSeries | null)[]> {
+    const keys = items.map(
+      ({ refId, finish, tier }) => `${revision}|${refId}|${finish}|${tier}`,
+    );
+    const entries = keys.map(key => this.recentSeries.get(key));
+    const missingIndexes = [...keys.keys()].filter(index => !entries[index]);
+    const loadedSeries = await this.loadSeries(
+      missingIndexes.map(index => items[index]),
+    );
+    missingIndexes.forEach((index, loadedIndex) => {
+      entries[index] = { series: loadedSeries[loadedIndex] };
+      this.recentSeries.set(keys[index], entries[index]);
+    });
+    return entries.map(entry => entry?.series ?? null);
   }
 }

@@ -49,6 +49,17 @@ test('a load by another application instance shows in the next read', async () =
   });
 });
 
+test('a page that was read before a load shows the new price after it', async () => {
+  const { vault, refId } = await createPurchase();
+  await vault.listItems();
+
+  await loadMarket(server, {
+    prices: toPriceRows(refId, { raw_NM: { 0: 15 } }),
+  });
+
+  expect(await vault.listItems()).toMatchObject([{ valueEur: '15.00' }]);
+});
+
 test('a late price file mends history', async () => {
   const { vault, refId } = await createPurchase();
   await loadMarket(server, {
