@@ -59,13 +59,14 @@ function hasRequiredPublicUrl(settings: Settings): boolean {
 }
 
 /** Validates `environment`, and throws an error that names each missing or invalid setting. */
-export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: NodeJS.ProcessEnv,
+): Values {
   const nonEmptyEntries = Object.entries(environment).filter(
     ([, value]) => value,
   );
-  const result = settingsSchema
-    .refine(hasRequiredPublicUrl, { path: ['PUBLIC_URL'] })
-    .safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) {
     return result.data;
   }
@@ -76,6 +77,18 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
       : `Setting ${name} is missing`;
   });
   throw new Error(problems.join('\n'));
+}
+
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  return parseEnvironment(
+    settingsSchema.refine(hasRequiredPublicUrl, { path: ['PUBLIC_URL'] }),
+    environment,
+  );
+}
+
+export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  const schema = settingsSchema.pick({ DATABASE_URL: true });
+  return parseEnvironment(schema, environment).DATABASE_URL;
 }
 
 export function getRateLimit(settings: Settings, name: RateLimitName): number {

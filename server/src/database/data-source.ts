@@ -1,10 +1,11 @@
 import path from 'node:path';
 import { TypeOverrides, types } from 'pg';
 import { DataSource } from 'typeorm';
+import { getErrorMessage } from '../common/error-message';
+import { CONNECTION_OPTIONS, ignoreErrorEvents } from './connection-options';
 import { SnakeCaseNamingStrategy } from './naming-strategy';
 
 const SOURCE_EXTENSION = path.extname(__filename);
-const CONNECT_TIMEOUT_MS = 30_000;
 
 /** Makes raw queries return `date` as `YYYY-MM-DD` and `bigint` (cents, counts) as a number. */
 function createTypeParsers(): TypeOverrides {
@@ -19,14 +20,40 @@ export function createDataSource(url: string, poolSize?: number): DataSource {
     type: 'postgres',
     url,
     poolSize,
-    connectTimeoutMS: CONNECT_TIMEOUT_MS,
-    applicationName: 'foilworth',
     // gen_random_uuid() is built into PostgreSQL 13 and later, so no extension is needed.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
     namingStrategy: new SnakeCaseNamingStrategy(),
     entities: [path.join(__dirname, `../**/*.entity${SOURCE_EXTENSION}`)],
     migrations: [path.join(__dirname, `migrations/*${SOURCE_EXTENSION}`)],
-    extra: { types: createTypeParsers() },
+    extra: {
+      ...CONNECTION_OPTIONS,
+      onConnect: ignoreErrorEvents,
+      types: createTypeParsers(),
+    },
   });
+}
+
+export async function connectDataSource(
+  url: string,
+  poolSize?: number,
+): Promise<DataSource> {
+  const dataSource = createDataSource(url, poolSize);
+  try {
+    await dataSource.initialize();
+  } catch (cause) {
+    throw new Error(`Cannot open DATABASE_URL: ${getErrorMessage(cause)}`, {
+      cause,
+    });
+  }
+  const [{ server_encoding: encoding }] = await dataSource.query(
+    'SHOW server_encoding',
+  );
+  if (encoding !== 'UTF8') {
+    await dataSource.destroy();
+    throw new Error(
+      `The database at DATABASE_URL has encoding ${encoding}; expected UTF8.`,
+    );
+  }
+  return dataSource;
 }

@@ -1,11 +1,11 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Inject,
   Injectable,
   Logger,
   type OnModuleDestroy,
 } from '@nestjs/common';
-import { DiscoveryService, MetadataScanner, Reflector } from '@nestjs/core';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -15,39 +15,44 @@ import {
   runOnce,
   type WorkerEvents,
 } from 'graphile-worker';
+import { Pool } from 'pg';
 import { SETTINGS, type Settings } from '../config/settings';
+import {
+  CONNECTION_OPTIONS,
+  ignoreErrorEvents,
+} from '../database/connection-options';
 import { HeartbeatService } from './heartbeat.service';
-import { JobHandler, type JobHandlerOptions } from './job-handler.decorator';
+import { JobHandlerRegistry } from './job-handler-registry';
 
-interface DiscoveredHandler extends JobHandlerOptions {
-  handleJob: (payload: unknown) => Promise<void>;
-}
+const RESTART_DELAY_MS = 1_000;
 
 @Injectable()
 export class JobRunner implements OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
-  private readonly heartbeatDisposers: Array<() => Promise<void>> = [];
-  private runner?: Runner;
+  private readonly shutdownController = new AbortController();
+  private readonly connectionPool: Pool;
+  private supervisionLoop?: Promise<void>;
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
-    private readonly discovery: DiscoveryService,
-    private readonly metadataScanner: MetadataScanner,
-    private readonly reflector: Reflector,
+    private readonly registry: JobHandlerRegistry,
     private readonly heartbeats: HeartbeatService,
-  ) {}
+  ) {
+    this.connectionPool = new Pool({
+      ...CONNECTION_OPTIONS,
+      connectionString: settings.DATABASE_URL,
+      // One more connection listens for new jobs.
+      max: settings.JOB_CONCURRENCY + 1,
+    })
+      .on('connect', ignoreErrorEvents)
+      .on('error', error =>
+        this.logger.warn({ err: error }, 'An idle job queue connection failed'),
+      );
+  }
 
   /** Processes queued and scheduled jobs until shutdown. */
   async startWorkers(): Promise<void> {
-    const cronItems = this.discoverHandlers().flatMap(({ name, schedule }) =>
-      schedule
-        ? [{ task: name, match: schedule, options: { jobKey: name } }]
-        : [],
-    );
-    this.runner = await run({
-      ...this.createOptions(),
-      parsedCronItems: parseCronItems(cronItems),
-    });
+    this.supervisionLoop = this.superviseRunner(await this.startRunner());
   }
 
   /** Runs every due job that this process has a handler for, then returns. */
@@ -56,25 +61,77 @@ export class JobRunner implements OnModuleDestroy {
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
-    await Promise.all(this.heartbeatDisposers.map(dispose => dispose()));
+    this.shutdownController.abort();
+    await this.supervisionLoop;
+    await this.connectionPool.end();
+  }
+
+  /**
+   * Replaces a runner that fails to fetch a job or to record its result. Either failure can leave
+   * the job locked, and {@link HeartbeatService} unlocks it only once that runner has stopped.
+   */
+  private async superviseRunner(firstRunner: Runner): Promise<void> {
+    const shutdown = once(this.shutdownController.signal, 'abort');
+    let runner: Runner | null = firstRunner;
+    while (runner) {
+      await Promise.race([
+        shutdown,
+        runner.promise,
+        once(runner.events, 'worker:getJob:error'),
+      ]);
+      // `stop` rejects if the runner has already stopped itself.
+      await Promise.allSettled([runner.stop(), runner.promise]);
+      runner = await this.restartRunner();
+    }
+  }
+
+  /** Retries until the database answers. Returns null at shutdown. */
+  private async restartRunner(): Promise<Runner | null> {
+    while (!this.shutdownController.signal.aborted) {
+      await sleep(RESTART_DELAY_MS);
+      try {
+        return await this.startRunner();
+      } catch (error) {
+        this.logger.warn({ err: error }, 'Cannot restart the job workers');
+      }
+    }
+    return null;
+  }
+
+  private startRunner(): Promise<Runner> {
+    const cronItems = this.registry
+      .listHandlers()
+      .flatMap(({ name, schedule }) =>
+        schedule
+          ? [{ task: name, match: schedule, options: { jobKey: name } }]
+          : [],
+      );
+    return run({
+      ...this.createOptions(),
+      parsedCronItems: parseCronItems(cronItems),
+    });
   }
 
   private createOptions(): RunnerOptions {
     const events = new EventEmitter() as WorkerEvents;
-    events.on('pool:create', ({ workerPool }) => {
-      this.heartbeatDisposers.push(
-        this.heartbeats.startHeartbeat(workerPool.id),
-      );
-    });
+    events.on('pool:create', ({ workerPool }) =>
+      this.heartbeats.startHeartbeat(workerPool.id),
+    );
+    events.on('pool:release', ({ workerPool }) =>
+      this.heartbeats.stopHeartbeat(workerPool.id),
+    );
     return {
-      connectionString: this.settings.DATABASE_URL,
+      pgPool: this.connectionPool,
       concurrency: this.settings.JOB_CONCURRENCY,
-      maxPoolSize: this.settings.JOB_CONCURRENCY + 1,
       noHandleSignals: true,
+      // Unbatched, a job's result is written without being awaited: shutdown can lose the write,
+      // and a lost connection ends the process with an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       events,
       taskList: Object.fromEntries(
-        this.discoverHandlers().map(({ name, handleJob }) => [name, handleJob]),
+        this.registry
+          .listHandlers()
+          .map(({ name, handleJob }) => [name, handleJob]),
       ),
       logger: new WorkerLogger(() => (level, message) => {
         if (level === 'error' || level === 'warning') {
@@ -82,33 +139,5 @@ export class JobRunner implements OnModuleDestroy {
         }
       }),
     };
-  }
-
-  private discoverHandlers(): DiscoveredHandler[] {
-    return this.discovery
-      .getProviders()
-      .filter(
-        ({ instance, metatype }) =>
-          instance && instance.constructor === metatype,
-      )
-      .flatMap(({ instance }) =>
-        this.metadataScanner
-          .getAllMethodNames(Object.getPrototypeOf(instance))
-          .flatMap(methodName => {
-            const options = this.reflector.get(
-              JobHandler,
-              instance[methodName],
-            );
-            return options
-              ? [
-                  {
-                    ...options,
-                    handleJob: (payload: unknown) =>
-                      instance[methodName](payload),
-                  },
-                ]
-              : [];
-          }),
-      );
   }
 }

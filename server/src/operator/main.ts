@@ -2,19 +2,22 @@ import { CommandFactory } from 'nest-commander';
 import { SystemClock } from '../common/clock';
 import { exitWithError } from '../common/error-message';
 import { parseSettings } from '../config/settings';
+import { MigrateModule } from './migrate.module';
 import { OperatorModule } from './operator.module';
 
 async function main(): Promise<void> {
-  await CommandFactory.run(
-    OperatorModule.forRoot(parseSettings(process.env), new SystemClock()),
-    {
-      cliName: 'operator',
-      logger: ['warn', 'error'],
-      abortOnError: false,
-      // nest-commander otherwise exits with code 0 when a command throws.
-      serviceErrorHandler: exitWithError,
-    },
-  );
+  const commandName = process.argv[2];
+  const rootModule =
+    commandName === 'migrate'
+      ? MigrateModule
+      : OperatorModule.forRoot(parseSettings(process.env), new SystemClock());
+  await CommandFactory.run(rootModule, {
+    cliName: 'operator',
+    logger: ['warn', 'error'],
+    abortOnError: false,
+    // nest-commander otherwise exits with code 0 when a command throws.
+    serviceErrorHandler: exitWithError,
+  });
 }
 
 main().catch(exitWithError);

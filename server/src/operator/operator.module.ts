@@ -11,7 +11,7 @@ import { ProfilesModule } from '../profiles/profiles.module';
 import { DoubtfulLinksCommand } from './doubtful-links.command';
 import { GrantProCommand } from './grant-pro.command';
 import { LoadCommand } from './load.command';
-import { MigrateCommand } from './migrate.command';
+import { MigrateModule } from './migrate.module';
 
 @Module({
   imports: [
@@ -21,13 +21,9 @@ import { MigrateCommand } from './migrate.command';
     PlansModule,
     AlertChecksModule,
     MarketLoadModule,
+    MigrateModule,
   ],
-  providers: [
-    DoubtfulLinksCommand,
-    GrantProCommand,
-    LoadCommand,
-    MigrateCommand,
-  ],
+  providers: [DoubtfulLinksCommand, GrantProCommand, LoadCommand],
 })
 export class OperatorModule {
   static forRoot(settings: Settings, clock: Clock): DynamicModule {
