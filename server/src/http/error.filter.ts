@@ -12,6 +12,8 @@ import { ApiError } from '../common/api-error';
 import { getErrorMessage } from '../common/error-message';
 import type { ErrorDto } from './error.dto';
 
+const MAX_REPORTED_ISSUE_COUNT = 10;
+
 const CODE_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'request_too_large',
@@ -38,6 +40,7 @@ function toErrorDto(error: unknown): ErrorDto {
       statusCode: 400,
       code: 'invalid_request',
       message: issues
+        .slice(0, MAX_REPORTED_ISSUE_COUNT)
         .map(issue => `${issue.path.join('.') || 'body'}: ${issue.message}`)
         .join('; '),
       details: { field: issues[0].path.join('.') },

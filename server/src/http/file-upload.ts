@@ -91,6 +91,8 @@ export class FileUploadInterceptor implements NestInterceptor {
         fileSize: options.maxMegabytes * BYTES_PER_MEGABYTE,
         fields: MAX_TEXT_FIELD_COUNT,
         fieldSize: MAX_TEXT_FIELD_BYTES,
+        // A name such as `a[4294967294]` would become an array of that length.
+        fieldNestingDepth: 0,
       },
     }).single(options.fieldName);
     try {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type RawBodyRequest } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
 import type { Request } from 'express';
 import { LessThan } from 'typeorm';
@@ -13,10 +13,11 @@ import { getIdempotencyKey } from './request-context';
 // Longer than a session lasts unused, so an offline phone's retry always finds its key.
 const RETENTION_DAYS = 100;
 
-function hashRequest(request: Request): string {
+/** Hashes bytes, because the parsed body is not validated yet and can be nested to any depth. */
+function hashRequest(request: RawBodyRequest<Request>): string {
   return createHash('sha256')
-    .update(JSON.stringify([request.method, request.originalUrl, request.body]))
-    .update(request.file?.buffer ?? '')
+    .update(JSON.stringify([request.method, request.originalUrl]))
+    .update(request.file?.buffer ?? request.rawBody ?? '')
     .digest('base64url');
 }
 

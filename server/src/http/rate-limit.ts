@@ -1,5 +1,9 @@
 import { Reflector } from '@nestjs/core';
-import { minutes, type ThrottlerModuleOptions } from '@nestjs/throttler';
+import {
+  minutes,
+  normalizeIp,
+  type ThrottlerModuleOptions,
+} from '@nestjs/throttler';
 import {
   getRateLimit,
   type RateLimitName,
@@ -9,14 +13,14 @@ import {
 /** Selects the per-minute setting that limits a route, in place of the general one. */
 export const RateLimit = Reflector.createDecorator<RateLimitName>();
 
-/** Limits count per route and per user, or per IP address on public routes. */
+/** Limits count per route and per user, or on public routes per IPv4 address or IPv6 /64. */
 export function createThrottlerOptions(
   settings: Settings,
   reflector: Reflector,
 ): ThrottlerModuleOptions {
   return {
     errorMessage: 'Rate limit exceeded. See the Retry-After header.',
-    getTracker: request => request.profile?.id ?? request.ip,
+    getTracker: request => request.profile?.id ?? normalizeIp(request.ip),
     throttlers: [
       {
         ttl: minutes(1),

@@ -6,10 +6,15 @@ import {
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { from, lastValueFrom, type Observable } from 'rxjs';
+import { KeyedMutex } from '../common/keyed-mutex';
 import { Database } from '../database/database';
 import { ProfileService } from '../profiles/profile.service';
 import { IdempotencyService } from './idempotency.service';
-import { getRequest, UnauthorizedError } from './request-context';
+import {
+  type ApiRequest,
+  getRequest,
+  UnauthorizedError,
+} from './request-context';
 
 const READ_METHODS = ['GET', 'HEAD'];
 
@@ -24,6 +29,9 @@ export const ManualTransaction = Reflector.createDecorator<void, boolean>({
  */
 @Injectable()
 export class WriteTransactionInterceptor implements NestInterceptor {
+  // Waiting for the profile lock takes a pooled connection, so a user's further writes wait here.
+  private readonly profileMutex = new KeyedMutex();
+
   constructor(
     private readonly reflector: Reflector,
     private readonly database: Database,
@@ -42,16 +50,26 @@ export class WriteTransactionInterceptor implements NestInterceptor {
       return next.handle();
     }
     return from(
-      this.database.runInTransaction(async () => {
-        const profile = await this.profiles.lockProfile(profileId);
-        if (!profile) {
-          throw new UnauthorizedError('The account was deleted.');
-        }
-        request.profile = profile;
-        return this.idempotency.runOnce(profileId, request, () =>
-          lastValueFrom(next.handle()),
-        );
-      }),
+      this.profileMutex.runExclusive(profileId, () =>
+        this.runWrite(profileId, request, next),
+      ),
     );
+  }
+
+  private runWrite(
+    profileId: string,
+    request: ApiRequest,
+    next: CallHandler,
+  ): Promise<unknown> {
+    return this.database.runInTransaction(async () => {
+      const profile = await this.profiles.lockProfile(profileId);
+      if (!profile) {
+        throw new UnauthorizedError('The account was deleted.');
+      }
+      request.profile = profile;
+      return this.idempotency.runOnce(profileId, request, () =>
+        lastValueFrom(next.handle()),
+      );
+    });
   }
 }
