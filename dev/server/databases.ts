@@ -12,11 +12,12 @@ export function getDatabaseUrl(suffix: string = ''): string {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runAdminQuery(
+/** Runs `sql` in the maintenance database, `postgres`. */
+export async function runAdminQuery(
   sql: string,
   parameters: unknown[] = [],
 ): Promise<unknown[]> {
