@@ -1,10 +1,12 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import type { TestServer } from './test-server';
 
 /** Runs an operator command in a process of its own, on the database of `server`. */
-export function runOperator({ environment }: TestServer, ...args: string[]) {
+export function runOperator(
+  { environment }: { environment: NodeJS.ProcessEnv },
+  ...args: string[]
+) {
   return promisify(execFile)(
     process.execPath,
     [

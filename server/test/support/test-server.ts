@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Client } from 'pg';
 import supertest from 'supertest';
 import {
   createTemporaryDatabase,
@@ -26,14 +27,29 @@ export const TEST_START_TIME = `${TEST_TODAY}T10:00:00Z`;
 interface TestServerOptions {
   environment?: Record<string, string>;
   modules?: ServerOptions['modules'];
+  /** SQL that fills the database before the migrations run. */
+  databaseDump?: string;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 
+async function restoreDump(databaseUrl: string, databaseDump: string) {
+  const client = new Client(databaseUrl);
+  await client.connect();
+  try {
+    await client.query(databaseDump);
+  } finally {
+    await client.end();
+  }
+}
+
 /** Starts the real server on a new database. Jobs run only when a test calls `runJobs`. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const databaseUrl = await createTemporaryDatabase();
+  if (options.databaseDump) {
+    await restoreDump(databaseUrl, options.databaseDump);
+  }
   await migrateDatabase(databaseUrl);
   const mail = await startMailCatcher();
   const environment = {
