@@ -1,4 +1,5 @@
 import { ArtworkMatcher } from './artwork/artwork-matcher';
+import { locatesCardPrecisely } from './artwork/comparison';
 import {
   CENTER_VIEW,
   createCardView,
@@ -65,7 +66,7 @@ class PhotoScan {
     ];
     for (const runStage of stages) {
       await runStage();
-      if (this.isCardFound()) {
+      if (this.isSearchComplete()) {
         break;
       }
     }
@@ -75,9 +76,11 @@ class PhotoScan {
     };
   }
 
-  private isCardFound(): boolean {
+  /** Once the frame is located precisely, another search could find nothing new. */
+  private isSearchComplete(): boolean {
     return (
-      this.matcher.hasArtworkMatch() || isCardLikely(this.ranker.rankOutcomes())
+      this.matcher.listComparisons().some(locatesCardPrecisely) ||
+      isCardLikely(this.ranker.rankOutcomes())
     );
   }
 
@@ -121,7 +124,7 @@ class PhotoScan {
     await this.verifyLikelyImages();
     if (this.matcher.hasArtworkMatch()) {
       await this.readCard();
-    } else if (!this.isCardFound()) {
+    } else if (!this.isSearchComplete()) {
       await this.searchArtwork(getRegionAroundText(area), STANDARD_VIEW);
     }
   }

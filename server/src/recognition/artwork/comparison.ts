@@ -5,6 +5,7 @@ import type { ReferenceImage } from './artwork-index';
 const MIN_ARTWORK_SIMILARITY = 0.55;
 /** A card with the same frame correlates above this. */
 const MIN_LAYOUT_SIMILARITY = 0.4;
+const PRECISE_LAYOUT_SIMILARITY = 0.7;
 
 /** Correlations from -1 to 1. Unrelated images score near 0. */
 export interface Similarity {
@@ -34,5 +35,12 @@ export function locatesCard(comparison: Comparison): boolean {
   return (
     isSameArtwork(comparison) ||
     comparison.similarity.layout >= MIN_LAYOUT_SIMILARITY
+  );
+}
+
+export function locatesCardPrecisely(comparison: Comparison): boolean {
+  return (
+    isSameArtwork(comparison) ||
+    comparison.similarity.layout >= PRECISE_LAYOUT_SIMILARITY
   );
 }

@@ -5,7 +5,6 @@ import type { IndexedCard } from './indexed-card';
 const MIN_TRIGRAM_COVERAGE = 0.4;
 /** A term with fewer trigrams than this often occurs by chance, and counts for less. */
 const RELIABLE_TRIGRAM_COUNT = 5;
-const SHORTLIST_LENGTH = 40;
 
 /** Finds the cards whose printed terms occur in the lines read so far. */
 export class TextSearch {
@@ -38,10 +37,10 @@ export class TextSearch {
     }
   }
 
-  listBestCards(): IndexedCard[] {
+  listBestCards(maxCount: number): IndexedCard[] {
     return [...this.scoresByCard]
       .sort(([, first], [, second]) => second - first)
-      .slice(0, SHORTLIST_LENGTH)
+      .slice(0, maxCount)
       .map(([card]) => readRecord<IndexedCard>(this.index, card));
   }
 

@@ -1,17 +1,17 @@
 import { getMarketKey, splitRefId } from '../../catalog/ref-id';
-import { type Comparison, sumSimilarity } from '../artwork/comparison';
+import { type Comparison, isSameArtwork } from '../artwork/comparison';
 import {
   type CardIndex,
   findCard,
   listRelatedCards,
 } from '../cards/card-index';
 import { type IndexedCard, isJapaneseCard } from '../cards/indexed-card';
-import type { Evidence } from './evidence';
+import { type Evidence, scaleToRange } from './evidence';
 
 /** Artwork evidence rises from 0 to 1 between these correlations. */
 const ARTWORK_RANGE = [0.35, 0.8];
-/** The layout correlates about as well as the artwork only if the text is the same too. */
-const TEXT_SHAPE_RANGE = [0.85, 1];
+/** The layout correlates this well only if the text is the same too. */
+const TEXT_SHAPE_RANGE = [0.8, 0.95];
 /** The chance that any of the cards related to a matched one really has its artwork. */
 const RELATED_ARTWORK_PROBABILITY = 0.5;
 
@@ -22,29 +22,34 @@ export interface ArtworkCandidate {
   textShape?: { language: string; score: number };
 }
 
-function scaleToRange(value: number, [low, high]: number[]): number {
-  return Math.min(1, Math.max(0, (value - low) / (high - low)));
+function getImageLanguage({ image }: Comparison): string {
+  return splitRefId(image.refId).prefix;
 }
 
 function describeComparison(
   card: IndexedCard,
-  { image, similarity }: Comparison,
-  best: Comparison,
+  comparison: Comparison,
+  comparisons: Comparison[],
 ): ArtworkCandidate {
-  const artwork = scaleToRange(similarity.artwork, ARTWORK_RANGE);
+  const { layout } = comparison.similarity;
+  const artwork = scaleToRange(comparison.similarity.artwork, ARTWORK_RANGE);
   if (artwork === 0) {
     return { card, evidence: { isArtworkDifferent: 1 } };
   }
-  const similarityDeficit =
-    sumSimilarity(best.similarity) - sumSimilarity(similarity);
-  const layoutRatio = similarity.layout / similarity.artwork;
+  const language = getImageLanguage(comparison);
+  // An image in another language fits better or worse merely because of its text.
+  const rivalLayouts = comparisons
+    .filter(
+      other => isSameArtwork(other) && getImageLanguage(other) === language,
+    )
+    .map(other => other.similarity.layout);
   return {
     card,
-    evidence: { artwork, similarityDeficit },
-    textShape: {
-      language: splitRefId(image.refId).prefix,
-      score: artwork * scaleToRange(layoutRatio, TEXT_SHAPE_RANGE),
+    evidence: {
+      artwork,
+      layoutDeficit: Math.max(layout, ...rivalLayouts) - layout,
     },
+    textShape: { language, score: scaleToRange(layout, TEXT_SHAPE_RANGE) },
   };
 }
 
@@ -57,7 +62,7 @@ export function listArtworkCandidates(
   for (const comparison of comparisons) {
     const card = findCard(index, getMarketKey(comparison.image.refId));
     if (card && !candidates.has(card.marketKey)) {
-      const candidate = describeComparison(card, comparison, comparisons[0]);
+      const candidate = describeComparison(card, comparison, comparisons);
       candidates.set(card.marketKey, candidate);
     }
   }

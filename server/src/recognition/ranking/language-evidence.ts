@@ -14,6 +14,7 @@ const HIT_POINT_LABEL_SCORE = 0.5;
 /** A label that names no language usually holds an English card. */
 const UNSTATED_LANGUAGE_SCORE = 0.25;
 const JAPANESE_CHARACTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
+const ENERGY_SYMBOL_READINGS = /[水本米木国]/g;
 const LATIN_WORD = /[a-z]{6}/;
 const HIT_POINTS = /(hp|kp|pv|ps|pi)\d{1,2}0|\d0(hp|kp|pv|ps|pi)/;
 
@@ -48,8 +49,10 @@ function scoreStockWords(cardText: Transcript, language: CardLanguage): number {
 /** The OCR model has few kana, and reads the others as similar Chinese characters. */
 function scoreJapaneseScript(cardText: Transcript): number {
   const counts = cardText.lines.map(({ text }) => {
-    const count = text.match(JAPANESE_CHARACTERS)?.length ?? 0;
-    // An energy symbol is often read as one such character.
+    const count =
+      text.replace(ENERGY_SYMBOL_READINGS, '').match(JAPANESE_CHARACTERS)
+        ?.length ?? 0;
+    // Any symbol or smudge may be read as one such character.
     return LATIN_WORD.test(text) ? 0 : Math.max(0, count - 0.5);
   });
   return Math.log1p(sumValues(counts));

@@ -11,7 +11,7 @@ import {
   type ArtworkCandidate,
   listArtworkCandidates,
 } from './artwork-evidence';
-import { computeProbabilities, type Evidence } from './evidence';
+import { applySoftmax, type Evidence, scoreEvidence } from './evidence';
 import { collectLanguageEvidence } from './language-evidence';
 import type { Outcome } from './outcomes';
 import {
@@ -21,6 +21,9 @@ import {
   measureWordingDeficit,
 } from './text-evidence';
 import { Transcript } from './transcript';
+
+const TEXT_CANDIDATE_COUNT = 40;
+const TEXT_CANDIDATE_COUNT_WITH_ARTWORK = 8;
 
 type UnscoredOutcome = Omit<Outcome, 'probability'>;
 
@@ -69,7 +72,7 @@ export class Ranker {
       evidence: { ...evidence, ...languageEvidence.get(language!) },
     }));
     outcomes.push({ card: null, language: null, evidence: { isNoCard: 1 } });
-    return computeProbabilities(outcomes.map(outcome => outcome.evidence))
+    return applySoftmax(outcomes.map(({ evidence }) => scoreEvidence(evidence)))
       .map((probability, index) => ({ ...outcomes[index], probability }))
       .sort((first, second) => second.probability - first.probability);
   }
@@ -79,8 +82,13 @@ export class Ranker {
     const marketKeys = new Set(
       this.artworkCandidates.map(({ card }) => card.marketKey),
     );
+    const hasArtwork = this.artworkCandidates.some(
+      ({ evidence }) => evidence.artwork === 1,
+    );
     const textCandidates = this.textSearch
-      .listBestCards()
+      .listBestCards(
+        hasArtwork ? TEXT_CANDIDATE_COUNT_WITH_ARTWORK : TEXT_CANDIDATE_COUNT,
+      )
       .filter(card => !marketKeys.has(card.marketKey))
       .map(card => ({
         card,
@@ -117,10 +125,8 @@ export class Ranker {
   private listUnlistedPrintings(
     candidates: ArtworkCandidate[],
   ): UnscoredOutcome[] {
-    const probabilities = computeProbabilities(
-      candidates.map(({ evidence }) => evidence),
-    );
-    const best = candidates[probabilities.indexOf(Math.max(...probabilities))];
+    const scores = candidates.map(({ evidence }) => scoreEvidence(evidence));
+    const best = candidates[scores.indexOf(Math.max(...scores))];
     if (!best) {
       return [];
     }
@@ -132,6 +138,7 @@ export class Ranker {
         ...(hasScriptOf(best.card, language)
           ? this.collectWordingEvidence(best, language)
           : { name: 0, moves: 0, missingWords: 0 }),
+        labelText: collectLabelEvidence(best.card, this.labelText).labelText,
         isArtworkAbsent: 0,
         isArtworkDifferent: 0,
         [language === 'ja' ? 'isUnlistedJapanese' : 'isUnlistedWestern']: 1,

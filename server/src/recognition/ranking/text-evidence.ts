@@ -1,5 +1,5 @@
 import { type IndexedCard, isJapaneseCard } from '../cards/indexed-card';
-import { type Evidence, sumValues } from './evidence';
+import { type Evidence, scaleToRange, sumValues } from './evidence';
 import type { Transcript } from './transcript';
 
 /** Such as 4/102, TG12/TG30 or a promo's SWSH294. */
@@ -7,8 +7,8 @@ const COLLECTOR_NUMBER =
   /\d\/[a-z]{0,2}\d\d|swsh\d{3}|^(sm|xy|bw|dp|hgss)\d{2,3}$/;
 const MIN_WORD_SCORE = 0.15;
 const LABEL_NUMBER = /[#=]\s*0*([a-z]*\d+)/i;
-/** A number in a line with less confidence than this is no evidence against any card. */
-const MIN_NUMBER_CONFIDENCE = 0.8;
+/** A number becomes evidence against other cards as its line's confidence rises over this range. */
+const NUMBER_CONFIDENCE_RANGE = [0.65, 0.9];
 
 /** Scores the name and each move in whichever of the card's languages matches best. */
 function scorePhrases(card: IndexedCard, cardText: Transcript): number[] {
@@ -51,8 +51,7 @@ function scoreNumberLegibility(cardText: Transcript): number {
   const confidences = cardText.lines
     .filter(line => COLLECTOR_NUMBER.test(line.text))
     .map(line => line.confidence);
-  const confidence = Math.max(MIN_NUMBER_CONFIDENCE, ...confidences);
-  return (confidence - MIN_NUMBER_CONFIDENCE) / (1 - MIN_NUMBER_CONFIDENCE);
+  return scaleToRange(Math.max(0, ...confidences), NUMBER_CONFIDENCE_RANGE);
 }
 
 /** Returns 1 if the label has the card's number, -1 if it has another one, and otherwise 0. */
@@ -60,7 +59,11 @@ function compareLabelNumber(card: IndexedCard, labelText: Transcript): number {
   const numbers = labelText.lines.flatMap(
     ({ rawText }) => LABEL_NUMBER.exec(rawText)?.[1].toLowerCase() ?? [],
   );
-  if (numbers.includes(card.shortNumber)) {
+  // A small number sign is often read as a letter.
+  const hasMisreadSign = labelText.lines.some(
+    ({ text }) => /^[ef]/.test(text) && text.slice(1) === card.shortNumber,
+  );
+  if (hasMisreadSign || numbers.includes(card.shortNumber)) {
     return 1;
   }
   // Labels drop a promo's prefix, and give old Japanese cards their Pokédex number.

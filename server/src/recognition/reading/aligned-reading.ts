@@ -37,9 +37,13 @@ function prioritizeLargeWords({ height, aspectRatio }: TextBox): number {
   return aspectRatio < MIN_WORD_ASPECT_RATIO ? height / 2 : height;
 }
 
+function hasMatchedArtwork(ranking: Outcome[]): boolean {
+  return (ranking[0].evidence.artwork ?? 0) >= MATCHED_ARTWORK_EVIDENCE;
+}
+
 /** Once the artwork has matched, words tell only the language: reprints have the same ones. */
 function isWordingSettled(ranking: Outcome[]): boolean {
-  return (ranking[0].evidence.artwork ?? 0) >= MATCHED_ARTWORK_EVIDENCE
+  return hasMatchedArtwork(ranking)
     ? isLanguageSettled(ranking)
     : isSettled(ranking);
 }
@@ -129,8 +133,14 @@ export async function readAlignedCard(
     }
   }
 
-  await runStep(HEADER);
-  await readNumberStrips(reader, ranker, cardRegion);
+  // The number often settles the language too, but where it is depends on the card's year.
+  if (hasMatchedArtwork(ranker.rankOutcomes())) {
+    await readNumberStrips(reader, ranker, cardRegion);
+    await runStep(HEADER);
+  } else {
+    await runStep(HEADER);
+    await readNumberStrips(reader, ranker, cardRegion);
+  }
   await runStep(BODY);
   const corners = listLikelyYears(ranker.rankOutcomes()).map(year =>
     year >= FIRST_YEAR_WITH_LEFT_NUMBER ? LEFT_CORNER : RIGHT_CORNER,

@@ -14,6 +14,7 @@ const BGS_CERTIFICATE = /(^|\D)00\d{8}$/;
 const PSA_MARKS = /^PSA$/;
 const PSA_CERTIFICATE = /(^|\D)\d{8,9}$/;
 const PSA_CARD_NUMBER = /#[A-Z]*\d+$/;
+const PSA_ABBREVIATIONS = /(GEM|NM-|EX-)MT$/;
 const GRADE_NUMBER = /^(10|[1-9]([.,]?5)?)$/;
 const LABEL_TITLE =
   /^(19|20)\d\d.{0,2}(P[O0.]|[A-Z]{3})|^POK.MON.{0,2}(19|20)\d\d/;
@@ -73,9 +74,13 @@ function identifyGrader(texts: string[], hasPsaDesign: boolean): Grader | null {
     return 'BGS';
   }
   // PSA's older labels have no logo on the front, and its logo can read as PCA, another grader.
-  const traitCount = [PSA_CERTIFICATE, PSA_CARD_NUMBER].filter(hasText).length;
-  const hasPsaNumbers = traitCount >= (texts.includes('PCA') ? 2 : 1);
-  return hasText(PSA_MARKS) || (hasPsaDesign && hasPsaNumbers) ? 'PSA' : null;
+  const traitCount = [
+    PSA_CERTIFICATE,
+    PSA_CARD_NUMBER,
+    PSA_ABBREVIATIONS,
+  ].filter(hasText).length;
+  const hasPsaText = traitCount >= (texts.includes('PCA') ? 2 : 1);
+  return hasText(PSA_MARKS) || (hasPsaDesign && hasPsaText) ? 'PSA' : null;
 }
 
 function findWordGrade(texts: string[], grader: Grader): number | undefined {

@@ -14,9 +14,7 @@ interface Deletable {
   delete(): void;
 }
 
-export type Track = <Resource extends Deletable>(
-  resource: Resource,
-) => Resource;
+type Track = <Resource extends Deletable>(resource: Resource) => Resource;
 
 const initialization = new Promise<void>(resolve => {
   cv.onRuntimeInitialized = resolve;

@@ -13,7 +13,6 @@ import {
   cv,
   type Mat,
   runWithCleanup,
-  type Track,
 } from './opencv';
 
 // Regions address pixel corners, and OpenCV addresses pixel centers.
@@ -27,6 +26,7 @@ export class Photo {
   readonly region: Transform;
   /** Level `n` is 2ⁿ times smaller. Sampling from the nearest level avoids aliasing. */
   private readonly levels: Mat[];
+  private readonly grayscaleByLevel = new Map<Mat, Mat>();
 
   constructor(bitmap: Bitmap) {
     this.size = { width: bitmap.width, height: bitmap.height };
@@ -39,28 +39,27 @@ export class Photo {
   }
 
   extractColor(region: Transform, size: Size): Bitmap {
-    return runWithCleanup(track =>
-      copyToBitmap(this.warpRegion(region, size, track)),
-    );
+    return this.warpRegion(this.selectLevel(region, size), region, size);
   }
 
   extractGrayscale(region: Transform, size: Size): Bitmap {
-    return runWithCleanup(track => {
-      const image = this.warpRegion(region, size, track);
-      cv.cvtColor(image, image, cv.COLOR_RGB2GRAY);
-      return copyToBitmap(image);
-    });
+    const level = this.selectLevel(region, size);
+    let grayscale = this.grayscaleByLevel.get(level);
+    if (!grayscale) {
+      grayscale = new cv.Mat();
+      this.grayscaleByLevel.set(level, grayscale);
+      cv.cvtColor(level, grayscale, cv.COLOR_RGB2GRAY);
+    }
+    return this.warpRegion(grayscale, region, size);
   }
 
   releaseMemory(): void {
-    this.levels.splice(0).forEach(level => level.delete());
+    [...this.levels, ...this.grayscaleByLevel.values()].forEach(mat =>
+      mat.delete(),
+    );
   }
 
-  private warpRegion(region: Transform, size: Size, track: Track): Mat {
-    const { width, height } = measureRegion(region);
-    const source = this.getLevel(
-      Math.min(width / size.width, height / size.height),
-    );
+  private warpRegion(source: Mat, region: Transform, size: Size): Bitmap {
     const outputToSource = [
       CORNER_TO_CENTER,
       createScaling(
@@ -71,20 +70,24 @@ export class Photo {
       createScaling(1 / size.width, 1 / size.height),
       CENTER_TO_CORNER,
     ].reduce(composeTransforms);
-    const output = track(new cv.Mat());
-    cv.warpPerspective(
-      source,
-      output,
-      track(cv.matFromArray(3, 3, cv.CV_64F, outputToSource)),
-      new cv.Size(size.width, size.height),
-      cv.INTER_LINEAR | cv.WARP_INVERSE_MAP,
-      cv.BORDER_REPLICATE,
-    );
-    return output;
+    return runWithCleanup(track => {
+      const output = track(new cv.Mat());
+      cv.warpPerspective(
+        source,
+        output,
+        track(cv.matFromArray(3, 3, cv.CV_64F, outputToSource)),
+        new cv.Size(size.width, size.height),
+        cv.INTER_LINEAR | cv.WARP_INVERSE_MAP,
+        cv.BORDER_REPLICATE,
+      );
+      return copyToBitmap(output);
+    });
   }
 
-  /** Returns the smallest level that is at most `reduction` times smaller than the photo. */
-  private getLevel(reduction: number): Mat {
+  /** Returns the smallest level in which `region` still has at least `size` pixels. */
+  private selectLevel(region: Transform, size: Size): Mat {
+    const { width, height } = measureRegion(region);
+    const reduction = Math.min(width / size.width, height / size.height);
     const levelIndex = Math.max(0, Math.floor(Math.log2(reduction)));
     while (this.levels.length <= levelIndex) {
       const larger = this.levels[this.levels.length - 1];

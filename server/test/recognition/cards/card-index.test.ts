@@ -91,7 +91,7 @@ describe('the card index', () => {
     text => {
       const search = new TextSearch(index);
       search.addText(text);
-      expect(search.listBestCards()[0].marketKey).toBe('en:aa-55');
+      expect(search.listBestCards(1)[0].marketKey).toBe('en:aa-55');
     },
   );
 });
