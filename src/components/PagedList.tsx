@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   type ReactElement,
   type ReactNode,
@@ -8,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useDisplayedData } from '../hooks/useDisplayedData';
 import { SPACING } from '../theme';
 import Button from './Button';
 import LoadingState from './states/LoadingState';
@@ -54,8 +56,7 @@ const PagedList = <Item,>({
 }: PagedListProps<Item>): ReactNode => {
   const { t } = useTranslation();
   const refresh = useAsyncAction(async () => onRefresh());
-  // The previous rows stay while another search or order loads.
-  const data = query.isFetching ? query.data : query.currentData;
+  const data = useDisplayedData(query);
   const hasFailed = Boolean(query.error) && !query.isFetching;
   const items = useMemo(() => {
     // An item is on two pages if its sort key changed between their requests.
@@ -63,22 +64,14 @@ const PagedList = <Item,>({
     return [...new Map(pageItems.map(item => [getKey(item), item])).values()];
   }, [data, getKey]);
 
-  // Another search, filter or order starts at its first row.
   const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
+
+  // Another search, filter or order starts at its first row.
   const listKey = JSON.stringify(query.originalArgs);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listKey]);
-
-  // So does a list whose refetch dropped several pages. Left past its end, it would load them all again.
-  const pageCount = data?.pages.length ?? 0;
-  const previousPageCountRef = useRef(pageCount);
-  useEffect(() => {
-    if (previousPageCountRef.current - pageCount > 1) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-    previousPageCountRef.current = pageCount;
-  }, [pageCount]);
 
   const handleEndReached = (): void => {
     if (query.hasNextPage && !query.isFetching && !hasFailed) {

@@ -1,4 +1,5 @@
-import type { FC, PropsWithChildren } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type FC, type PropsWithChildren, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { SPACING } from '../theme';
@@ -11,8 +12,11 @@ interface ScrollContentProps extends PropsWithChildren {
 /** The scrolling body of a Screen, with the standard padding and gaps. */
 const ScrollContent: FC<ScrollContentProps> = ({ onRefresh, children }) => {
   const refresh = useAsyncAction(async () => onRefresh?.());
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <ScrollView
+      ref={scrollViewRef}
       tabIndex={0}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

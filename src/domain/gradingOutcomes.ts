@@ -1,14 +1,10 @@
 import type { PriceQuote } from '../types/prices';
+import { toAmountEur, toCents } from './money';
 
 export interface GradingOutcome {
   price: PriceQuote;
   /** The graded price less the raw price and the fee. Negative for a loss. */
   gainEur: string;
-}
-
-/** Exact for the API's amounts, which always have two decimals. */
-function toCents(amountEur: string): number {
-  return Number(amountEur.replace('.', ''));
 }
 
 export function listGradingOutcomes(
@@ -19,7 +15,7 @@ export function listGradingOutcomes(
   const costCents = toCents(rawEur) + toCents(feeEur);
   return gradedPrices.map(price => ({
     price,
-    gainEur: ((toCents(price.valueEur) - costCents) / 100).toFixed(2),
+    gainEur: toAmountEur(toCents(price.valueEur) - costCents),
   }));
 }
 

@@ -3,6 +3,7 @@ import type { PriceQuote } from '../types/prices';
 import type { ScannedCard, StackEntry } from '../types/scan';
 import type { NewItem } from '../types/vault';
 import { parseTier } from './grading';
+import { toAmountEur, toCents } from './money';
 
 /** The whole stack must fit one request to the vault. */
 export const MAX_STACK_SIZE = FIELD_RULES.AddItemsDto.items.maxItems;
@@ -40,11 +41,11 @@ export function summarizeStack(entries: readonly StackEntry[]): StackSummary {
   const cards = entries.flatMap(entry => entry.card ?? []);
   const prices = cards.flatMap(card => card.price ?? []);
   const totalCents = prices.reduce(
-    (sum, price) => sum + Math.round(Number(price.valueEur) * 100),
+    (sum, price) => sum + toCents(price.valueEur),
     0,
   );
   const total = {
-    valueEur: (totalCents / 100).toFixed(2),
+    valueEur: toAmountEur(totalCents),
     estimateReason:
       prices.find(price => price.estimateReason)?.estimateReason ?? null,
   };

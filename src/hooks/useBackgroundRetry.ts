@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { type AppThunk, selectIsOnline } from '../store/rootReducer';
+import {
+  type AppThunk,
+  selectIsInForeground,
+  selectIsOnline,
+} from '../store/rootReducer';
 
 const INITIAL_DELAY_MS = 2000;
 const MAX_DELAY_MS = 60_000;
@@ -15,7 +19,7 @@ export function useBackgroundRetry(
 ): void {
   const dispatch = useAppDispatch();
   const canSend = useAppSelector(
-    state => selectIsOnline(state) && state.api.config.focused,
+    state => selectIsOnline(state) && selectIsInForeground(state),
   );
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAppDispatch } from '../store/hooks';
+import { refetchActiveQueries } from '../store/refetchThunks';
 import { useServices } from './useServices';
 
 /** Tells the query cache when the app returns to the foreground or the network returns. */
@@ -16,10 +17,16 @@ export function useRefetchTriggers(): void {
         (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
           const appStateSubscription = AppState.addEventListener(
             'change',
-            state => dispatch(state === 'active' ? onFocus() : onFocusLost()),
+            state =>
+              state === 'active'
+                ? dispatch(refetchActiveQueries(onFocus()))
+                : dispatch(onFocusLost()),
           );
           const unsubscribeFromConnectivity = device.subscribeToConnectivity(
-            isOnline => dispatch(isOnline ? onOnline() : onOffline()),
+            isOnline =>
+              isOnline
+                ? dispatch(refetchActiveQueries(onOnline()))
+                : dispatch(onOffline()),
           );
           return () => {
             appStateSubscription.remove();

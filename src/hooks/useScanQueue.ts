@@ -7,16 +7,9 @@ import {
 } from '../store/scanStackSlice';
 import { useBackgroundRetry } from './useBackgroundRetry';
 
-const LIMIT_POLL_INTERVAL_MS = 60_000;
-
 /** Identifies queued frames once the connection, a new day or an upgrade allows it. */
 export function useScanQueue(): void {
   const isAtLimit = useGetAccountQuery().data?.remainingScans === 0;
-  // Notices a new day while the app stays open.
-  useGetAccountQuery(undefined, {
-    pollingInterval: isAtLimit ? LIMIT_POLL_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  });
   const hasPendingScan = useAppSelector(
     state => selectNextPendingScan(state) !== undefined,
   );

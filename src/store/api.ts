@@ -43,6 +43,7 @@ export const api = createApi({
   tagTypes: [
     'Account',
     'ImportRows',
+    'SearchResults',
     // Every response that depends on the vault's contents.
     'Vault',
     // Never invalidated. It marks the responses that Home and Vault need to open offline.
@@ -56,6 +57,8 @@ export const api = createApi({
   refetchOnMountOrArgChange: CACHE_MAX_AGE_SECONDS,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // By default, any slow request would delay the refetch after a save.
+  invalidationBehavior: 'immediately',
   extractRehydrationInfo: action =>
     queryCacheRestored.match(action) ? action.payload : undefined,
   endpoints: () => ({}),

@@ -26,6 +26,7 @@ export const catalogApi = api.injectEndpoints({
           getNextPageParam: page => page.nextCursor,
         },
         keepUnusedDataFor: SEARCH_RETENTION_SECONDS,
+        providesTags: ['SearchResults'],
       },
     ),
     getSearchSets: build.query<

@@ -3,7 +3,7 @@ import type { QueryCacheState } from './api';
 
 // Android cannot read a stored value above about 2 MB.
 const MAX_SNAPSHOT_LENGTH = 600_000;
-const MAX_PAGE_COUNT = 6;
+const MAX_LIST_ITEM_COUNT = 300;
 // Stored first, so that Home and Vault always open offline.
 const PRIORITY_TAGS = ['Account', 'KeepOffline'];
 // A few images would fill the snapshot.
@@ -12,7 +12,7 @@ const EXCLUDED_ENDPOINT = 'getImage';
 type Queries = QueryCacheState['queries'];
 
 interface PagedData {
-  pages: unknown[];
+  pages: Array<{ items: unknown[] }>;
   pageParams: unknown[];
 }
 
@@ -20,13 +20,17 @@ function isPagedData(data: unknown): data is PagedData {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
+/** Keeps the first pages of a list, up to MAX_LIST_ITEM_COUNT items. */
 function limitPages(data: unknown): unknown {
-  return isPagedData(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data;
+  if (!isPagedData(data)) {
+    return data;
+  }
+  let itemCount = 0;
+  const pages = data.pages.filter(page => {
+    itemCount += page.items.length;
+    return itemCount <= MAX_LIST_ITEM_COUNT;
+  });
+  return { pages, pageParams: data.pageParams.slice(0, pages.length) };
 }
 
 function sortKeysByPriority({ queries, provided }: QueryCacheState): string[] {

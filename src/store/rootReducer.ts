@@ -51,3 +51,7 @@ export function rootReducer(
 export function selectIsOnline(state: RootState): boolean {
   return state.api.config.online;
 }
+
+export function selectIsInForeground(state: RootState): boolean {
+  return state.api.config.focused;
+}

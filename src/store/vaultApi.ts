@@ -11,8 +11,8 @@ import type {
 import { api } from './api';
 import type { RootState } from './rootReducer';
 
-// A refetch requests every cached page again, one after the other.
-export const MAX_REFETCHED_PAGE_COUNT = 10;
+// A refetch requests every loaded page in sequence, so pages after the first have the maximum size.
+const NEXT_PAGE_SIZE = 200;
 // Searches and previews would otherwise fill the stored cache.
 const SHORT_RETENTION_SECONDS = 30;
 
@@ -36,6 +36,22 @@ export const vaultApi = api.injectEndpoints({
   endpoints: build => ({
     getVaultSummary: build.query<VaultSummary, void>({
       query: () => ({ url: '/vault/summary' }),
+      // If the summary changed in a request of its own, the other cached figures are stale too.
+      async onQueryStarted(
+        _arg,
+        { dispatch, getCacheEntry, queryFulfilled, startReason },
+      ) {
+        if (startReason !== 'poll' && startReason !== 'refetch') {
+          return;
+        }
+        const previousSummary = getCacheEntry().data;
+        await queryFulfilled.catch(() => undefined);
+        if (getCacheEntry().data !== previousSummary) {
+          dispatch(
+            api.util.invalidateTags(['Vault', 'SearchResults', 'Alerts']),
+          );
+        }
+      },
       providesTags: OFFLINE_TAGS,
     }),
     getVaultHistory: build.query<VaultHistory, HistoryRange>({
@@ -61,19 +77,13 @@ export const vaultApi = api.injectEndpoints({
     >({
       query: ({ queryArg, pageParam }) => ({
         url: '/vault/items',
-        params: { ...queryArg, cursor: pageParam },
+        params: pageParam
+          ? { ...queryArg, cursor: pageParam, limit: NEXT_PAGE_SIZE }
+          : queryArg,
       }),
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,
-      },
-      onQueryStarted: (_query, { startReason, updateCachedData }) => {
-        if (startReason !== 'initial' && startReason !== 'nextPage') {
-          updateCachedData(({ pages, pageParams }) => {
-            pages.splice(MAX_REFETCHED_PAGE_COUNT);
-            pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
-          });
-        }
       },
       keepUnusedDataFor: SHORT_RETENTION_SECONDS,
       providesTags: (_pages, _failure, query) =>

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
+import { toCents } from '../../domain/money';
 
 export const DEFAULT_PLOT_HEIGHT = 132;
 /** Keeps dots at the edges of the plot from being clipped. */
@@ -43,10 +44,6 @@ export interface ChartGeometry {
   marks: Array<PlotPosition & { mark: ChartMark }>;
   /** Evenly spaced, from the top of the plot to its bottom. */
   ticks: Array<{ cents: number; y: number }>;
-}
-
-function toCents(amountEur: string): number {
-  return Math.round(Number(amountEur) * 100);
 }
 
 /** Returns round amounts in ascending order, of which the first and last enclose all points. */

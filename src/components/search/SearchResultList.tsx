@@ -1,6 +1,7 @@
 import type { FC, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDisplayedData } from '../../hooks/useDisplayedData';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getUiLanguage } from '../../i18n/createI18n';
 import {
@@ -36,8 +37,9 @@ const SearchResultList: FC<SearchResultListProps> = ({
     preferredLanguage: getUiLanguage(i18n.language),
   });
 
+  const page = useDisplayedData(query)?.pages[0];
+
   const getTitle = (): string | undefined => {
-    const page = (query.isFetching ? query.data : query.currentData)?.pages[0];
     if (!page?.totalCount) {
       return undefined;
     }

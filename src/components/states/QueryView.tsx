@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
+import { type QueryData, useDisplayedData } from '../../hooks/useDisplayedData';
 import { isTransientFailure, toApiFailure } from '../../services/ApiFailure';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import StaleDataBanner, { type QueryStatus } from './StaleDataBanner';
 
 interface QueryViewProps<Data> {
-  query: QueryStatus & { data?: Data; currentData?: Data };
+  query: QueryStatus & QueryData<Data>;
   /** Other queries of the screen, which share the banner. */
   secondaryQueries?: QueryStatus[];
-  /** Shows the previous arguments' data while new data loads, as a search does. */
+  /** Briefly shows the previous arguments' data while new data loads, as a search does. */
   keepsPreviousData?: boolean;
   children(data: Data): ReactNode;
 }
@@ -20,8 +21,8 @@ const QueryView = <Data,>({
   keepsPreviousData,
   children,
 }: QueryViewProps<Data>): ReactNode => {
-  const data =
-    keepsPreviousData && query.isFetching ? query.data : query.currentData;
+  const displayedData = useDisplayedData(query);
+  const data = keepsPreviousData ? displayedData : query.currentData;
   const hasFailed = Boolean(query.error) && !query.isFetching;
   // A refusal, such as lost access, must not leave the cached data on screen.
   const isRefused = hasFailed && !isTransientFailure(toApiFailure(query.error));

@@ -6,6 +6,7 @@ import Divider from '../../components/Divider';
 import type { QueryStatus } from '../../components/states/StaleDataBanner';
 import Surface from '../../components/Surface';
 import ChartPlaceholder from '../../components/chart/ChartPlaceholder';
+import { type QueryData, useDisplayedData } from '../../hooks/useDisplayedData';
 import { createThemedStyles, SPACING } from '../../theme';
 import type {
   HistoryRange,
@@ -20,10 +21,7 @@ import { toChartPoints } from './historyPoints';
 
 interface ValueCardProps extends PropsWithChildren {
   summary: VaultSummary;
-  historyQuery: QueryStatus & {
-    data?: VaultHistory;
-    currentData?: VaultHistory;
-  };
+  historyQuery: QueryStatus & QueryData<VaultHistory>;
   range: HistoryRange;
   onRangeChange(range: HistoryRange): void;
 }
@@ -40,9 +38,7 @@ const ValueCard: FC<ValueCardProps> = ({
   const styles = useStyles();
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const [showsCost, setShowsCost] = useState(true);
-  // The previous range stays while another loads.
-  const { data, currentData, isFetching } = historyQuery;
-  const history = isFetching ? data : currentData;
+  const history = useDisplayedData(historyQuery);
   const chartPoints = useMemo(
     () => toChartPoints(history?.points ?? [], showsCost),
     [history, showsCost],
@@ -68,7 +64,7 @@ const ValueCard: FC<ValueCardProps> = ({
             onScrub={setScrubIndex}
           />
         ) : (
-          <ChartPlaceholder isLoading={isFetching} />
+          <ChartPlaceholder isLoading={historyQuery.isFetching} />
         )}
         <ChartControls
           range={range}

@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import { useServices } from '../../hooks/useServices';
 import type { CameraHandle } from '../../services/Camera';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsInForeground } from '../../store/rootReducer';
 import { selectStackSize } from '../../store/scanStackSlice';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import CaptureControls, { SHUTTER_SIZE } from './CaptureControls';
@@ -26,8 +27,8 @@ const Viewfinder: FC<ViewfinderProps> = ({ onPickPhoto, onError }) => {
   const styles = useStyles();
   const { Preview } = useServices().camera;
   const cameraRef = useRef<CameraHandle>(null);
-  const isAppActive = useAppSelector(state => state.api.config.focused);
-  const isActive = useIsFocused() && isAppActive;
+  const isInForeground = useAppSelector(selectIsInForeground);
+  const isActive = useIsFocused() && isInForeground;
   const isStackEmpty = useAppSelector(selectStackSize) === 0;
   // Null until the camera has started.
   const [capabilities, setCapabilities] = useState<{

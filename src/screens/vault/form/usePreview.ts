@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { type Control, useWatch } from 'react-hook-form';
 import { parseAmountInput } from '../../../domain/amountInput';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useDisplayedData } from '../../../hooks/useDisplayedData';
 import {
   type PreviewQuery,
   useGetItemPreviewQuery,
@@ -44,8 +45,5 @@ export function usePreview(
 ): ItemFigures | undefined {
   const values = useWatch({ control, compute: (all: ItemFormValues) => all });
   const query = toPreviewQuery(useDebouncedValue(values, DEBOUNCE_DELAY_MS));
-  const { data, currentData, isFetching } = useGetItemPreviewQuery(
-    query ?? skipToken,
-  );
-  return isFetching ? data : currentData;
+  return useDisplayedData(useGetItemPreviewQuery(query ?? skipToken));
 }
