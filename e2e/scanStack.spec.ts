@@ -97,3 +97,13 @@ test('a card added through Card detail is not added again with the stack', async
     `2 ${LAGOONATL} holo`,
   ]);
 });
+
+test('one scanned card can be added offline', async ({ page, context }) => {
+  await context.setOffline(true);
+
+  await getButton(page, 'Add to vault').click();
+  await page.getByLabel('Purchase price (each)').fill('5');
+  await getButton(page, 'Add to vault').click();
+
+  await expect(getButton(page, 'Review all 2')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { createThemedStyles, SPACING } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -42,9 +42,9 @@ const ConfirmDialog: FC<ConfirmDialogProps> = ({
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          <AppText color="textSecondary" style={styles.message}>
-            {message}
-          </AppText>
+          <ScrollView alwaysBounceVertical={false} style={styles.message}>
+            <AppText color="textSecondary">{message}</AppText>
+          </ScrollView>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -68,8 +68,13 @@ const useStyles = createThemedStyles(colors => ({
     padding: SPACING.xl,
     backgroundColor: colors.scrim,
   },
-  dialog: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
-  message: { marginBottom: SPACING.md },
+  dialog: {
+    maxHeight: '90%',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingBottom: SPACING.md,
+  },
+  message: { flexGrow: 0, marginBottom: SPACING.md },
 }));
 
 export default ConfirmDialog;

@@ -53,6 +53,7 @@ const Sheet: FC<PropsWithChildren<SheetProps>> = ({
           style={StyleSheet.absoluteFill}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <View style={styles.header}>

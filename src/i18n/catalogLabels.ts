@@ -30,7 +30,9 @@ export function formatEntrySubtitle(
 ): string {
   return [
     [entry.setName, entry.printedNumber].filter(Boolean).join(' '),
-    entry.productType && t(`catalog.productTypes.${entry.productType}`),
+    entry.productType &&
+      (entry.productType !== 'other' || !entry.setName) &&
+      t(`catalog.productTypes.${entry.productType}`),
     entry.language?.toUpperCase(),
     finish && entry.finishes.length > 1 && formatFinish(t, finish),
   ]

@@ -5,13 +5,13 @@ import {
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
 import Icon, { type IconName } from '../components/Icon';
 import FeedScreen from '../screens/feed/FeedScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import VaultScreen from '../screens/vault/VaultScreen';
-import { TYPOGRAPHY, useColors } from '../theme';
 import type { TabRoutes } from '../types/routes';
 import BackgroundTasks from './BackgroundTasks';
 
@@ -35,9 +35,23 @@ function createIconRenderer(
   );
 }
 
+// Five labels fit a small phone only at the default font scale.
+const renderLabel: BottomTabNavigationOptions['tabBarLabel'] = ({
+  focused,
+  children,
+}) => (
+  <AppText
+    variant="footnote"
+    color={focused ? 'primary' : 'textSecondary'}
+    allowFontScaling={false}
+    numberOfLines={1}
+  >
+    {children}
+  </AppText>
+);
+
 const BottomTabs: FC = () => {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <>
@@ -48,9 +62,8 @@ const BottomTabs: FC = () => {
           title: t(`common.tabs.${route.name}`),
           tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
           tabBarIcon: createIconRenderer(TAB_ICONS[route.name]),
-          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarLabel: renderLabel,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: TYPOGRAPHY.footnote,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         })}
       >

@@ -37,12 +37,21 @@
   }
 }
 
+/* At phone width the panel takes its own row above the app, so that it covers no control. */
 @media (max-width: 759px) {
+  html:has(.dev-panel) {
+    display: flex;
+    flex-direction: column-reverse;
+
+    body {
+      min-height: 0;
+    }
+  }
+
   .dev-panel {
-    position: fixed;
-    top: 4px;
-    left: 50%;
-    width: max-content;
-    transform: translateX(-50%);
+    max-width: none;
+    max-height: 30vh;
+    overflow-y: auto;
+    border-radius: 0;
   }
 }

@@ -1,6 +1,7 @@
 import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatEntrySubtitle } from '../../i18n/catalogLabels';
 import { SPACING } from '../../theme';
 import type { CatalogEntry } from '../../types/catalog';
@@ -16,7 +17,7 @@ interface CatalogRowProps {
   finish?: string | null;
   tier?: string | null;
   quantity?: number;
-  /** Right-aligned, usually an amount over a caption. */
+  /** Usually an amount over a caption. Right-aligned, or below the name with large text. */
   trailing?: ReactNode;
   onPress?(): void;
 }
@@ -31,6 +32,11 @@ const CatalogRow: FC<CatalogRowProps> = ({
   onPress,
 }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  // No line starts with a separator, or with the language alone.
+  const subtitle = formatEntrySubtitle(t, entry, finish)
+    .replace(' · ', '\u00a0·\u00a0')
+    .replace(/ ·/g, '\u00a0·');
   const content = (
     <>
       <CatalogImage entry={entry} width={THUMBNAIL_WIDTH} />
@@ -45,10 +51,15 @@ const CatalogRow: FC<CatalogRowProps> = ({
           {tier ? <TierBadge tier={tier} /> : null}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {formatEntrySubtitle(t, entry, finish)}
+          {subtitle}
         </AppText>
+        {trailing && isLargeText ? (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isLargeText ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
     </>
   );
   return onPress ? (
@@ -76,6 +87,12 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
+  stackedTrailing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
 });
 
 export default CatalogRow;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme';
 import Chip from '../Chip';
 import type { Option, OptionValue } from './Option';
 
@@ -33,7 +32,8 @@ const ChipGroup = <Value extends OptionValue>({
 );
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // With this gap, the six western languages fit one line on a small phone.
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
 
 export default ChipGroup;

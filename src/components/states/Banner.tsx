@@ -1,5 +1,12 @@
-import type { FC } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type FC, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { type ColorName, RADIUS, SPACING, useColors } from '../../theme';
 import AppText from '../AppText';
 import Icon, { type IconName } from '../Icon';
@@ -46,6 +53,14 @@ const Banner: FC<BannerProps> = ({
 }) => {
   const colors = useColors();
   const { background, foreground, defaultIcon } = STYLES_BY_TONE[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && tone === 'error' && message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [tone, message]);
+
   if (!message) {
     return null;
   }

@@ -2,6 +2,7 @@ import { type FC, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   formatItemStatus,
   formatItemValue,
@@ -27,6 +28,7 @@ interface VaultItemRowProps {
 const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const profitText = formatProfit(formatter, item);
   const statusText = formatItemStatus(t, formatter, item);
 
@@ -48,7 +50,7 @@ const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
               align="right"
               color={getChangeColor(item.profitEur)}
             >
-              {profitText.length > MAX_PROFIT_LINE_LENGTH
+              {!isLargeText && profitText.length > MAX_PROFIT_LINE_LENGTH
                 ? formatProfit(formatter, item, '\n')
                 : profitText}
             </AppText>
@@ -58,7 +60,7 @@ const VaultItemRow: FC<VaultItemRowProps> = ({ item, isPending, onPress }) => {
               variant="footnote"
               align="right"
               color="textSecondary"
-              style={styles.status}
+              style={!isLargeText && styles.status}
             >
               {statusText}
             </AppText>

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import ChangeText from '../../components/ChangeText';
 import Surface from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatPriceAmount, formatPriceSource } from '../../i18n/priceLabels';
 import { SPACING } from '../../theme';
 import type { CatalogEntry } from '../../types/catalog';
@@ -25,6 +26,7 @@ interface CardSummaryProps extends PropsWithChildren {
 const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const amount = formatPriceAmount(formatter, price);
   const description = [
     [entry.setName, entry.printedNumber].filter(Boolean).join(' '),
@@ -37,9 +39,9 @@ const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
       {entry.name.length > MAX_HEADER_NAME_LENGTH && (
         <AppText variant="bodyStrong">{entry.name}</AppText>
       )}
-      <View style={styles.columns}>
+      <View style={isLargeText ? styles.column : styles.columns}>
         <ZoomableImage entry={entry} />
-        <View style={styles.details}>
+        <View style={!isLargeText && styles.details}>
           <AppText variant="caption" color="textSecondary">
             {description.filter(Boolean).join('\n')}
           </AppText>
@@ -93,6 +95,7 @@ const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
 
 const styles = StyleSheet.create({
   surface: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  column: { alignItems: 'flex-start', gap: SPACING.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   details: { flex: 1 },
   source: { marginTop: SPACING.sm },

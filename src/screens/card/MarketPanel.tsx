@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import LineChart from '../../components/chart/LineChart';
 import Surface from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { NO_FIGURE } from '../../i18n/priceLabels';
 import { SPACING } from '../../theme';
 import type { TierPrice } from '../../types/prices';
@@ -24,6 +25,7 @@ interface MarketPanelProps {
 const MarketPanel: FC<MarketPanelProps> = ({ price }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { recentSales, soldAverage, lowestAsk, salesCount7d } = price;
   const lastSale = recentSales[0] ?? null;
 
@@ -53,9 +55,9 @@ const MarketPanel: FC<MarketPanelProps> = ({ price }) => {
   return (
     <Surface style={styles.surface}>
       <LineChart points={price.points} label={t('card.chart')} height={104} />
-      <View style={styles.figures}>
+      <View style={isLargeText ? styles.stackedFigures : styles.figures}>
         {figures.map(({ label, value, note }) => (
-          <View key={label} accessible style={styles.figure}>
+          <View key={label} accessible style={!isLargeText && styles.figure}>
             <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>
@@ -73,6 +75,7 @@ const MarketPanel: FC<MarketPanelProps> = ({ price }) => {
 const styles = StyleSheet.create({
   surface: { gap: SPACING.md, paddingTop: SPACING.xl },
   figures: { flexDirection: 'row', gap: SPACING.sm },
+  stackedFigures: { gap: SPACING.md },
   figure: { flex: 1 },
 });
 

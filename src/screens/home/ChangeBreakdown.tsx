@@ -1,12 +1,12 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AmountRow from '../../components/AmountRow';
 import ChangeText, { getChangeColor } from '../../components/ChangeText';
 import Icon from '../../components/Icon';
 import { useFormatter } from '../../hooks/useFormatter';
 import { SPACING } from '../../theme';
 import type { VaultHistory } from '../../types/vault';
-import BreakdownRow from './BreakdownRow';
 
 const MARK_ICON_SIZE = 13;
 
@@ -33,33 +33,33 @@ const ChangeBreakdown: FC<ChangeBreakdownProps> = ({ history, pointIndex }) => {
 
   return (
     <View style={styles.rows}>
-      <BreakdownRow
+      <AmountRow
         label={t(point ? 'home.parts.previousDay' : 'home.parts.start')}
         amount={formatter.formatEuros(
           previousPoint?.totalEur ?? period.startTotalEur,
         )}
       />
-      <BreakdownRow
+      <AmountRow
         label={t('home.parts.market')}
         amount={formatter.formatSignedEuros(parts.marketMoveEur)}
         color={getChangeColor(parts.marketMoveEur)}
       >
         {showsPercent && <ChangeText percent={period.marketMovePercent} />}
-      </BreakdownRow>
-      <BreakdownRow
+      </AmountRow>
+      <AmountRow
         label={t('home.parts.added')}
         amount={formatter.formatSignedEuros(parts.addedEur)}
       >
         <Icon name="circle-outline" size={MARK_ICON_SIZE} color="primary" />
-      </BreakdownRow>
-      <BreakdownRow
+      </AmountRow>
+      <AmountRow
         label={t('home.parts.removed')}
         amount={formatter.formatSignedEuros(-Number(parts.removedEur))}
       >
         <Icon name="rhombus-outline" size={MARK_ICON_SIZE} color="text" />
-      </BreakdownRow>
+      </AmountRow>
       {hasNewlyPriced && (
-        <BreakdownRow
+        <AmountRow
           label={t('home.parts.newlyPriced')}
           amount={formatter.formatSignedEuros(parts.newlyPricedEur)}
         />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import CatalogRow from '../../components/catalog/CatalogRow';
 import PriceLabel from '../../components/prices/PriceLabel';
+import { RAW_TIER } from '../../domain/tierPrices';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatPriceAmount } from '../../i18n/priceLabels';
@@ -29,7 +30,7 @@ const CandidateRow: FC<CandidateRowProps> = ({
     <CatalogRow
       entry={card.entry}
       finish={finish}
-      tier={tier === 'raw_NM' ? null : tier}
+      tier={tier === RAW_TIER ? null : tier}
       trailing={
         <>
           <PriceLabel price={card.price} variant={priceVariant} />

@@ -1,5 +1,6 @@
 import { type FC, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import type { StackEntry } from '../../types/scan';
 import EntryActions from './EntryActions';
@@ -15,6 +16,7 @@ interface ResultPanelProps {
 /** Shows the newest scan, or the one that was tapped in the strip since then. */
 const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const newestEntry = entries[entries.length - 1];
   const [selection, setSelection] = useState({
     entryId: '',
@@ -37,8 +39,10 @@ const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
         contentContainerStyle={styles.result}
       >
         <EntryResult entry={entry} />
+        {/* Fixed buttons with large text would leave no height for the price. */}
+        {isLargeText && <EntryActions entry={entry} />}
       </ScrollView>
-      <EntryActions entry={entry} />
+      {!isLargeText && <EntryActions entry={entry} />}
       <StackStrip
         entries={entries}
         selectedId={entry.id}

@@ -82,7 +82,7 @@ const SelectedCard: FC<SelectedCardProps> = ({ entryId, card }) => {
 const styles = StyleSheet.create({
   pending: { opacity: 0.6 },
   // The chips scroll under the parent's padding, up to its edge.
-  chipRow: { marginHorizontal: -SPACING.lg },
+  chipRow: { minHeight: SPACING.sm, marginHorizontal: -SPACING.lg },
   chips: { columnGap: SPACING.lg, paddingHorizontal: SPACING.lg },
   stackedChips: { flexDirection: 'column' },
 });

@@ -29,7 +29,7 @@ const StripItem: FC<StripItemProps> = ({ entry, isSelected, onPress }) => {
       style={styles.item}
     >
       <View style={[styles.outline, isSelected && styles.selectedOutline]}>
-        {card ? (
+        {card?.entry.thumbnailUrl ? (
           <CatalogImage entry={card.entry} width={THUMBNAIL_WIDTH} />
         ) : (
           <FrameThumbnail entryId={entry.id} width={THUMBNAIL_WIDTH} />

@@ -22,7 +22,7 @@ const ItemChart: FC<ItemChartProps> = ({ item: { id, price, costEur } }) => {
     [history, costEur],
   );
   const isOnline = useAppSelector(selectIsOnline);
-  const isVisible = points ? points.length > 0 : isOnline && price !== null;
+  const isVisible = points ? points.length > 1 : isOnline && price !== null;
   if (!isVisible) {
     return null;
   }

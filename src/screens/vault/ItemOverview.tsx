@@ -33,7 +33,10 @@ const ItemOverview: FC<ItemOverviewProps> = ({ item }) => {
   const { entry, quantity, costEur, costSource, profitEur } = item;
   const price = item.state === 'owned' ? item.price : null;
   const unitPriceEur = price?.valueEur ?? item.salePriceEur;
-  const statusText = formatItemStatus(t, formatter, item);
+  // The source line already marks an old price.
+  const statusText = price
+    ? price.estimateReason && t(`price.estimateReasons.${price.estimateReason}`)
+    : formatItemStatus(t, formatter, item);
   return (
     <Surface style={styles.overview}>
       <View style={styles.top}>
@@ -57,7 +60,10 @@ const ItemOverview: FC<ItemOverviewProps> = ({ item }) => {
             ) : null}
           </View>
           {price && (
-            <AppText variant="footnote" color="textSecondary">
+            <AppText
+              variant="footnote"
+              color={price.isOld ? 'warning' : 'textSecondary'}
+            >
               {formatPriceSource(t, formatter, price)}
             </AppText>
           )}

@@ -1,6 +1,7 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AmountRow from '../../components/AmountRow';
 import { getChangeColor } from '../../components/ChangeText';
 import Stat from '../../components/Stat';
 import StatRow from '../../components/StatRow';
@@ -52,14 +53,14 @@ const TotalsBar: FC<TotalsBarProps> = ({ summary, onOpenList }) => {
           color={getChangeColor(profitEur)}
         />
         <AllPsa10Stat amountEur={summary.allPsa10Eur} />
-        {summary.soldCount > 0 && (
-          <Stat
-            label={t('vault.totals.realized')}
-            value={formatter.formatSignedEuros(summary.realizedProfitEur)}
-            color={getChangeColor(summary.realizedProfitEur)}
-          />
-        )}
       </StatRow>
+      {summary.soldCount > 0 && (
+        <AmountRow
+          label={t('vault.totals.realized')}
+          amount={formatter.formatSignedEuros(summary.realizedProfitEur)}
+          color={getChangeColor(summary.realizedProfitEur)}
+        />
+      )}
       <ValuationNotes summary={summary} onOpenList={onOpenList} />
     </Surface>
   );

@@ -27,7 +27,11 @@ const ValuePreview: FC<ValuePreviewProps> = ({ control, isSale }) => {
   if (!preview) {
     return null;
   }
-  const { price, costEur, profitEur } = preview;
+  const { price, costEur, costSource, profitEur } = preview;
+  // With no purchase price, an item acquired today always has a profit of zero.
+  const showsProfit =
+    profitEur !== null &&
+    (costSource === 'purchase_price' || Number(profitEur) !== 0);
   const priceText =
     formatPriceCaveat(t, formatter, price) ??
     (price && formatPriceSource(t, formatter, price));
@@ -47,7 +51,7 @@ const ValuePreview: FC<ValuePreviewProps> = ({ control, isSale }) => {
         <AppText variant="bodyStrong">
           {formatItemValue(formatter, preview)}
         </AppText>
-        {profitEur !== null && (
+        {showsProfit && (
           <AppText variant="footnote" color={getChangeColor(profitEur)}>
             {formatProfit(formatter, preview)}
           </AppText>

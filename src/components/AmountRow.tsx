@@ -1,21 +1,16 @@
 import type { FC, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import { type ColorName, SPACING } from '../../theme';
+import { type ColorName, SPACING } from '../theme';
+import AppText from './AppText';
 
-interface BreakdownRowProps extends PropsWithChildren {
+interface AmountRowProps extends PropsWithChildren {
   label: string;
   amount: string;
   color?: ColorName;
 }
 
 /** `children` follow the label. */
-const BreakdownRow: FC<BreakdownRowProps> = ({
-  label,
-  amount,
-  color,
-  children,
-}) => (
+const AmountRow: FC<AmountRowProps> = ({ label, amount, color, children }) => (
   <View accessible style={styles.row}>
     <AppText variant="caption" color="textSecondary" style={styles.label}>
       {label}
@@ -33,4 +28,4 @@ const styles = StyleSheet.create({
   amount: { marginLeft: 'auto' },
 });
 
-export default BreakdownRow;
+export default AmountRow;
