@@ -2,8 +2,7 @@ import sharp, { type Metadata } from 'sharp';
 import { ApiError } from '../common/api-error';
 
 const MAX_MEGAPIXELS = 50;
-// Sensors sold as 50 MP have up to 8192 × 6144 pixels, so the limit applies to the rounded count.
-const PIXELS_PER_MEGAPIXEL = 1_000_000;
+const MAX_PIXEL_COUNT = MAX_MEGAPIXELS * 1_000_000;
 const RASTER_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff'];
 const JPEG_QUALITY = 88;
 
@@ -40,7 +39,7 @@ async function assertSupportedImage(image: Buffer): Promise<void> {
   if (!RASTER_FORMATS.includes(format) && !isAvif) {
     throw createUnsupportedError(`Image format "${format}" is not supported.`);
   }
-  if (Math.round((width * height) / PIXELS_PER_MEGAPIXEL) > MAX_MEGAPIXELS) {
+  if (width * height > MAX_PIXEL_COUNT) {
     throw new ApiError(
       413,
       'image_too_large',

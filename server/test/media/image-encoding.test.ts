@@ -65,13 +65,13 @@ test.each(['jpeg', 'png', 'webp'] as const)(
   },
 );
 
-test('accepts the full frame of a 50-megapixel phone camera', async () => {
-  const image = await createImage(8192, 6144).jpeg().toBuffer();
-  expect(await readResult(image)).toMatchObject({ width: 100, height: 75 });
+test('accepts an image of exactly 50,000,000 pixels', async () => {
+  const image = await createImage(10_000, 5000).jpeg().toBuffer();
+  expect(await readResult(image)).toMatchObject({ width: 100, height: 50 });
 });
 
-test('refuses an image of 51 megapixels', async () => {
-  const image = await createImage(8500, 6000).jpeg().toBuffer();
+test('refuses an image of just over 50,000,000 pixels', async () => {
+  const image = await createImage(10_001, 5000).jpeg().toBuffer();
   await expect(reencodeImage(image, 100)).rejects.toMatchObject({
     statusCode: 413,
     code: 'image_too_large',
