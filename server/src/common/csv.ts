@@ -27,13 +27,18 @@ export function findDelimiter(text: string): string {
     .replace(/"[^"]*"/g, '_')
     .split(LINE_BREAK);
   for (const minimumCellCount of [3, 2]) {
-    for (const line of lines) {
+    for (const [index, line] of lines.entries()) {
       const cellCounts = DELIMITERS.map(
         delimiter => line.split(delimiter).filter(cell => cell.trim()).length,
       );
       const highestCount = Math.max(...cellCounts);
-      if (highestCount >= minimumCellCount) {
-        return DELIMITERS[cellCounts.indexOf(highestCount)];
+      const bestDelimiter = DELIMITERS[cellCounts.indexOf(highestCount)];
+      // Unlike a title with a comma, a header shares its delimiter with every complete line below it.
+      const isTwoColumnHeader =
+        highestCount === 2 &&
+        lines.slice(index + 1, -1).every(row => row.includes(bestDelimiter));
+      if (highestCount >= minimumCellCount || isTwoColumnHeader) {
+        return bestDelimiter;
       }
     }
   }

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import {
   Body,
   Controller,
@@ -36,7 +37,9 @@ export class ImportsController {
     @CurrentProfile() profile: Profile,
     @UploadedFile() file: Express.Multer.File,
   ): Promise<ImportDto> {
-    return this.imports.createImport(profile, file.originalname, file.buffer);
+    // React Native's FormData percent-encodes the file name.
+    const fileName = querystring.unescape(file.originalname);
+    return this.imports.createImport(profile, fileName, file.buffer);
   }
 
   @Patch(':id')

@@ -1,4 +1,4 @@
-const MAX_VALUE_LENGTH = 80;
+const MAX_VALUE_LENGTH = 140;
 
 const REASON_TEXTS = {
   not_found: 'No card or product in the catalog matches',

@@ -8,6 +8,16 @@ async function createPreview(content: string) {
   return { user, path: `/imports/${body.id}`, preview: body };
 }
 
+test('the preview decodes a file name that a phone has percent-encoded', async () => {
+  const user = await server.createUser();
+
+  const { body } = await user.api
+    .post('/imports')
+    .attach('file', Buffer.from('Name\nVoltias'), 'Pok%C3%A9mon%20cards.csv');
+
+  expect(body.fileName).toBe('Pokémon cards.csv');
+});
+
 test('parallel confirmations add the rows once', async () => {
   const { user, path } = await createPreview('Name\nVoltias');
 

@@ -9,6 +9,13 @@ const MARKET = {
   sets: [
     { id: 'tst', name: 'Ash & Ember', abbreviation: 'AEM', officialCount: 100 },
     { id: 'two', name: 'Deep Tide', abbreviation: 'DTD', officialCount: 50 },
+    { id: 'two2', name: 'Deep Tide 2', abbreviation: 'DT2', officialCount: 70 },
+    {
+      id: 'sv10.5b',
+      name: 'Black Bolt',
+      abbreviation: 'BLK',
+      officialCount: 86,
+    },
   ],
   cards: [
     {
@@ -25,6 +32,33 @@ const MARKET = {
     { refId: 'en:tst-3', name: 'Voltios', finishes: ['holo'] },
     { refId: 'en:tst-4', name: 'Café "Noir", Deluxe' },
     { refId: 'en:two-7', name: 'Emberfox' },
+    {
+      refId: 'en:two-9',
+      name: 'Tidewyrm',
+      finishes: [
+        'normal',
+        'holo',
+        'holo-shadowless',
+        'holo-shadowless-1st-edition',
+        'normal-red-cheek',
+        'normal-japanese-back',
+      ],
+    },
+    { refId: 'en:two2-9', name: 'Tidewyrm' },
+    { refId: 'en:two2-10', name: 'Dark Tidewyrm' },
+    { refId: 'en:twogg-GG1', name: 'M Orca EX' },
+    {
+      refId: 'en:ex99-1',
+      name: 'Mossback',
+      finishes: ['normal', 'normal-set-logo'],
+    },
+    { refId: 'en:sv10.5b-5', name: 'Zapling' },
+    { refId: 'ja:SV11B-005', name: 'Zapling' },
+    { refId: 'en:two-11', name: 'Glyph [A]' },
+    { refId: 'en:two-12', name: 'Glyph [B]' },
+    { refId: 'en:two-13', name: 'Spikelet ♂' },
+    { refId: 'de:two-13', name: 'Spikelet' },
+    { refId: 'de:two-11', name: 'Kräutergeist' },
     { refId: 'ja:JP1-001', name: 'ヒノコギツネ' },
   ],
   sealed: [

@@ -14,6 +14,36 @@ test.each([
   ['a number and set size alone', 'Emberfox,,7/50', 'en:two-7'],
   ['a name that is unique in its set', 'Emberfox,Deep Tide,', 'en:two-7'],
   ['a misspelt name', 'Embrfox,AEM,1', 'en:tst-1'],
+  ['a set name with other spacing', 'Emberfox,DeepTide,7', 'en:two-7'],
+  [
+    'an unknown code before the set name',
+    'Emberfox,DT01: Deep Tide,7',
+    'en:two-7',
+  ],
+  [
+    "a gallery's number under its parent set",
+    'M Orca EX,Deep Tide,GG01',
+    'en:twogg-GG1',
+  ],
+  ['"Mega" for "M"', 'Mega Orca EX,,', 'en:twogg-GG1'],
+  ['a set name that both regions use', 'Zapling,Black Bolt,5', 'en:sv10.5b-5'],
+  [
+    'a Japanese code before that name',
+    'Zapling,SV11B: Black Bolt,5',
+    'ja:SV11B-005',
+  ],
+  ['a language code in the name', 'Emberfox (DE),AEM,1', 'de:tst-1'],
+  ['a letter in square brackets', 'Glyph [B],DTD,', 'en:two-12'],
+  [
+    'a shortened English name that equals the German one',
+    'Spikelet,DTD,13',
+    'en:two-13',
+  ],
+  [
+    'an umlaut after the letters of a language code',
+    'Kräutergeist,DTD,11',
+    'de:two-11',
+  ],
   ['a German name', 'Glutfuchs,AEM,1', 'de:tst-1'],
   ['a Japanese name', 'ヒノコギツネ,JP1,1', 'ja:JP1-001'],
   [
@@ -40,6 +70,22 @@ test.each([
     'a finish that the card lacks',
     'Voltias,AEM,2,1st Edition Holofoil',
     ['en:tst-2'],
+  ],
+  [
+    'an unknown word beside a known finish',
+    'Voltias,AEM,2,Crosshatch Holo',
+    ['en:tst-2'],
+  ],
+  [
+    'an unknown print in square brackets',
+    'Voltias [Toy Fair] #2,AEM,,',
+    ['en:tst-2'],
+  ],
+  ['the longer name of another card', 'Dark Tidewyrm,DTD,9,', ['en:two-9']],
+  [
+    'the set size of a reprint',
+    'Tidewyrm,Deep Tide,9/70,',
+    ['en:two-9', 'en:two2-9'],
   ],
   ['an unknown finish', 'Voltias,AEM,2,Glitter', ['en:tst-2']],
 ])('a row with %s is ambiguous and skipped', async (_case, row, refIds) => {
@@ -72,10 +118,65 @@ test.each([
   ['Emberfox (Master Ball Pattern),AEM,1,Holofoil', 'reverse-masterball'],
   ['Emberfox,AEM,1,Non-holo', 'normal'],
   ['Voltias,AEM,2,Normal', 'holo'],
+  ['Emberfox Reverse Holo,AEM,1,', 'reverse'],
+  ['Emberfox [Ball] #1,AEM,,', 'reverse-masterball'],
+  ['Emberfox (Rhino Forme),AEM,1,', 'normal'],
+  ['Tidewyrm Holo,DTD,9,', 'holo'],
+  ['Tidewyrm 1st Edition,DTD,9,', 'holo-shadowless-1st-edition'],
+  ['Tidewyrm,DTD,9,Holo 1st', 'holo-shadowless-1st-edition'],
+  [
+    'Tidewyrm,Deep Tide (1st Edition & Shadowless),9,Unlimited Holofoil',
+    'holo-shadowless',
+  ],
+  ['Tidewyrm (Red Cheeks),DTD,9,', 'normal-red-cheek'],
+  ['Tidewyrm,DTD,9,Japanese Back', 'normal-japanese-back'],
+  ['Mossback,ex99,1,Reverse Holofoil', 'normal-set-logo'],
 ])('the row %s has finish %s', async (row, finish) => {
   const { items } = await importCsv(`Name,Set,Number,Variant\n${row}`);
 
   expect(items).toMatchObject([{ finish }]);
+});
+
+test.each([
+  [
+    'Name,Set,Edition',
+    'Tidewyrm,DTD,1. Edition',
+    'holo-shadowless-1st-edition',
+  ],
+  ['Name,Set,Reverse', 'Emberfox,AEM,✓', 'reverse'],
+  ['Name,Set,Rarity', 'Emberfox,AEM,Reverse Holo', 'reverse'],
+])('columns %s with %s give finish %s', async (header, row, finish) => {
+  const { items } = await importCsv(`${header}\n${row}`);
+
+  expect(items).toMatchObject([{ finish }]);
+});
+
+test('an attack in a Cardmarket name is not a finish', async () => {
+  const { items } = await importCsv(
+    'idProduct,Name\n101,Emberfox [Reverse Thrust]',
+  );
+
+  expect(items).toMatchObject([{ finish: 'normal' }]);
+});
+
+test('bars between attacks are not the delimiter of a two-column file', async () => {
+  const { items } = await importCsv(
+    'idProduct,Name\n101,Emberfox\n101,Emberfox [Bite | Ember | Growl]',
+  );
+
+  expect(items).toHaveLength(2);
+});
+
+test('a name with a product id that the catalog lacks is ambiguous', async () => {
+  const { result } = await importCsv('idProduct,Name\n999,Voltias');
+
+  expect(result.errors).toMatchObject([{ code: 'ambiguous' }]);
+});
+
+test('a grade in the name is kept', async () => {
+  const { items } = await importCsv('Name,Set\nVoltias PSA 10,AEM');
+
+  expect(items).toMatchObject([{ grader: 'PSA', grade: 10 }]);
 });
 
 test('a name that several languages share takes the language of the other rows', async () => {

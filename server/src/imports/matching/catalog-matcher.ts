@@ -4,8 +4,10 @@ import type { CatalogSnapshot } from '../../search/catalog-snapshot';
 import type { RowFields } from '../table/row-fields';
 import { CardIndex, type IndexedCard } from './card-index';
 import { type CardQuery, createCardQuery } from './card-query';
+import { readFinishRequest } from './finish-request';
 import { matchCard } from './match-card';
 import { matchFinish } from './match-finish';
+import { containsWords } from './name-agreement';
 import { SealedIndex, type SealedMatch } from './sealed-index';
 import { SetIndex } from './set-index';
 
@@ -27,10 +29,15 @@ export interface RowMatch {
 }
 
 function listCandidates(
+  index: CardIndex,
   card: IndexedCard,
-  fields: RowFields,
+  query: CardQuery,
 ): { candidates: Candidate[]; hasFinish: boolean } {
-  const matchedFinish = matchFinish(card, fields);
+  const matchedFinish = matchFinish(
+    card,
+    query.fields,
+    readFinishRequest(index, card, query),
+  );
   const finishes = matchedFinish
     ? [matchedFinish]
     : card.markets.map(market => market.finish);
@@ -47,7 +54,7 @@ function listLanguages(
   return language
     ? [language]
     : printings
-        .filter((_, index) => nameKeys[index] === nameKey)
+        .filter((_, index) => containsWords(nameKeys[index], nameKey))
         .map(printing => printing.language);
 }
 
@@ -98,7 +105,7 @@ export class CatalogMatcher {
     }
     const finishMatches = cards
       .slice(0, MAX_CANDIDATE_COUNT)
-      .map(card => listCandidates(card, fields));
+      .map(card => listCandidates(this.cards, card, query));
     return {
       candidates: finishMatches
         .flatMap(match => match.candidates)

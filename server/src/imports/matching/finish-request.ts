@@ -1,82 +1,88 @@
 import { foldText } from '../../catalog/fold-text';
-import type { RowFields } from '../table/row-fields';
 import { isTrueValue } from '../values/ownership';
-import { QUALIFIER } from './card-text';
+import type { CardIndex, IndexedCard } from './card-index';
+import type { CardQuery } from './card-query';
+import {
+  type BaseFinish,
+  findBaseFinish,
+  listFinishParts,
+  listUnknownWords,
+  namesSpecialPrint,
+} from './finish-words';
 
-/** `default` is what many apps write for any card that is not a reverse holo. */
-export type BaseFinish = 'default' | 'normal' | 'holo' | 'reverse';
+// "Base Set (1st Edition & Shadowless)" holds both prints, and the finish column tells them apart.
+const OPTIONAL_EDITION = /1st edition (&|and) /i;
 
 export interface FinishRequest {
   base: BaseFinish;
   /** Parts that the finish key must contain, such as `1st-edition`. */
-  parts: string[];
-  /** The row names a stamp or special print that `parts` does not capture. */
-  isUnknownPrint: boolean;
+  requiredParts: string[];
+  /** Words that may name a print, as in "(Red Cheeks)", or only the artwork, as in "(Speed Forme)". */
+  optionalParts: string[];
+  /** The row names a stamp or special print, so it is not a plain finish. */
+  isSpecialPrint: boolean;
 }
 
-const BASE_PATTERNS: Array<[BaseFinish, RegExp]> = [
-  ['reverse', /\b(revers[ea]|rev|rh|invers[ea])/],
-  ['normal', /\b(non?|nicht|sans) ?(holo|foil)/],
-  ['holo', /holo|foil|\bolo|brillante/],
-];
+function removeWords(text: string, excludedText: string): string {
+  const excludedWords = excludedText.split(' ');
+  return text
+    .split(' ')
+    .filter(word => !excludedWords.includes(word))
+    .join(' ');
+}
 
-const PART_PATTERNS = Object.entries({
-  '1st-edition':
-    /\b(1st|first|1|1ere|1a|erste|prima|primera) (ed|auflage)|edition 1\b|erstauflage/,
-  shadowless: /shadowless/,
-  '1999-2000': /1999 2000/,
-  masterball: /(master|meister) ?ball/,
-  pokeball: /poke ?ball/,
-  loveball: /love ?ball/,
-  duskball: /dusk ?ball/,
-  quickball: /quick ?ball/,
-  friendball: /friend ?ball/,
-  'reverse-energy': /energy (symbol|pattern|reverse)|reverse energy/,
-  'team-rocket': /^team rocket( pattern| reverse.*)?$/m,
-  cosmos: /[ck]osmos? ?(holo|foil|$)/m,
-  'cracked-ice': /cracked ice/,
-  'set-logo': /(expansion|set) (stamp|logo)/,
-  'pre-release': /pre ?release/,
-  staff: /\bstaff\b/,
-  jumbo: /jumbo|oversize/,
-  'pokemon-center': /pokemon center (exclusive|stamp)|^pokemon center$/m,
-  'player-rewards-program': /prize pack|play pokemon/,
-  snowflake: /holiday calendar|snowflake/,
-  gamestop: /gamestop/,
-  'eb-games': /eb games/,
-});
-
-const SPECIAL_PRINT =
-  /stamp|pattern|exclusive|championship|pokemon league|league promo|winner|miscellaneous|battle academy|trick or trade|alternate art promo|misprint|\berror\b|signed|\bmetal card/;
-const NEUTRAL_FINISH =
-  /^$|norma|regular|standard|\bbas(e|ic)|unlimited|promo|rare|common|\bart\b|^(no|nein|non|false|0)$/;
+/** Returns what the row's name has beyond the name of `card`, one qualifier a line. */
+function getNameAdditions(
+  index: CardIndex,
+  { printings }: IndexedCard,
+  { plainName, nameKey, variants, notes }: CardQuery,
+): { variantText: string; noteText: string } {
+  const isCatalogName = index.byName.getValues(nameKey).length > 0;
+  const getCardNames = (): string =>
+    foldText(printings.map(({ name }) => name).join(' '));
+  return {
+    // The variant in "Deoxys [Attack]" is part of the name "Deoxys Attack Forme".
+    variantText: variants
+      .map(text => removeWords(text, removeWords(getCardNames(), plainName)))
+      .join('\n'),
+    noteText: [
+      ...notes,
+      removeWords(plainName, isCatalogName ? nameKey : getCardNames()),
+    ].join('\n'),
+  };
+}
 
 /** Collects what the finish column, the flag columns, the name and the set name say. */
-export function readFinishRequest(fields: RowFields): FinishRequest {
-  const finishText = isTrueValue(fields.finish)
-    ? 'holo'
-    : foldText(fields.finish);
+export function readFinishRequest(
+  index: CardIndex,
+  card: IndexedCard,
+  query: CardQuery,
+): FinishRequest {
+  const { finish, isReverse, isFirstEdition, rarity, setName } = query.fields;
+  const { variantText, noteText } = getNameAdditions(index, card, query);
+  const finishText = [
+    isTrueValue(finish) ? 'holo' : foldText(finish),
+    variantText,
+    isTrueValue(isReverse) ? 'reverse' : '',
+    isTrueValue(isFirstEdition) ? '1st edition' : '',
+    findBaseFinish(foldText(rarity)) === 'reverse' ? 'reverse' : '',
+  ].join('\n');
+  // A flag column can also hold words, such as "Shadowless".
   const text = [
     finishText,
-    ...(fields.name.match(QUALIFIER) ?? []).map(foldText),
-    isTrueValue(fields.isReverse) ? 'reverse' : '',
-    isTrueValue(fields.isFirstEdition) ? '1st edition' : '',
+    noteText,
+    foldText(isReverse),
+    foldText(isFirstEdition),
   ].join('\n');
   // The prefix keeps a set's name, such as Team Rocket, from matching a pattern for a whole line.
-  const textWithSet = `${text}\nin ${foldText(fields.setName)}`;
-  const isFinishKnown =
-    NEUTRAL_FINISH.test(finishText) ||
-    [...BASE_PATTERNS, ...PART_PATTERNS].some(([, pattern]) =>
-      pattern.test(finishText),
-    );
-  const parts = PART_PATTERNS.filter(([, pattern]) =>
-    pattern.test(textWithSet),
-  ).map(([part]) => part);
+  const textWithSet = `${text}\nin ${foldText(setName.replace(OPTIONAL_EDITION, ''))}`;
   return {
-    base:
-      BASE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'default',
-    parts,
-    isUnknownPrint:
-      !isFinishKnown || (parts.length === 0 && SPECIAL_PRINT.test(textWithSet)),
+    base: findBaseFinish(text),
+    requiredParts: [
+      ...listFinishParts(textWithSet),
+      ...listUnknownWords(finishText),
+    ],
+    optionalParts: listUnknownWords(noteText),
+    isSpecialPrint: namesSpecialPrint(textWithSet),
   };
 }

@@ -74,6 +74,22 @@ function findInAnySetByNumber(
         .filter(card => card.numberKey === numberKey);
 }
 
+/** "Charizard, Base Set, 4/130" has the printed number of the card in Base Set 2. */
+function findSetSizeConflicts(
+  index: CardIndex,
+  { numberKey, setSize, nameKey }: CardQuery,
+  [matchedCard]: Cards,
+): Cards {
+  const cards = index.byNumber.getValues(`${numberKey}/${setSize}`);
+  return cards.includes(matchedCard)
+    ? []
+    : cards.filter(
+        card =>
+          card.isJapanese === matchedCard.isJapanese &&
+          card.nameKeys.includes(nameKey),
+      );
+}
+
 /** Tries the row's ids and number in its set, then its number in any set, then its name alone. */
 export function matchCard(index: CardIndex, query: CardQuery): CardMatch {
   const { fields, nameKey, numberKey, setKeys, setSize, language } = query;
@@ -93,7 +109,11 @@ export function matchCard(index: CardIndex, query: CardQuery): CardMatch {
     card => idCards.includes(card) && numberCards.includes(card),
   );
   if (exactCards.length > 0) {
-    return { cards: exactCards, isCertain: exactCards.length === 1 };
+    const cards = selectCards(
+      exactCards,
+      findSetSizeConflicts(index, query, exactCards),
+    );
+    return { cards, isCertain: cards.length === 1 };
   }
 
   const hasSetText = Boolean(fields.setName || fields.setCode);
@@ -120,7 +140,10 @@ export function matchCard(index: CardIndex, query: CardQuery): CardMatch {
     numberCards,
     findByName(index, query),
   );
-  const isNameOnly =
-    !numberKey && idCards.length === 0 && (setKeys.length > 0 || !hasSetText);
+  // A set or product id that the catalog lacks can stand for another print with the same name.
+  const namesUnknownPrint =
+    setKeys.length === 0 &&
+    (hasSetText || Boolean(fields.cardmarketId || fields.tcgplayerId));
+  const isNameOnly = !numberKey && idCards.length === 0 && !namesUnknownPrint;
   return { cards, isCertain: cards.length === 1 && isNameOnly };
 }

@@ -2,16 +2,16 @@ import { getOnlyItem } from '../../common/collections';
 import type { RowFields } from '../table/row-fields';
 import type { IndexedCard } from './card-index';
 import { filterOrKeepAll } from './filters';
-import {
-  type BaseFinish,
-  type FinishRequest,
-  readFinishRequest,
-} from './finish-request';
+import type { FinishRequest } from './finish-request';
+import type { BaseFinish } from './finish-words';
 
 const PLAIN_FINISHES = ['normal', 'holo', 'reverse'];
 // The catalog names this foil on the ordinary print of some early sets.
 const STANDARD_FOIL = 'galaxy';
 const NON_FOIL_RARITY = /^(common|uncommon|rare|none)?$/i;
+// In these sets a reverse holo carries the set's logo, and the catalog lists it by that stamp alone.
+const EX_SERIES_SET_KEY = /^en:ex\d/;
+const MIN_SUBSTRING_LENGTH = 4;
 
 /** Returns the special finish that has the row's product id to itself. */
 function findProductFinish(
@@ -35,12 +35,23 @@ function removeExtendedFinishes(finishes: readonly string[]): string[] {
   );
 }
 
+/** `ball` is in `reverse-loveball`, but a short part must be a whole segment of the key. */
+function hasPart(finish: string, part: string): boolean {
+  return part.length < MIN_SUBSTRING_LENGTH
+    ? finish.split('-').includes(part)
+    : finish.includes(part.replace(/s$/, ''));
+}
+
 function findSpecialFinish(
   finishes: readonly string[],
-  { base, parts }: FinishRequest,
+  base: BaseFinish,
+  parts: readonly string[],
 ): string | undefined {
+  if (parts.length === 0) {
+    return undefined;
+  }
   const shortestMatches = removeExtendedFinishes(
-    finishes.filter(finish => parts.every(part => finish.includes(part))),
+    finishes.filter(finish => parts.every(part => hasPart(finish, part))),
   );
   const sameBaseMatches = shortestMatches.filter(finish =>
     finish.startsWith(base),
@@ -96,6 +107,9 @@ function findPlainFinish(
   ) {
     return isListedAsNormal(card, rowRarity) ? 'normal' : undefined;
   }
+  if (base === 'reverse' && EX_SERIES_SET_KEY.test(card.setKey)) {
+    return findOnlyFinish(base) ?? findOnlyFinish(`${defaultFinish}-set-logo`);
+  }
   return findOnlyFinish(base);
 }
 
@@ -103,22 +117,23 @@ function findPlainFinish(
 export function matchFinish(
   card: IndexedCard,
   fields: RowFields,
+  { base, requiredParts, optionalParts, isSpecialPrint }: FinishRequest,
 ): string | undefined {
   const finishes = card.markets.map(market => market.finish);
-  const request = readFinishRequest(fields);
   if (
     !PLAIN_FINISHES.includes(fields.finish) &&
     finishes.includes(fields.finish)
   ) {
     return fields.finish;
   }
-  if (request.parts.length > 0) {
-    return findSpecialFinish(finishes, request);
+  const specialFinish =
+    findSpecialFinish(finishes, base, [...requiredParts, ...optionalParts]) ??
+    findSpecialFinish(finishes, base, requiredParts);
+  if (specialFinish || requiredParts.length > 0) {
+    return specialFinish;
   }
   return (
     findProductFinish(card, fields) ??
-    (request.isUnknownPrint
-      ? undefined
-      : findPlainFinish(card, request.base, fields.rarity))
+    (isSpecialPrint ? undefined : findPlainFinish(card, base, fields.rarity))
   );
 }

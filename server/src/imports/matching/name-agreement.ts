@@ -4,7 +4,7 @@ import { toCardNameKey } from './card-text';
 
 const MAX_TYPO_SHARE = 0.2;
 
-function containsWords(text: string, part: string): boolean {
+export function containsWords(text: string, part: string): boolean {
   const words = text.split(' ');
   return part.split(' ').every(word => words.includes(word));
 }
@@ -51,9 +51,14 @@ export function agreesWithName(
   if (card.isJapanese) {
     return agreesWithJapaneseCard(index, card, nameKey);
   }
-  // A real name is never a typo: Latias is one letter from Latios.
-  const maxDistance =
-    namesakes.length > 0 ? 0 : nameKey.length * MAX_TYPO_SHARE;
+  // A real name is neither a typo (Latias for Latios) nor an extension (Dark Charizard for
+  // Charizard). The exception is "LV.X", which the catalog leaves off many names.
+  if (namesakes.length > 0) {
+    return card.nameKeys.some(
+      key => containsWords(key, nameKey) || nameKey === `${key} lv x`,
+    );
+  }
+  const maxDistance = nameKey.length * MAX_TYPO_SHARE;
   return card.nameKeys.some(
     key =>
       containsWords(key, nameKey) ||

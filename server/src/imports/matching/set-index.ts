@@ -4,12 +4,20 @@ import { LANGUAGE_MARKER } from '../values/languages';
 import { MultiMap } from './multi-map';
 import { JAPANESE_SET_ALIASES, WESTERN_SET_ALIASES } from './set-aliases';
 
-const FILLER_WORDS = /\b(pokemon|tcg|and|et|und|y|e|cards?|black star)\b/g;
+const FILLER_WORDS =
+  /\b(pokemon|tcg|the|and|vs|et|und|y|e|cards?|black star)\b/g;
 // Apps list these subsets either on their own or as part of their parent set.
 const SUBSET_SUFFIX =
   / (trainer gallery|galarian gallery|shiny vault|classic collection|unown collection)$/;
 const SERIES_CODE_PREFIX =
-  /^(sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|s|m)(\d+[a-z]?( 5)?)? /;
+  /^(sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|s|m|ev|eb|sl|nb)(\d+[a-z]?( 5)?)? /;
+// The catalog names some subsets in English only, so they are also found by id.
+const SUBSET_ID_SUFFIXES = ['', 'tg', 'gg', 'sv'];
+// Without its filler word, this Japanese name would equal the western "151".
+const JAPANESE_151_NAME = /\bcard 151\b/i;
+
+/** The code in "SV04: Paradox Rift". */
+export const SET_CODE_PREFIX = /^([\w.-]{2,7}): /;
 
 function toNameKey(name: string): string {
   return foldText(name.replace(LANGUAGE_MARKER, ''))
@@ -18,7 +26,12 @@ function toNameKey(name: string): string {
     .replace('promos', 'promo')
     .replace(/(?<=mcdonalds.*)(promo|collection)/, '')
     .replace(/ +/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^promo (.+)/, '$1 promo');
+}
+
+function removeSpaces(nameKey: string): string {
+  return nameKey.replaceAll(' ', '');
 }
 
 /** Finds sets by the names and codes that collectors and other apps use. */
@@ -38,6 +51,9 @@ export class SetIndex {
     } of sets) {
       const setKey = getSetKey(language, id);
       this.addName(name, setKey);
+      if (seriesName && /promo/i.test(name)) {
+        this.addName(`${seriesName} promo`, setKey);
+      }
       for (const code of [id, abbreviation ?? id, ...alternateCodes]) {
         this.setKeysByCode.addValue(code.toLowerCase(), setKey);
       }
@@ -61,10 +77,17 @@ export class SetIndex {
 
   /** Returns the keys of all sets, western and Japanese, that `text` may name. */
   findSetKeys(text: string): readonly string[] {
+    if (JAPANESE_151_NAME.test(text)) {
+      return [getSetKey('ja', 'SV2a')];
+    }
     const nameMatches = this.listSpellings(text)
-      .map(spelling => this.setKeysByName.getValues(spelling))
+      .map(spelling => this.setKeysByName.getValues(removeSpaces(spelling)))
       .find(setKeys => setKeys.length > 0);
-    return nameMatches ?? this.setKeysByCode.getValues(text.toLowerCase());
+    const setKeys =
+      nameMatches ?? this.setKeysByCode.getValues(text.toLowerCase());
+    return setKeys.flatMap(setKey =>
+      SUBSET_ID_SUFFIXES.map(suffix => setKey + suffix),
+    );
   }
 
   /** Lists `text` with ever more of an app's additions removed, the most literal first. */
@@ -79,13 +102,17 @@ export class SetIndex {
       name,
       name.replace(SERIES_CODE_PREFIX, ''),
       ...namesWithoutSeries,
+      toNameKey(text.replace(SET_CODE_PREFIX, '')),
     ].flatMap(spelling => [spelling, spelling.replace(/ base( set)?$/, '')]);
   }
 
   private addName(name: string, setKey: string): void {
     const nameKey = toNameKey(name);
-    this.setKeysByName.addValue(nameKey, setKey);
-    this.setKeysByName.addValue(nameKey.replace(SUBSET_SUFFIX, ''), setKey);
+    this.setKeysByName.addValue(removeSpaces(nameKey), setKey);
+    this.setKeysByName.addValue(
+      removeSpaces(nameKey.replace(SUBSET_SUFFIX, '')),
+      setKey,
+    );
     // PriceCharting has one set for all promos.
     if (nameKey.endsWith(' promo')) {
       this.setKeysByName.addValue('promo', setKey);

@@ -32,11 +32,14 @@ export function guessMapping(headers: readonly string[]): ColumnMapping {
   }
   const mapping: ColumnMapping = {};
   for (const field of IMPORT_FIELDS) {
-    const key = synonyms[field]
+    // A column serves one field: "Edition" is the set unless the file has a set column too.
+    const mappedColumns = Object.values(mapping);
+    const column = synonyms[field]
       .split(' ')
-      .find(synonym => headerKeys.includes(synonym));
-    if (key) {
-      mapping[field] = headerKeys.indexOf(key);
+      .map(synonym => headerKeys.indexOf(synonym))
+      .find(index => index >= 0 && !mappedColumns.includes(index));
+    if (column !== undefined) {
+      mapping[field] = column;
     }
   }
   return mapping;

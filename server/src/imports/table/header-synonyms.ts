@@ -27,7 +27,8 @@ export const HEADER_SYNONYMS = {
   cardmarketId: 'idproduct cardmarketid',
   tcgplayerId: 'tcgplayerproductid',
   isReverse: 'isreverseholo reverseholo reverse',
-  isFirstEdition: 'isfirsted firsted firstedition 1stedition',
+  isFirstEdition:
+    'isfirsted firsted firstedition 1stedition 1edition edition1 erstauflage auflage edition edizione edicion',
   isPlayset: 'isplayset playset',
   rarity: 'rarity seltenheit rarete rarita rareza',
   illustrator: 'illustrator artist illustrateur illustratore ilustrador',

@@ -18,6 +18,9 @@ const GRADER_PATTERNS: Array<[Grader, RegExp]> = [
 const UNGRADED = /^(|0|ungraded|not graded|raw|loose|none|no|nein|non|false)$/i;
 const GRADE_NUMBER = /\d+([.,]\d+)?/;
 
+/** A grade in a name cell, as in "Charizard PSA 10". */
+export const GRADE_IN_NAME = /\b(psa|bgs|cgc) ?\d\d?([.,]\d)?\b/i;
+
 function findGrader(text: string): Grader | undefined {
   return GRADER_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
 }
@@ -47,6 +50,10 @@ export function parseGrading(
   }
   if (findGrader(fields.condition)) {
     return parseSlab(fields.condition);
+  }
+  const gradeInName = GRADE_IN_NAME.exec(fields.name)?.[0];
+  if (gradeInName) {
+    return parseSlab(gradeInName);
   }
   const condition = parseCondition(
     fields.condition || gradeText || 'NM',

@@ -15,9 +15,12 @@ const findLanguage = createSynonymLookup<CardLanguage | 'unspecified'>({
   unspecified: 'International',
 });
 
-/** A language that an app writes into a name or set name, such as `(JP)` or `Japanese`. */
+/**
+ * A language that an app writes into a name or set name, such as `(JP)` or `Japanese`.
+ * A "Japanese back" is a finish of a western card.
+ */
 export const LANGUAGE_MARKER =
-  /\b(JPN?|CN|KR|japanese|chinese|korean|thai|indonesian|german|french|italian|spanish|portuguese)\b/i;
+  /(?<!\p{L})(JPN?|CN|KR|japanese(?!.back)|chinese|korean|thai|indonesian|german|french|italian|spanish|portuguese)(?!\p{L})|(?<=[([])(EN|DE|FR|IT|ES|PT|JA)(?=[)\]])/iu;
 
 /** Returns undefined if the row does not state its language. */
 export function parseLanguage({

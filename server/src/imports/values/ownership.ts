@@ -5,7 +5,8 @@ import type { RowFields } from '../table/row-fields';
 const OTHER_GAME =
   /^(one piece|magic\b|mtg|yu-?gi-?oh|(disney )?lorcana|digimon|dragon ?ball|flesh (and|&) blood|star wars|wei(ss|ß) schwarz|union arena|gundam|riftbound|marvel|metazoo|funko|(base|basket|foot)ball|hockey|soccer)/i;
 const NOT_OWNED_LIST = /wish|\bwant|watch|wunsch|souhait|desider|deseo|^sold$/i;
-const TRUE_VALUE = /^(true|x|y|1|yes|ja|oui|s[iíì]|wahr|vrai|vero|verdadero)$/i;
+const TRUE_VALUE =
+  /^(true|x|✓|✔️?|✅|y|j|1|yes|ja|oui|s[iíì]|wahr|vrai|vero|verdadero)$/i;
 const QUANTITY = /^[x×]? ?(\d+)(?:[.,]00?)? ?[x×]?$/i;
 const PLAYSET_SIZE = 4;
 
