@@ -28,7 +28,10 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(),
+  releaseCapture: jest.fn(),
+}));
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -75,14 +78,15 @@ test('a written file has an encoded URI in the caches directory', async () => {
   expect(uri).toMatch(/^file:\/\/\/caches\/.+\/my%20vault\.csv$/);
 });
 
-test.each([
-  ['iOS', '/tmp/1.jpg'],
-  ['Android', 'file:///tmp/1.jpg'],
-])('a view captured on %s has a file URI', async (_platform, location) => {
-  captureRef.mockResolvedValue(location);
+test('a captured view is copied to the directory that the share sheet can read', async () => {
+  captureRef.mockResolvedValue('file:///external-cache/1.jpg');
 
-  expect((await nativeViewCapture.captureView({})).uri).toBe(
-    'file:///tmp/1.jpg',
+  const { uri } = await nativeViewCapture.captureView({});
+
+  expect(uri).toMatch(/^file:\/\/\/caches\/temporary\/.+\/foilworth\.jpg$/);
+  expect(copyFile).toHaveBeenCalledWith(
+    'file:///external-cache/1.jpg',
+    uri.replace('file://', ''),
   );
 });
 

@@ -1,19 +1,21 @@
-import { captureRef } from 'react-native-view-shot';
+import { copyFile } from 'react-native-fs';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 import type { ViewCapture } from '../services/ViewCapture';
-import { toFileUri } from './paths';
+import { createTemporaryPath, toFileUri } from './paths';
+
+const FILE_NAME = 'foilworth.jpg';
 
 export const nativeViewCapture: ViewCapture = {
   async captureView(view) {
-    // The result is a URI on Android and a path on iOS.
     const location = await captureRef(view, {
       format: 'jpg',
       quality: 0.92,
       result: 'tmpfile',
     });
-    return {
-      uri: toFileUri(location),
-      name: 'foilworth.jpg',
-      mimeType: 'image/jpeg',
-    };
+    // Android may write the capture to the external cache, which the share sheet cannot expose.
+    const path = await createTemporaryPath(FILE_NAME);
+    await copyFile(location, path);
+    releaseCapture(location);
+    return { uri: toFileUri(path), name: FILE_NAME, mimeType: 'image/jpeg' };
   },
 };
