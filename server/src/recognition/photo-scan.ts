@@ -145,16 +145,14 @@ class PhotoScan {
   /** Compares the photo with the images of leading candidates that the search did not match. */
   private async verifyLikelyImages(): Promise<void> {
     const outcomes = this.ranker.rankOutcomes().filter(({ card }) => card);
-    const images = outcomes
-      .filter(
-        ({ probability }) =>
-          probability >= outcomes[0].probability * MIN_VERIFIED_ODDS,
-      )
-      .flatMap(({ card }) => card?.image ?? []);
-    for (const image of [...new Set(images)].slice(
-      0,
-      MAX_VERIFIED_IMAGE_COUNT,
-    )) {
+    const minProbability =
+      (outcomes.at(0)?.probability ?? 0) * MIN_VERIFIED_ODDS;
+    const images = new Set(
+      outcomes
+        .filter(({ probability }) => probability >= minProbability)
+        .flatMap(({ card }) => card?.image ?? []),
+    );
+    for (const image of [...images].slice(0, MAX_VERIFIED_IMAGE_COUNT)) {
       await this.matcher.verifyImage(image);
     }
     this.ranker.setComparisons(this.matcher.listComparisons());

@@ -4,6 +4,7 @@ import type { RecognizedSlab } from '../recognition';
 /** A number this much taller than the label's median line is the grade, not a subgrade. */
 const MIN_GRADE_HEIGHT_RATIO = 1.35;
 const MAX_PSA_GRADE_HEIGHT_RATIO = 1.6;
+const MIN_PSA_FIELD_COUNT = 3;
 
 // All patterns apply to upper-case text without spaces.
 const OTHER_GRADERS =
@@ -13,8 +14,7 @@ const BGS_MARKS = /BECKET|ECKETT|^BGS/;
 const BGS_CERTIFICATE = /(^|\D)00\d{8}$/;
 const PSA_MARKS = /^PSA$/;
 const PSA_CERTIFICATE = /(^|\D)\d{8,9}$/;
-const PSA_CARD_NUMBER = /#[A-Z]*\d+$/;
-const PSA_ABBREVIATIONS = /(GEM|NM-|EX-)MT$/;
+const PSA_CARD_NUMBER = /(#[A-Z]*|^[=EF])\d+$/;
 const GRADE_NUMBER = /^(10|[1-9]([.,]?5)?)$/;
 const LABEL_TITLE =
   /^(19|20)\d\d.{0,2}(P[O0.]|[A-Z]{3})|^POK.MON.{0,2}(19|20)\d\d/;
@@ -50,13 +50,33 @@ export function isLabelTitle(rawText: string): boolean {
   return LABEL_TITLE.test(text) && !/NINTEN|CREATURES/.test(text);
 }
 
+function hasGradeWord(text: string): boolean {
+  return GRADE_WORDS.some(([pattern]) => pattern.test(text));
+}
+
 export function isLabelText(rawText: string): boolean {
+  const text = compactText(rawText);
   const patterns = [CGC_MARKS, BGS_MARKS, PSA_CARD_NUMBER, /\d{7}|^POK.MON$/];
   return (
-    isLabelTitle(rawText) ||
-    [...patterns, ...GRADE_WORDS.map(([pattern]) => pattern)].some(pattern =>
-      pattern.test(compactText(rawText)),
-    )
+    isLabelTitle(text) ||
+    hasGradeWord(text) ||
+    patterns.some(pattern => pattern.test(text))
+  );
+}
+
+/** A raw card can show one or two of these fields by chance, such as a Pokédex number. */
+function hasPsaFields(texts: string[]): boolean {
+  const hasCardNumber = texts.some(text => PSA_CARD_NUMBER.test(text));
+  const fieldCount = [
+    hasCardNumber,
+    texts.some(isLabelTitle),
+    texts.some(hasGradeWord),
+    texts.some(text => PSA_CERTIFICATE.test(text)),
+  ].filter(Boolean).length;
+  // PSA's logo can read as PCA, another grader. PSA's form of card number then decides.
+  return (
+    fieldCount >= MIN_PSA_FIELD_COUNT &&
+    (hasCardNumber || !texts.includes('PCA'))
   );
 }
 
@@ -73,14 +93,10 @@ function identifyGrader(texts: string[], hasPsaDesign: boolean): Grader | null {
   if (hasText(BGS_MARKS) || hasText(BGS_CERTIFICATE)) {
     return 'BGS';
   }
-  // PSA's older labels have no logo on the front, and its logo can read as PCA, another grader.
-  const traitCount = [
-    PSA_CERTIFICATE,
-    PSA_CARD_NUMBER,
-    PSA_ABBREVIATIONS,
-  ].filter(hasText).length;
-  const hasPsaText = traitCount >= (texts.includes('PCA') ? 2 : 1);
-  return hasText(PSA_MARKS) || (hasPsaDesign && hasPsaText) ? 'PSA' : null;
+  // PSA's older labels have no logo on the front.
+  return hasText(PSA_MARKS) || (hasPsaDesign && hasPsaFields(texts))
+    ? 'PSA'
+    : null;
 }
 
 function findWordGrade(texts: string[], grader: Grader): number | undefined {

@@ -70,3 +70,11 @@ test("a label with no grader's mark gives no slab", () => {
     parseLabel(createLines(['#4', 'GEM MINT', '12345678'], '10'), false),
   ).toBeNull();
 });
+
+test('a red raw card with a Pokédex number and 10 damage gives no slab', () => {
+  const lines = ['Emberfox', 'Scratch', '10', 'LV. 12 #4'].map(rawText => ({
+    rawText,
+    height: 1,
+  }));
+  expect(parseLabel(lines, true)).toBeNull();
+});
