@@ -26,6 +26,18 @@ import { JobHandlerRegistry } from './job-handler-registry';
 
 const RESTART_DELAY_MS = 1_000;
 
+/** Resolves when the worker pool that emits `events` has finished its last job. */
+function waitForPoolExit(events: WorkerEvents): Promise<unknown> {
+  return Promise.race([
+    once(events, 'pool:release'),
+    // After failing to write a result, graphile-worker 0.17 may never release the pool.
+    Promise.all([
+      once(events, 'pool:fatalError'),
+      once(events, 'pool:gracefulShutdown:complete'),
+    ]),
+  ]);
+}
+
 @Injectable()
 export class JobRunner implements OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
@@ -57,7 +69,11 @@ export class JobRunner implements OnModuleDestroy {
 
   /** Runs every due job that this process has a handler for, then returns. */
   async runDueJobs(): Promise<void> {
-    await runOnce(this.createOptions());
+    const options = this.createOptions();
+    const failure = once(options.events, 'pool:fatalError').then(
+      ([{ error }]) => Promise.reject(error),
+    );
+    await Promise.race([runOnce(options), failure]);
   }
 
   async onModuleDestroy(): Promise<void> {
@@ -74,13 +90,12 @@ export class JobRunner implements OnModuleDestroy {
     const shutdown = once(this.shutdownController.signal, 'abort');
     let runner: Runner | null = firstRunner;
     while (runner) {
-      await Promise.race([
-        shutdown,
-        runner.promise,
-        once(runner.events, 'worker:getJob:error'),
-      ]);
+      const poolExit = waitForPoolExit(runner.events);
+      const fetchFailure = once(runner.events, 'worker:getJob:error');
+      await Promise.race([shutdown, poolExit, fetchFailure]);
       // `stop` rejects if the runner has already stopped itself.
-      await Promise.allSettled([runner.stop(), runner.promise]);
+      runner.stop().catch(() => undefined);
+      await poolExit;
       runner = await this.restartRunner();
     }
   }
@@ -112,14 +127,13 @@ export class JobRunner implements OnModuleDestroy {
     });
   }
 
-  private createOptions(): RunnerOptions {
+  private createOptions(): RunnerOptions & { events: WorkerEvents } {
     const events = new EventEmitter() as WorkerEvents;
-    events.on('pool:create', ({ workerPool }) =>
-      this.heartbeats.startHeartbeat(workerPool.id),
-    );
-    events.on('pool:release', ({ workerPool }) =>
-      this.heartbeats.stopHeartbeat(workerPool.id),
-    );
+    events.on('pool:create', async ({ workerPool }) => {
+      this.heartbeats.startHeartbeat(workerPool.id);
+      await waitForPoolExit(events);
+      this.heartbeats.stopHeartbeat(workerPool.id);
+    });
     return {
       pgPool: this.connectionPool,
       concurrency: this.settings.JOB_CONCURRENCY,
