@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { JOB_PRIORITY } from '../jobs/job-queue';
+import { JOB_PRIORITY, JobQueue } from '../jobs/job-queue';
 import type { Profile } from '../profiles/profile.entity';
 import { isQuietTime, type QuietHours } from './quiet-hours';
 
@@ -24,6 +24,7 @@ export class AlertDeliveryService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly queue: JobQueue,
   ) {}
 
   /** Lists the users who have held alerts and whose quiet hours have ended. */
@@ -47,27 +48,15 @@ export class AlertDeliveryService {
     const ownerIds = owners
       .filter(owner => !isQuietTime(owner, now))
       .map(owner => owner.id);
-    // One statement queues every MailJob: a JobQueue call per user would dominate a large check.
-    // As in JobQueue, the job's flag is the profile id, by which account deletion finds it.
-    await this.database.query(
+    const mailJobs = await this.database.query<MailJob>(
       `WITH delivered AS (
          UPDATE alerts SET delivered_at = $2, is_push_pending = push_alerts_enabled
          FROM profiles WHERE profiles.id = owner_id AND owner_id = ANY($1) AND delivered_at IS NULL
          RETURNING alerts.id, owner_id, email_alerts_enabled)
-       SELECT 1 FROM graphile_worker.add_jobs(ARRAY(
-         SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
-           'identifier', $3::text, 'priority', $4::integer, 'max_attempts', $5::integer,
-           'flags', ARRAY[owner_id],
-           'payload', json_build_object(
-             'profileId', owner_id, 'firstAlertId', min(id), 'lastAlertId', max(id))))
-         FROM delivered WHERE email_alerts_enabled GROUP BY owner_id))`,
-      [
-        ownerIds,
-        now,
-        MAIL_JOB_NAME,
-        MAIL_JOB_OPTIONS.priority,
-        MAIL_JOB_OPTIONS.maxAttempts,
-      ],
+       SELECT owner_id AS "profileId", min(id) AS "firstAlertId", max(id) AS "lastAlertId"
+       FROM delivered WHERE email_alerts_enabled GROUP BY owner_id`,
+      [ownerIds, now],
     );
+    await this.queue.enqueueAll(MAIL_JOB_NAME, mailJobs, MAIL_JOB_OPTIONS);
   }
 }

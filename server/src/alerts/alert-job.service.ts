@@ -5,7 +5,13 @@ import { Database } from '../database/database';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { JOB_PRIORITY, JobQueue } from '../jobs/job-queue';
 import { PlanService } from '../plans/plan.service';
-import { Profile } from '../profiles/profile.entity';
+import {
+  type BatchSize,
+  listOwnerRanges,
+  type OwnerRange,
+} from '../profiles/owner-ranges';
+import type { Profile } from '../profiles/profile.entity';
+import { ProfileService } from '../profiles/profile.service';
 import { AlertDeliveryService } from './alert-delivery.service';
 import { RuleChecker } from './rule-checker';
 import { RuleStore } from './rule-store';
@@ -13,15 +19,7 @@ import { RuleStore } from './rule-store';
 export const CHECK_JOB_NAME = 'check_alert_rules';
 export const RELEASE_JOB_NAME = 'release_held_alerts';
 
-// A batch holds its owners' profile locks, so its size bounds how long a user's write can wait.
-const RULES_PER_BATCH = 10_000;
-const OWNERS_PER_BATCH = 1000;
-
-/** Both ends are included. */
-interface OwnerRange {
-  firstOwnerId: string;
-  lastOwnerId: string;
-}
+const BATCH_SIZE: BatchSize = { rowCount: 10_000, ownerCount: 1000 };
 
 /** Decides when rules are checked: after a load, at the end of a cooldown, and on renewal. */
 @Injectable()
@@ -30,6 +28,7 @@ export class AlertJobService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly queue: JobQueue,
+    private readonly profiles: ProfileService,
     private readonly plans: PlanService,
     private readonly rules: RuleStore,
     private readonly checker: RuleChecker,
@@ -44,22 +43,13 @@ export class AlertJobService implements OnModuleInit {
 
   /** Queues a check of every rule, in batches that any worker process can take. */
   async enqueueCheckJobs(): Promise<void> {
-    const ranges = await this.database.query<OwnerRange>(
-      `SELECT min(owner_id) AS "firstOwnerId", max(owner_id) AS "lastOwnerId"
-       FROM (
-         SELECT owner_id::text COLLATE "C",
-           div(sum(greatest(count(*), $1)) OVER (ORDER BY owner_id), $2) AS batch_index
-         FROM alert_rules GROUP BY alert_rules.owner_id
-       ) AS owners
-       GROUP BY batch_index`,
-      [RULES_PER_BATCH / OWNERS_PER_BATCH, RULES_PER_BATCH],
+    const ranges = await listOwnerRanges(
+      this.database,
+      'alert_rules',
+      BATCH_SIZE,
     );
-    await this.database.runInTransaction(async () => {
-      for (const range of ranges) {
-        await this.queue.enqueue(CHECK_JOB_NAME, range, {
-          priority: JOB_PRIORITY.batch,
-        });
-      }
+    await this.queue.enqueueAll(CHECK_JOB_NAME, ranges, {
+      priority: JOB_PRIORITY.batch,
     });
   }
 
@@ -70,7 +60,7 @@ export class AlertJobService implements OnModuleInit {
         'SELECT DISTINCT owner_id AS id FROM alert_rules WHERE owner_id BETWEEN $1 AND $2',
         [firstOwnerId, lastOwnerId],
       );
-      const owners = await this.lockOwners(rows.map(row => row.id));
+      const owners = await this.profiles.lockProfiles(rows.map(row => row.id));
       await this.checker.checkRules(
         await this.rules.listEnabledRules(this.getProOwnerIds(owners)),
       );
@@ -90,10 +80,10 @@ export class AlertJobService implements OnModuleInit {
     ]);
     for (const ownerIds of splitIntoBatches(
       [...dueOwnerIds],
-      OWNERS_PER_BATCH,
+      BATCH_SIZE.ownerCount,
     )) {
       await this.database.runInTransaction(async () => {
-        const owners = await this.lockOwners(ownerIds);
+        const owners = await this.profiles.lockProfiles(ownerIds);
         const proOwnerIds = this.getProOwnerIds(owners);
         await this.rules.clearCooldownHolds(
           ownerIds.filter(id => !proOwnerIds.includes(id)),
@@ -110,14 +100,5 @@ export class AlertJobService implements OnModuleInit {
     return owners
       .filter(owner => this.plans.hasFeature(owner, 'alerts'))
       .map(owner => owner.id);
-  }
-
-  /** Takes the locks of `ProfileService.lockProfile` in id order. Deleted accounts are absent. */
-  private lockOwners(ids: string[]): Promise<Profile[]> {
-    return this.database.query(
-      `SELECT ${this.database.getSelectList(Profile)} FROM profiles
-       WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
-      [ids],
-    );
   }
 }

@@ -17,25 +17,35 @@ export class JobQueue {
   constructor(private readonly database: Database) {}
 
   /** Queues a job in the caller's transaction, so it exists only if that transaction commits. */
-  async enqueue(
+  enqueue(
     name: string,
     payload: object,
+    options?: EnqueueOptions,
+  ): Promise<void> {
+    return this.enqueueAll(name, [payload], options);
+  }
+
+  /** Queues a job for each of `payloads` in one statement. */
+  async enqueueAll(
+    name: string,
+    payloads: readonly object[],
     options: EnqueueOptions = {},
   ): Promise<void> {
+    const specs = payloads.map(payload => ({
+      identifier: name,
+      payload,
+      job_key: options.jobKey,
+      max_attempts: options.maxAttempts,
+      priority: options.priority ?? JOB_PRIORITY.normal,
+      // The queue's public view has each job's flags but not its payload.
+      flags: 'profileId' in payload ? [payload.profileId] : null,
+    }));
     await this.database.query(
-      `SELECT 1 FROM graphile_worker.add_job(
-         $1, $2::json, job_key => $3, max_attempts => $4, priority => $5,
-         run_at => now() + make_interval(secs => $6), flags => $7)`,
-      [
-        name,
-        JSON.stringify(payload),
-        options.jobKey,
-        options.maxAttempts,
-        options.priority ?? JOB_PRIORITY.normal,
-        options.delaySeconds ?? 0,
-        // The queue's public view has each job's flags but not its payload.
-        'profileId' in payload ? [payload.profileId] : null,
-      ],
+      `SELECT 1 FROM graphile_worker.add_jobs(ARRAY(
+         SELECT jsonb_populate_record(NULL::graphile_worker.job_spec,
+           spec || jsonb_build_object('run_at', now() + make_interval(secs => $2)))
+         FROM jsonb_array_elements($1) AS spec))`,
+      [JSON.stringify(specs), options.delaySeconds ?? 0],
     );
   }
 

@@ -53,12 +53,19 @@ export class ProfileService {
    * Serialises all writes of one user until the current transaction ends.
    * Returns null if the account was deleted.
    */
-  lockProfile(profileId: string): Promise<Profile | null> {
-    return this.database.manager.findOne(Profile, {
-      where: { id: profileId },
-      // Unlike FOR UPDATE, this does not block foreign key checks of other users' writes.
-      lock: { mode: 'for_no_key_update' },
-    });
+  async lockProfile(profileId: string): Promise<Profile | null> {
+    const [profile] = await this.lockProfiles([profileId]);
+    return profile ?? null;
+  }
+
+  /** Locks in id order, so that two batches cannot deadlock. Deleted accounts are absent. */
+  lockProfiles(profileIds: readonly string[]): Promise<Profile[]> {
+    // Unlike FOR UPDATE, this does not block foreign key checks of other users' writes.
+    return this.database.query(
+      `SELECT ${this.database.getSelectList(Profile)} FROM profiles
+       WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
+      [profileIds],
+    );
   }
 
   getToday(profile: Pick<Profile, 'timezone'>): CalendarDate {

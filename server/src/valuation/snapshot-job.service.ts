@@ -3,36 +3,31 @@ import { Database } from '../database/database';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { JOB_PRIORITY, JobQueue } from '../jobs/job-queue';
 import { PriceService } from '../prices/price.service';
+import {
+  type BatchSize,
+  listOwnerRanges,
+  type OwnerRange,
+} from '../profiles/owner-ranges';
+import { ProfileService } from '../profiles/profile.service';
 import { ItemStore } from './item-store';
 import { SeriesCache } from './series-cache';
 import { SnapshotUpdater } from './snapshot-updater';
-import {
-  hasCurrentSnapshots,
-  VaultCacheService,
-  type VaultOwner,
-} from './vault-cache.service';
+import { hasCurrentSnapshots, VaultCacheService } from './vault-cache.service';
 
 const JOB_NAME = 'update_snapshots';
 
-// A batch holds its owners' profile locks, so its size bounds how long a user's write can wait.
-const ITEMS_PER_BATCH = 10_000;
-const MIN_VAULT_WEIGHT = 100;
+const BATCH_SIZE: BatchSize = { rowCount: 10_000, ownerCount: 100 };
 
 // A smaller vault's item figures are recomputed by its next read, which stays fast. That spares
 // the daily rewrite of every item of every user who does not open the app.
 const LARGE_VAULT_ITEM_COUNT = 500;
-
-/** Both ends are included. */
-interface OwnerRange {
-  firstOwnerId: string;
-  lastOwnerId: string;
-}
 
 @Injectable()
 export class SnapshotJobService {
   constructor(
     private readonly database: Database,
     private readonly queue: JobQueue,
+    private readonly profiles: ProfileService,
     private readonly prices: PriceService,
     private readonly seriesCache: SeriesCache,
     private readonly items: ItemStore,
@@ -42,22 +37,13 @@ export class SnapshotJobService {
 
   /** Queues an update of every vault, in batches that any worker process can take. */
   async enqueueSnapshotJobs(): Promise<void> {
-    const ranges = await this.database.query<OwnerRange>(
-      `SELECT min(owner_id) AS "firstOwnerId", max(owner_id) AS "lastOwnerId"
-       FROM (
-         SELECT owner_id::text COLLATE "C",
-           div(sum(greatest(count(*), $1)) OVER (ORDER BY owner_id), $2) AS batch_index
-         FROM vault_items GROUP BY vault_items.owner_id
-       ) AS vaults
-       GROUP BY batch_index`,
-      [MIN_VAULT_WEIGHT, ITEMS_PER_BATCH],
+    const ranges = await listOwnerRanges(
+      this.database,
+      'vault_items',
+      BATCH_SIZE,
     );
-    await this.database.runInTransaction(async () => {
-      for (const range of ranges) {
-        await this.queue.enqueue(JOB_NAME, range, {
-          priority: JOB_PRIORITY.batch,
-        });
-      }
+    await this.queue.enqueueAll(JOB_NAME, ranges, {
+      priority: JOB_PRIORITY.batch,
     });
   }
 
@@ -74,7 +60,7 @@ export class SnapshotJobService {
     );
     for (const { id } of vaults.filter(vault => vault.isLarge)) {
       await this.database.runInTransaction(async () => {
-        for (const owner of await this.lockOwners([id])) {
+        for (const owner of await this.profiles.lockProfiles([id])) {
           await this.caches.refreshVault(owner);
         }
       });
@@ -82,7 +68,7 @@ export class SnapshotJobService {
   }
 
   private async updateSnapshots(ownerIds: string[]): Promise<void> {
-    const owners = await this.lockOwners(ownerIds);
+    const owners = await this.profiles.lockProfiles(ownerIds);
     const market = await this.prices.getState();
     const vaults = (await this.caches.loadVaultStates(owners)).filter(
       vault => !hasCurrentSnapshots(vault, market),
@@ -109,13 +95,5 @@ export class SnapshotJobService {
       history.addItem(item, seriesList[index]),
     );
     await this.snapshotUpdater.saveUpdates(updates);
-  }
-
-  /** Takes the locks of `ProfileService.lockProfile` in id order. Deleted accounts are absent. */
-  private lockOwners(ids: string[]): Promise<VaultOwner[]> {
-    return this.database.query(
-      'SELECT id, timezone FROM profiles WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
-      [ids],
-    );
   }
 }
