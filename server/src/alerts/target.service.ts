@@ -5,9 +5,9 @@ import type { EpochDay } from '../common/calendar';
 import { getCurrentQuote, toPriceQuoteDto } from '../prices/price-quote';
 import type { PriceSeries } from '../prices/price-series';
 import { PriceService } from '../prices/price.service';
-import { getFallbackTiers } from '../prices/tier';
 import { InvalidFieldError } from '../valuation/invalid-field-error';
 import { resolveIdentity } from '../valuation/item-identity';
+import { toPriceTarget } from '../valuation/item-valuer';
 import type { PricedTargetDto, TargetInputDto } from './watch.dto';
 import type { AlertTarget } from './watch.entity';
 
@@ -48,20 +48,8 @@ export class TargetService {
     return { refId, finish, tier };
   }
 
-  /** Returns series of one price revision, also if a load commits during the caller's transaction. */
-  async loadSeries(
-    targets: readonly AlertTarget[],
-  ): Promise<(PriceSeries | null)[]> {
-    const { revision } = await this.prices.getState();
-    const seriesList = await this.prices.loadSeries(
-      targets.map(({ refId, finish, tier }) => ({
-        refId,
-        finish,
-        tiers: getFallbackTiers(tier),
-      })),
-    );
-    const isConsistent = revision === (await this.prices.getState()).revision;
-    return isConsistent ? seriesList : this.loadSeries(targets);
+  loadSeries(targets: readonly AlertTarget[]): Promise<(PriceSeries | null)[]> {
+    return this.prices.loadSeries(targets.map(toPriceTarget));
   }
 
   async attachEntries<Target extends AlertTarget>(

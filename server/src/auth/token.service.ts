@@ -1,17 +1,29 @@
 import { createHmac, timingSafeEqual, webcrypto } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { Clock } from '../common/clock';
 import { SETTINGS, type Settings } from '../config/settings';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const JWT_ALGORITHM = 'HS256';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
-/** Signs and verifies with JWT_SECRET. It has no state. */
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** Signs and verifies with JWT_SECRET. */
 @Injectable()
 export class TokenService {
   private readonly jwtKey: Promise<webcrypto.CryptoKey>;
+  /** Spares the signature check only. Every request still looks up its session. */
+  private readonly claimsByToken = new LRUCache<string, Claims>({
+    max: MAX_CACHED_TOKEN_COUNT,
+  });
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -49,15 +61,18 @@ export class TokenService {
 
   /** Returns the session id of a valid, unexpired `accessToken`. */
   async verifyAccessToken(accessToken: string): Promise<string | null> {
+    const currentDate = this.clock.now();
+    const cachedClaims = this.claimsByToken.get(accessToken);
+    if (cachedClaims && fromUnixTime(cachedClaims.exp) > currentDate) {
+      return cachedClaims.sid;
+    }
     try {
-      const { payload } = await jwtVerify<{ sid: string }>(
+      const { payload } = await jwtVerify<Claims>(
         accessToken,
         await this.jwtKey,
-        {
-          algorithms: [JWT_ALGORITHM],
-          currentDate: this.clock.now(),
-        },
+        { algorithms: [JWT_ALGORITHM], currentDate },
       );
+      this.claimsByToken.set(accessToken, payload);
       return payload.sid;
     } catch (error) {
       if (error instanceof errors.JOSEError) {

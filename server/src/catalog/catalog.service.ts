@@ -2,6 +2,7 @@ import path from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import { SETTINGS, type Settings } from '../config/settings';
 import { Database } from '../database/database';
+import { formatKeyArray } from '../database/prepared-statements';
 import { CardSet } from './card-set.entity';
 import type { Card } from './card.entity';
 import { type CatalogEntryRow, toCatalogEntry } from './catalog-entry';
@@ -41,7 +42,7 @@ const ENTRIES_QUERY = `
       SELECT finish FROM markets
       WHERE market_key = requested.market_key AND finish <> '' ORDER BY finish_index
     )) AS finishes
-  FROM unnest($1::text[], $2::text[]) AS requested (ref_id, market_key)
+  FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) AS requested (ref_id, market_key)
   CROSS JOIN LATERAL (
     (SELECT 'card' AS "refType", name, set_id AS "setId", set_name, language AS set_language,
        set_official_count AS "setOfficialCount", number, rarity,

@@ -12,5 +12,6 @@ export function toCents(amount: Big.BigSource): Cents {
 export function formatEuros(cents: Cents): string;
 export function formatEuros(cents: Cents | null): string | null;
 export function formatEuros(cents: Cents | null): string | null {
-  return cents === null ? null : new Big(cents).times('0.01').toFixed(2);
+  // Exact below 2^53 / 100 cents, where the nearest double is much closer than half a cent.
+  return cents === null ? null : (cents / 100).toFixed(2);
 }

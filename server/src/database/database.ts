@@ -1,12 +1,15 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import type { PoolClient } from 'pg';
 import {
   DataSource,
   type EntityManager,
   type EntityTarget,
   type ObjectLiteral,
   type QueryRunner,
+  QueryRunnerAlreadyReleasedError,
 } from 'typeorm';
+import { getStatementName } from './prepared-statements';
 
 type IsolationLevel = 'READ COMMITTED' | 'REPEATABLE READ';
 
@@ -28,8 +31,12 @@ export class Database implements OnApplicationShutdown {
     const transactionRunner = this.transactionRunner;
     const runner = transactionRunner ?? this.dataSource.createQueryRunner();
     try {
-      const result = await runner.query(sql, parameters, true);
-      return result.records;
+      if (runner.isReleased) {
+        throw new QueryRunnerAlreadyReleasedError();
+      }
+      const client: PoolClient = await runner.connect();
+      const name = getStatementName(sql, parameters);
+      return (await client.query({ name, text: sql, values: parameters })).rows;
     } finally {
       if (!transactionRunner) {
         await runner.release();

@@ -1,10 +1,6 @@
-import { QueryFailedError } from 'typeorm';
-
 const UNIQUE_VIOLATION = '23505';
 
+/** Both the driver's errors and TypeORM's carry PostgreSQL's error code. */
 export function isUniqueViolation(error: unknown): boolean {
-  return (
-    error instanceof QueryFailedError &&
-    error.driverError.code === UNIQUE_VIOLATION
-  );
+  return Object(error).code === UNIQUE_VIOLATION;
 }

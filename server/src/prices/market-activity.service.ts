@@ -8,6 +8,7 @@ import { getMarketKey } from '../catalog/ref-id';
 import { type EpochDay, toCalendarDate } from '../common/calendar';
 import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
+import { formatKeyArray } from '../database/prepared-statements';
 import {
   findTierActivity,
   type MarketRecords,
@@ -101,10 +102,11 @@ export class MarketActivityService {
     finish: string | null,
   ): Promise<MarketRecords | null> {
     const { newestMarketDay } = await this.prices.getState();
-    const market = await this.database.manager.findOneBy(Market, {
-      marketKey: getMarketKey(refId),
-      ...(finish ? { finish } : { finishIndex: 0 }),
-    });
+    const [market] = await this.database.query<Market>(
+      `SELECT ${this.database.getSelectList(Market)} FROM markets
+       WHERE market_key = $1 AND coalesce(finish = $2, finish_index = 0)`,
+      [getMarketKey(refId), finish || null],
+    );
     if (!market || newestMarketDay === null) {
       return null;
     }
@@ -145,7 +147,7 @@ export class MarketActivityService {
   ): Promise<Map<string, PointLayer[]>> {
     const rows = await this.database.query<PointLayer & MarketIdentity>(
       `SELECT markets.market_key AS "marketKey", markets.finish, point.*
-       FROM unnest($1::text[], $2::text[]) AS requested (market_key, finish)
+       FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) AS requested (market_key, finish)
        JOIN markets USING (market_key, finish), LATERAL (
          SELECT DISTINCT ON (market_key, language, tier, source) language, tier, source,
            CASE WHEN market_key = markets.market_key THEN 'csv_trend' ELSE 'pricecharting' END AS kind,

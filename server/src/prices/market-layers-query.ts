@@ -2,6 +2,7 @@ import { Market, NO_FINISH } from '../catalog/market.entity';
 import { getMarketKey } from '../catalog/ref-id';
 import { groupBy } from '../common/collections';
 import type { Database } from '../database/database';
+import { formatKeyArray } from '../database/prepared-statements';
 import { GUIDE_FIELDS } from './guide-series.entity';
 import {
   createCardmarketLayer,
@@ -42,7 +43,7 @@ function queryMarkets(
        (SELECT string_agg(steps, '' ORDER BY segment) FROM guide_series
         WHERE product_id = cardmarket_id AND field = CASE WHEN uses_holo_fields
           THEN ${GUIDE_FIELDS.holoTrend} ELSE ${GUIDE_FIELDS.trend} END) AS "guideSteps"
-     FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS requested (market_key, finish, ordinal)
+     FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) WITH ORDINALITY AS requested (market_key, finish, ordinal)
      CROSS JOIN LATERAL (
        SELECT * FROM markets WHERE market_key = requested.market_key
          AND (finish = requested.finish OR (finish_index = 0 AND requested.finish IN ('', 'normal')))
@@ -69,7 +70,7 @@ function queryCsvSeries(
   const tiers = new Set(targets.flatMap(target => target.tiers));
   return database.query(
     `SELECT requested.market_key AS "marketKey", series.*
-     FROM unnest($1::text[]) AS requested (market_key), LATERAL (
+     FROM unnest(${formatKeyArray(1)}) AS requested (market_key), LATERAL (
        SELECT finish, language, tier, kind, source,
          string_agg(runs, '' ORDER BY segment) AS "encodedRuns"
        FROM csv_series WHERE market_key = requested.market_key AND tier = ANY($2)

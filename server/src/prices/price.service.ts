@@ -18,6 +18,11 @@ export interface PriceState {
   newestMarketDay: EpochDay | null;
 }
 
+type SeriesConverter<Result> = (
+  series: PriceSeries,
+  newestMarketDay: EpochDay,
+) => Result;
+
 @Injectable()
 export class PriceService {
   constructor(private readonly database: Database) {}
@@ -65,55 +70,68 @@ export class PriceService {
     );
   }
 
+  /** Reads again if a load commits meanwhile, so all results are of one revision in any transaction. */
   private async mapSeries<Result>(
     targets: readonly PriceTarget[],
-    convertSeries: (series: PriceSeries, newestMarketDay: EpochDay) => Result,
+    convertSeries: SeriesConverter<Result>,
   ): Promise<(Result | null)[]> {
     if (targets.length === 0) {
       return [];
     }
+    const { revision, newestMarketDay } = await this.getState();
+    if (newestMarketDay === null) {
+      return targets.map(() => null);
+    }
+    const results = await this.readSeries(
+      targets,
+      newestMarketDay,
+      convertSeries,
+    );
+    const isConsistent = revision === (await this.getState()).revision;
+    return isConsistent ? results : this.mapSeries(targets, convertSeries);
+  }
+
+  private async readSeries<Result>(
+    targets: readonly PriceTarget[],
+    newestMarketDay: EpochDay,
+    convertSeries: SeriesConverter<Result>,
+  ): Promise<(Result | null)[]> {
     const results = new Map<PriceTarget, Result | null>();
     const groups = groupBy(
       targets,
       ({ refId, finish }) => `${refId}|${finish ?? ''}`,
     );
-    await this.database.runInTransaction(async () => {
-      const { newestMarketDay } = await this.getState();
-      if (newestMarketDay === null) {
-        return;
-      }
-      const guideRanges = await queryGuideRanges(this.database);
-      for (const batch of splitIntoBatches(
-        [...groups.values()],
-        MARKET_BATCH_SIZE,
-      )) {
-        const marketTargets = batch.map(group => ({
-          refId: group[0].refId,
-          finish: group[0].finish,
-          tiers: group.flatMap(target => target.tiers),
-        }));
-        const markets = await queryMarketLayers(
-          this.database,
-          marketTargets,
-          guideRanges,
+    const guideRanges = await queryGuideRanges(this.database);
+    for (const batch of splitIntoBatches(
+      [...groups.values()],
+      MARKET_BATCH_SIZE,
+    )) {
+      const marketTargets = batch.map(group => ({
+        refId: group[0].refId,
+        finish: group[0].finish,
+        tiers: group.flatMap(target => target.tiers),
+      }));
+      const markets = await queryMarketLayers(
+        this.database,
+        marketTargets,
+        guideRanges,
+      );
+      for (const { targetIndex, market, layers } of markets) {
+        const targetsByTiers = groupBy(batch[targetIndex], target =>
+          target.tiers.join(),
         );
-        for (const { targetIndex, market, layers } of markets) {
-          const targetsByTiers = groupBy(batch[targetIndex], ({ tiers }) =>
-            tiers.join(),
+        for (const equalTargets of targetsByTiers.values()) {
+          const series = resolveSeries(
+            equalTargets[0],
+            market,
+            layers,
+            newestMarketDay,
           );
-          for (const equalTargets of targetsByTiers.values()) {
-            const series = resolveSeries(
-              equalTargets[0],
-              market,
-              layers,
-              newestMarketDay,
-            );
-            const result = series && convertSeries(series, newestMarketDay);
-            equalTargets.forEach(target => results.set(target, result));
-          }
+          const result = series && convertSeries(series, newestMarketDay);
+          equalTargets.forEach(target => results.set(target, result));
         }
       }
-    }, 'REPEATABLE READ');
+    }
     return targets.map(target => results.get(target) ?? null);
   }
 }

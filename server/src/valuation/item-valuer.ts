@@ -48,7 +48,11 @@ function getQuoteOnDay(
 
 export type SeriesTarget = Pick<ItemFields, 'refId' | 'finish' | 'tier'>;
 
-function toPriceTarget({ refId, finish, tier }: SeriesTarget): PriceTarget {
+export function toPriceTarget({
+  refId,
+  finish,
+  tier,
+}: SeriesTarget): PriceTarget {
   return { refId, finish, tiers: getFallbackTiers(tier) };
 }
 

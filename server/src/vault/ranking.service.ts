@@ -4,10 +4,7 @@ import { toPercent } from '../common/percent';
 import { Database } from '../database/database';
 import { ItemStore } from '../valuation/item-store';
 import { getPeriodMove } from '../valuation/item-value';
-import {
-  ItemValuer,
-  type ValuedItemWithSeries,
-} from '../valuation/item-valuer';
+import { ItemValuer } from '../valuation/item-valuer';
 import {
   PERIOD_DAY_COUNTS,
   type ValuationContext,
@@ -19,7 +16,7 @@ import type { AllPsa10Dto, MoversDto, MoversQueryDto } from './report.dto';
 const MOVE_COLUMNS = { '7d': 'week_move_cents', '30d': 'month_move_cents' };
 const PSA_10_GAIN_COUNT = 10;
 
-interface RankedItem extends ValuedItemWithSeries {
+interface RankedRow extends ItemFields {
   amountCents: Cents;
 }
 
@@ -37,66 +34,75 @@ export class RankingService {
     context: ValuationContext,
     { period, limit }: MoversQueryDto,
   ): Promise<MoversDto> {
-    const listMovers = async (sign: 1 | -1): Promise<MoversDto['up']> => {
-      const amountSql = `${sign} * ${MOVE_COLUMNS[period]}`;
-      const movers = await this.rankItems(ownerId, context, amountSql, limit);
-      return movers.map(mover => {
-        const move = getPeriodMove(
-          mover.item,
-          mover.series,
-          context.periodEndDay,
-          PERIOD_DAY_COUNTS[period],
-        );
-        return {
-          item: toItemDto(mover),
-          changeEur: formatEuros(sign * mover.amountCents),
-          changePercent: toPercent(move && move.ratio),
-        };
-      });
+    const risingRows = await this.rankRows(
+      ownerId,
+      MOVE_COLUMNS[period],
+      1,
+      limit,
+    );
+    const fallingRows = await this.rankRows(
+      ownerId,
+      MOVE_COLUMNS[period],
+      -1,
+      limit,
+    );
+    const rows = [...risingRows, ...fallingRows];
+    const valuedItems = await this.valuer.valueItems(rows, context);
+    const movers = valuedItems.map((mover, index) => {
+      const move = getPeriodMove(
+        mover.item,
+        mover.series,
+        context.periodEndDay,
+        PERIOD_DAY_COUNTS[period],
+      );
+      return {
+        item: toItemDto(mover),
+        changeEur: formatEuros(rows[index].amountCents),
+        changePercent: toPercent(move && move.ratio),
+      };
+    });
+    return {
+      up: movers.slice(0, risingRows.length),
+      down: movers.slice(risingRows.length),
     };
-    return { up: await listMovers(1), down: await listMovers(-1) };
   }
 
   async listPsa10Gains(
     ownerId: string,
     context: ValuationContext,
   ): Promise<AllPsa10Dto['topGains']> {
-    const rankedItems = await this.rankItems(
+    const rows = await this.rankRows(
       ownerId,
-      context,
       'psa10_value_cents - value_cents',
+      1,
       PSA_10_GAIN_COUNT,
-    );
-    return rankedItems.map(rankedItem => ({
-      item: toItemDto(rankedItem),
-      psa10ValueEur: formatEuros(
-        (rankedItem.value.valueCents ?? 0) + rankedItem.amountCents,
-      ),
-      gainEur: formatEuros(rankedItem.amountCents),
-    }));
-  }
-
-  /** Returns the items for which the SQL expression `amountSql` is positive, highest first. */
-  private async rankItems(
-    ownerId: string,
-    context: ValuationContext,
-    amountSql: string,
-    limit: number,
-  ): Promise<RankedItem[]> {
-    const rows = await this.database.query<ItemFields & { amount: Cents }>(
-      `SELECT ${this.items.getSelectList()}, amount
-       FROM (
-         SELECT id, ${amountSql} AS amount FROM vault_items
-         WHERE owner_id = $1 AND ${amountSql} > 0 AND state <> 'deleted'
-         ORDER BY amount DESC, sequence LIMIT $2
-       ) AS ranking
-       JOIN vault_items USING (id) ORDER BY amount DESC, sequence`,
-      [ownerId, limit],
     );
     const valuedItems = await this.valuer.valueItems(rows, context);
     return valuedItems.map((valuedItem, index) => ({
-      ...valuedItem,
-      amountCents: rows[index].amount,
+      item: toItemDto(valuedItem),
+      psa10ValueEur: formatEuros(
+        (valuedItem.value.valueCents ?? 0) + rows[index].amountCents,
+      ),
+      gainEur: formatEuros(rows[index].amountCents),
     }));
+  }
+
+  /** Returns the items for which the SQL expression `amountSql` has `sign`, the largest first. */
+  private rankRows(
+    ownerId: string,
+    amountSql: string,
+    sign: 1 | -1,
+    limit: number,
+  ): Promise<RankedRow[]> {
+    return this.database.query(
+      `SELECT ${this.items.getSelectList()}, ${sign} * magnitude AS "amountCents"
+       FROM (
+         SELECT id, ${sign} * (${amountSql}) AS magnitude FROM vault_items
+         WHERE owner_id = $1 AND ${sign} * (${amountSql}) > 0 AND state <> 'deleted'
+         ORDER BY magnitude DESC, sequence LIMIT ${limit}
+       ) AS ranking
+       JOIN vault_items USING (id) ORDER BY magnitude DESC, sequence`,
+      [ownerId],
+    );
   }
 }

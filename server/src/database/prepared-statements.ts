@@ -1,0 +1,35 @@
+const MAX_STATEMENT_COUNT = 300;
+const MAX_ARRAY_LENGTH = 200;
+
+const namesBySql = new Map<string, string>();
+
+function isSmallRead(sql: string, parameters: readonly unknown[]): boolean {
+  return (
+    /^\s*SELECT\b/.test(sql) &&
+    parameters.every(
+      value => !Array.isArray(value) || value.length <= MAX_ARRAY_LENGTH,
+    )
+  );
+}
+
+/**
+ * Returns the name under which `sql` is prepared on each connection. Planning a small read costs
+ * more than running it. A write or bulk read gets no name, so it is planned for its actual size.
+ */
+export function getStatementName(
+  sql: string,
+  parameters: readonly unknown[],
+): string | undefined {
+  if (!isSmallRead(sql, parameters)) {
+    return undefined;
+  }
+  if (!namesBySql.has(sql) && namesBySql.size < MAX_STATEMENT_COUNT) {
+    namesBySql.set(sql, `statement_${namesBySql.size}`);
+  }
+  return namesBySql.get(sql);
+}
+
+/** A text array parameter whose length the planner cannot see, so that it reuses one plan. */
+export function formatKeyArray(parameterNumber: number): string {
+  return `(SELECT $${parameterNumber}::text[])`;
+}
