@@ -1,5 +1,6 @@
 module.exports = api => {
-  const apiUrl = api.cache.using(() => process.env.FOILWORTH_API_URL ?? '');
+  const apiUrl = process.env.FOILWORTH_API_URL ?? '';
+  api.cache.using(() => process.env.FOILWORTH_API_URL);
   if (api.env('production') && !apiUrl.startsWith('https://')) {
     throw new Error(
       `A release build needs an https:// address in FOILWORTH_API_URL; received "${apiUrl}".`,

@@ -12,7 +12,6 @@ import { syncDirectory } from './files/sync-directory';
 
 export { renderSampleCard } from './art/render';
 export { SAMPLE_CARDS, SAMPLE_PRODUCTS } from './catalog';
-export type { SampleCard, SampleLanguage, SampleProduct } from './types';
 
 /** Marks a directory as generated, and holds the source hash of its images. */
 const MARKER_FILE_NAME = '.sample-market';
