@@ -2,15 +2,9 @@ import type { AlertRule, AlertTarget, Watch } from '../types/alerts';
 import type { Schemas } from '../types/api';
 import type { StackRoutes } from '../types/routes';
 import { api } from './api';
+import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 
 const TARGET_RETENTION_SECONDS = 30;
-
-type Cursor = string | null;
-
-const CURSOR_PAGING = {
-  initialPageParam: null,
-  getNextPageParam: (page: { nextCursor: Cursor }) => page.nextCursor,
-};
 
 const alertsApi = api.injectEndpoints({
   endpoints: build => ({

@@ -8,6 +8,7 @@ import type {
   ImportRowStatus,
 } from '../types/imports';
 import { api } from './api';
+import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 import type { AppThunk } from './rootReducer';
 
 const importsApi = api.injectEndpoints({
@@ -43,16 +44,13 @@ const importsApi = api.injectEndpoints({
     listImportRows: build.infiniteQuery<
       Schemas['ImportRowPageDto'],
       { id: string; status: ImportRowStatus },
-      string | null
+      Cursor
     >({
       query: ({ queryArg: { id, status }, pageParam }) => ({
         url: `/imports/${id}/rows`,
         params: { status, cursor: pageParam },
       }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING,
       keepUnusedDataFor: 0,
       providesTags: ['ImportRows'],
     }),

@@ -2,14 +2,10 @@ import type { ApiRequest } from '../services/ApiClient';
 import type { Schemas } from '../types/api';
 import type { CollectorListName, CollectorProfile } from '../types/social';
 import { api } from './api';
+import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 
 /** Another user can post, ask, approve or block at any time. */
 export const REFETCH_ON_MOUNT = { refetchOnMountOrArgChange: true };
-
-const CURSOR_PAGING = {
-  initialPageParam: null,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
-};
 
 const RELATIONSHIP_REQUESTS = {
   follow: handle => ({ method: 'POST', url: `/profiles/${handle}/follow` }),
@@ -28,8 +24,6 @@ const RELATIONSHIP_REQUESTS = {
 } satisfies Record<string, (handle: string) => ApiRequest>;
 
 export type RelationshipChange = keyof typeof RELATIONSHIP_REQUESTS;
-
-type Cursor = string | null;
 
 const socialApi = api.injectEndpoints({
   endpoints: build => ({
