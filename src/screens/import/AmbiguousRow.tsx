@@ -34,15 +34,14 @@ const AmbiguousRow: FC<AmbiguousRowProps> = ({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(isSelected ? undefined : index)}
+              style={styles.option}
             >
-              <CatalogRow
-                {...candidate}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                    color={isSelected ? 'primary' : 'outline'}
-                  />
-                }
+              <View style={styles.candidate}>
+                <CatalogRow {...candidate} />
+              </View>
+              <Icon
+                name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                color={isSelected ? 'primary' : 'outline'}
               />
             </Touchable>
           );
@@ -54,6 +53,8 @@ const AmbiguousRow: FC<AmbiguousRowProps> = ({
 
 const styles = StyleSheet.create({
   row: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  candidate: { flex: 1 },
 });
 
 export default AmbiguousRow;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/forms/Option';
 import SelectChip from '../../components/forms/SelectChip';
 import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
 import { FIELD_RULES } from '../../types/fieldRules.generated';
 import type { ImportAnswers } from '../../types/imports';
 
@@ -48,23 +49,32 @@ const ImportQuestions: FC<ImportQuestionsProps> = ({ questions, onAnswer }) => {
     ],
   };
 
+  const guesses = Object.entries(questions) as Array<
+    [QuestionName, string | boolean]
+  >;
+  if (guesses.length === 0) {
+    return null;
+  }
+
   return (
-    Object.entries(questions) as Array<[QuestionName, string | boolean]>
-  ).map(([name, value]) => (
-    <ListRow
-      key={name}
-      title={t(`imports.questions.${name}`)}
-      trailing={
-        <SelectChip<string | boolean>
-          label={t(`imports.questions.${name}`)}
-          isHighlighted
-          options={optionsByQuestion[name]}
-          value={value}
-          onChange={answer => onAnswer({ [name]: answer })}
+    <RowGroup>
+      {guesses.map(([name, value]) => (
+        <ListRow
+          key={name}
+          title={t(`imports.questions.${name}`)}
+          trailing={
+            <SelectChip<string | boolean>
+              label={t(`imports.questions.${name}`)}
+              isHighlighted
+              options={optionsByQuestion[name]}
+              value={value}
+              onChange={answer => onAnswer({ [name]: answer })}
+            />
+          }
         />
-      }
-    />
-  ));
+      ))}
+    </RowGroup>
+  );
 };
 
 export default ImportQuestions;

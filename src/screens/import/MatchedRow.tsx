@@ -1,10 +1,11 @@
 import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import CatalogRow from '../../components/catalog/CatalogRow';
 import { getTier } from '../../domain/grading';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
 import type { ImportRow } from '../../types/imports';
-import { useTranslation } from 'react-i18next';
 
 interface MatchedRowProps {
   candidate: ImportRow['candidates'][number];
@@ -17,6 +18,7 @@ const MatchedRow: FC<MatchedRowProps> = ({
 }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const today = useToday();
   return (
     <CatalogRow
       {...candidate}
@@ -25,15 +27,17 @@ const MatchedRow: FC<MatchedRowProps> = ({
       trailing={
         <>
           {purchasePriceEur !== null && (
-            <AppText variant="captionStrong">
+            <AppText variant="captionStrong" align="right">
               {t('imports.paid', {
                 amount: formatter.formatEuros(purchasePriceEur),
               })}
             </AppText>
           )}
-          <AppText variant="caption" color="textSecondary">
-            {formatter.formatDate(acquiredAt)}
-          </AppText>
+          {acquiredAt !== today && (
+            <AppText variant="caption" color="textSecondary">
+              {formatter.formatDate(acquiredAt)}
+            </AppText>
+          )}
         </>
       }
     />

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import ChipGroup from '../../components/forms/ChipGroup';
+import Chip from '../../components/Chip';
 import Banner from '../../components/states/Banner';
 import Surface from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -14,6 +14,7 @@ import type {
   ImportRowStatus,
 } from '../../types/imports';
 import ImportQuestions from './ImportQuestions';
+import StatusTile from './StatusTile';
 
 export type PreviewTab = ImportRowStatus | 'columns';
 
@@ -21,6 +22,7 @@ const ROW_STATUSES: ImportRowStatus[] = ['matched', 'ambiguous', 'unmatched'];
 
 interface PreviewHeaderProps {
   preview: ImportPreview;
+  isOverCapacity: boolean;
   tab: PreviewTab;
   onTabChange(tab: PreviewTab): void;
   onAnswer(answers: ImportAnswers): void;
@@ -28,6 +30,7 @@ interface PreviewHeaderProps {
 
 const PreviewHeader: FC<PreviewHeaderProps> = ({
   preview,
+  isOverCapacity,
   tab,
   onTabChange,
   onAnswer,
@@ -46,33 +49,50 @@ const PreviewHeader: FC<PreviewHeaderProps> = ({
           })}
         />
       )}
-      {preview.matchedUnitCount > remainingUnitCapacity && (
+      {isOverCapacity && (
         <Banner
           tone="warning"
-          message={t('imports.capacity', { count: remainingUnitCapacity })}
+          message={
+            remainingUnitCapacity > 0
+              ? t('imports.capacity', { count: remainingUnitCapacity })
+              : t('imports.reasons.vault_full')
+          }
           action={{
             label: t('imports.seePlans'),
             onPress: () => navigation.navigate('Paywall', { reason: 'vault' }),
           }}
         />
       )}
+      <ImportQuestions questions={preview.questions} onAnswer={onAnswer} />
       <Surface style={styles.surface}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {preview.fileName}
-        </AppText>
-        <ImportQuestions questions={preview.questions} onAnswer={onAnswer} />
-        <ChipGroup<PreviewTab>
-          label={t('imports.previewTitle')}
-          value={tab}
-          onChange={onTabChange}
-          options={[
-            ...ROW_STATUSES.map(status => ({
-              value: status,
-              label: `${t(`imports.tabs.${status}`)} ${formatter.formatNumber(rowCounts[status])}`,
-            })),
-            { value: 'columns', label: t('imports.tabs.columns') },
-          ]}
-        />
+        <View role="radiogroup" aria-label={t('imports.previewTitle')}>
+          <View style={styles.fileRow}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={2}
+              style={styles.fileName}
+            >
+              {preview.fileName}
+            </AppText>
+            <Chip
+              role="radio"
+              label={t('imports.tabs.columns')}
+              isSelected={tab === 'columns'}
+              onPress={() => onTabChange('columns')}
+            />
+          </View>
+          <View style={styles.tiles}>
+            {ROW_STATUSES.map(status => (
+              <StatusTile
+                key={status}
+                status={status}
+                rowCount={rowCounts[status]}
+                isSelected={tab === status}
+                onPress={() => onTabChange(status)}
+              />
+            ))}
+          </View>
+        </View>
       </Surface>
     </View>
   );
@@ -80,7 +100,15 @@ const PreviewHeader: FC<PreviewHeaderProps> = ({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  surface: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  surface: { paddingTop: SPACING.sm },
+  fileRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.sm,
+  },
+  fileName: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });
 
 export default PreviewHeader;

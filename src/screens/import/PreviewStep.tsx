@@ -1,10 +1,11 @@
-import { type FC, useState } from 'react';
+import { type FC, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import DiscardGuard from '../../components/forms/DiscardGuard';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import {
   useConfirmImportMutation,
   useUpdateImportMutation,
@@ -37,17 +38,20 @@ const PreviewStep: FC<PreviewStepProps> = ({
   onConfirmed,
 }) => {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const [updateImport] = useUpdateImportMutation();
   const [confirmImport] = useConfirmImportMutation();
   const [tab, setTab] = useState(getInitialTab(preview));
   const [candidateIndexByRow, setCandidateIndexByRow] =
     useState<CandidateIndexByRow>({});
-  const { id } = preview;
+  const { id, matchedUnitCount, remainingUnitCapacity } = preview;
   const choices = Object.entries(candidateIndexByRow).flatMap(
     ([row, candidateIndex]) =>
       candidateIndex === undefined ? [] : { row: Number(row), candidateIndex },
   );
   const rowCount = preview.rowCounts.matched + choices.length;
+  const isOverCapacity =
+    matchedUnitCount + choices.length > remainingUnitCapacity;
 
   const applyChanges = useAsyncAction(async (changes: ImportChanges) => {
     onChange(await updateImport({ id, ...changes }).unwrap());
@@ -60,9 +64,17 @@ const PreviewStep: FC<PreviewStepProps> = ({
     onConfirmed(await confirmImport({ id, choices }).unwrap()),
   );
 
+  // The vault has more room after an upgrade on the Paywall.
+  const reloadPreview = useEffectEvent(() => applyChanges.run({}));
+  useEffect(
+    () => navigation.addListener('focus', () => reloadPreview()),
+    [navigation],
+  );
+
   const header = (
     <PreviewHeader
       preview={preview}
+      isOverCapacity={isOverCapacity}
       tab={tab}
       onTabChange={setTab}
       onAnswer={answers => applyChanges.run({ answers })}
@@ -74,8 +86,12 @@ const PreviewStep: FC<PreviewStepProps> = ({
       title={t('imports.previewTitle')}
       footer={
         <Button
-          label={t('imports.confirm', { count: rowCount })}
-          isDisabled={rowCount === 0}
+          label={
+            isOverCapacity
+              ? t('imports.confirmPartial')
+              : t('imports.confirm', { count: rowCount })
+          }
+          isDisabled={rowCount === 0 || remainingUnitCapacity <= 0}
           isLoading={confirm.isPending || applyChanges.isPending}
           onPress={confirm.run}
         />
