@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import ChipGroup from '../../components/forms/ChipGroup';
 import { createThemedStyles, SPACING } from '../../theme';
 import type { AlertListName } from '../../types/alerts';
@@ -23,18 +23,25 @@ const ListSelector = <Name extends ListName>({
   const getLabel = (name: ListName): string => t(`alerts.lists.${name}`);
   return (
     <View style={styles.bar}>
-      <ChipGroup
-        label={t('alerts.lists.label')}
-        options={names.map(name => ({ value: name, label: getLabel(name) }))}
-        {...choiceProps}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        <ChipGroup
+          label={t('alerts.lists.label')}
+          options={names.map(name => ({ value: name, label: getLabel(name) }))}
+          {...choiceProps}
+        />
+      </ScrollView>
     </View>
   );
 };
 
 const useStyles = createThemedStyles(colors => ({
+  chips: { paddingHorizontal: SPACING.lg },
   bar: {
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     backgroundColor: colors.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,

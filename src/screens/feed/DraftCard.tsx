@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
@@ -34,18 +34,17 @@ const DraftCard: FC<DraftCardProps> = ({ draft }) => {
 
   return (
     <Surface style={styles.card}>
-      <CatalogRow
-        entry={draft.entry}
-        tier={draft.tier}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            label={t('feed.drafts.delete')}
-            isDisabled={publish.isPending}
-            onPress={confirmation.openDialog}
-          />
-        }
-      />
+      <View style={styles.header}>
+        <View style={styles.item}>
+          <CatalogRow entry={draft.entry} tier={draft.tier} />
+        </View>
+        <IconButton
+          icon="trash-can-outline"
+          label={t('feed.drafts.delete')}
+          isDisabled={publish.isPending}
+          onPress={confirmation.openDialog}
+        />
+      </View>
       {draft.caption ? <AppText>{draft.caption}</AppText> : null}
       <Banner tone="error" message={publish.errorMessage} />
       <Button
@@ -67,6 +66,8 @@ const DraftCard: FC<DraftCardProps> = ({ draft }) => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  item: { flex: 1 },
 });
 
 export default DraftCard;

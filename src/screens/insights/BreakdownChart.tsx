@@ -27,28 +27,30 @@ const BreakdownChart: FC<BreakdownChartProps> = ({
     <Surface style={styles.chart}>
       {children}
       {groups.map(group => (
-        <View key={group.key} accessible role="group" style={styles.group}>
+        <View key={group.key} accessible role="group">
           <View style={styles.texts}>
             <AppText style={styles.label}>{getLabel(group)}</AppText>
             {Number(group.valueEur) > 0 ? (
-              <>
-                <AppText variant="bodyStrong">
-                  {formatter.formatEuros(group.valueEur)}
-                </AppText>
-                <AppText
-                  variant="caption"
-                  color="textSecondary"
-                  align="right"
-                  style={styles.share}
-                >
-                  {formatter.formatPercent(group.sharePercent ?? 0)}
-                </AppText>
-              </>
+              <AppText variant="bodyStrong">
+                {formatter.formatEuros(group.valueEur)}
+              </AppText>
             ) : (
               <AppText color="textSecondary">{t('catalog.noPrice')}</AppText>
             )}
           </View>
-          <PercentBar percent={group.sharePercent ?? 0} />
+          <View style={styles.barRow}>
+            <View style={styles.bar}>
+              <PercentBar percent={group.sharePercent ?? 0} />
+            </View>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              style={styles.share}
+            >
+              {formatter.formatPercent(group.sharePercent ?? 0)}
+            </AppText>
+          </View>
         </View>
       ))}
     </Surface>
@@ -57,10 +59,11 @@ const BreakdownChart: FC<BreakdownChartProps> = ({
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.md },
-  group: { gap: SPACING.xs },
-  texts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  texts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   label: { flex: 1 },
-  share: { minWidth: 50 },
+  barRow: { flexDirection: 'row', alignItems: 'center' },
+  bar: { flex: 1 },
+  share: { minWidth: '22%' },
 });
 
 export default BreakdownChart;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import RowGroup from '../../components/RowGroup';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACING } from '../../theme';
 import type { Schemas } from '../../types/api';
 
@@ -16,6 +17,7 @@ interface PlanComparisonProps {
 const PlanComparison: FC<PlanComparisonProps> = ({ limits }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const cellStyles = useIsLargeText() ? stackedCellStyles : inlineCellStyles;
 
   const formatColumn = (
     plan: 'free' | 'pro',
@@ -41,7 +43,7 @@ const PlanComparison: FC<PlanComparisonProps> = ({ limits }) => {
         <View key={name} accessible style={styles.row}>
           <AppText
             variant={name === 'plan' ? 'bodyStrong' : 'body'}
-            style={styles.label}
+            style={cellStyles.label}
           >
             {t(`paywall.rows.${name}`)}
           </AppText>
@@ -49,7 +51,7 @@ const PlanComparison: FC<PlanComparisonProps> = ({ limits }) => {
             variant={name === 'plan' ? 'bodyStrong' : 'body'}
             color="textSecondary"
             align="center"
-            style={styles.freeCell}
+            style={cellStyles.free}
           >
             {free[name]}
           </AppText>
@@ -57,7 +59,7 @@ const PlanComparison: FC<PlanComparisonProps> = ({ limits }) => {
             variant="bodyStrong"
             color="primary"
             align="center"
-            style={styles.proCell}
+            style={cellStyles.pro}
           >
             {pro[name]}
           </AppText>
@@ -70,12 +72,22 @@ const PlanComparison: FC<PlanComparisonProps> = ({ limits }) => {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingVertical: SPACING.md,
   },
+});
+
+const inlineCellStyles = StyleSheet.create({
   label: { flex: 1 },
-  freeCell: { width: '26%' },
-  proCell: { width: '30%' },
+  free: { width: '26%' },
+  pro: { width: '30%' },
+});
+
+const stackedCellStyles = StyleSheet.create({
+  label: { width: '100%', textAlign: 'center' },
+  free: { flex: 1 },
+  pro: { flex: 1 },
 });
 
 export default PlanComparison;
