@@ -1,6 +1,5 @@
 module.exports = api => {
-  const apiUrl = process.env.FOILWORTH_API_URL ?? '';
-  api.cache.using(() => process.env.FOILWORTH_API_URL);
+  const apiUrl = api.cache.using(() => process.env.FOILWORTH_API_URL ?? '');
   if (api.env('production') && !apiUrl.startsWith('https://')) {
     throw new Error(
       `A release build needs an https:// address in FOILWORTH_API_URL; received "${apiUrl}".`,

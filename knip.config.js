@@ -4,6 +4,7 @@ module.exports = {
   workspaces: {
     '.': {
       entry: [
+        'babel.config.js',
         'bench/scan/fit-weights.ts',
         'dev/browser/main.tsx',
         'dev/scripts/*.ts',
@@ -16,7 +17,11 @@ module.exports = {
         '@fontsource/cabin',
         'react-native-web',
         '@babel/runtime',
+        // Named in babel.config.js, which Knip cannot load without release settings.
+        '@react-native/babel-preset',
+        'babel-plugin-transform-inline-environment-variables',
       ],
+      babel: false,
       ignoreBinaries: ['tsc'],
     },
     server: {
