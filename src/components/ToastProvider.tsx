@@ -41,7 +41,11 @@ const ToastProvider: FC<PropsWithChildren> = ({ children }) => {
       {toast && (
         <View
           role="status"
-          style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+          style={[
+            styles.toast,
+            !toast.action && styles.nonInteractive,
+            { bottom: insets.bottom + BOTTOM_OFFSET },
+          ]}
         >
           <AppText color="onInverseSurface" style={styles.message}>
             {toast.message}
@@ -71,6 +75,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.inverseSurface,
   },
+  nonInteractive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: SPACING.md },
   action: { justifyContent: 'center' },
 }));

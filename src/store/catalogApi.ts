@@ -2,6 +2,7 @@ import type { Schemas } from '../types/api';
 import type { paths } from '../types/api.generated';
 import type { CardPrices } from '../types/prices';
 import { api } from './api';
+import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 
 // Every keystroke makes a cache entry, so unused results are dropped soon.
 const SEARCH_RETENTION_SECONDS = 60;
@@ -15,20 +16,15 @@ export type SearchResult = Schemas['SearchResultDto'];
 
 export const catalogApi = api.injectEndpoints({
   endpoints: build => ({
-    searchCatalog: build.infiniteQuery<SearchPage, SearchParams, string | null>(
-      {
-        query: ({ queryArg, pageParam }) => ({
-          url: '/search',
-          params: { ...queryArg, cursor: pageParam },
-        }),
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
-        keepUnusedDataFor: SEARCH_RETENTION_SECONDS,
-        providesTags: ['SearchResults'],
-      },
-    ),
+    searchCatalog: build.infiniteQuery<SearchPage, SearchParams, Cursor>({
+      query: ({ queryArg, pageParam }) => ({
+        url: '/search',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      infiniteQueryOptions: CURSOR_PAGING,
+      keepUnusedDataFor: SEARCH_RETENTION_SECONDS,
+      providesTags: ['SearchResults'],
+    }),
     getSearchSets: build.query<
       Schemas['SearchSetsDto'],
       Pick<SearchParams, 'preferredLanguage'>

@@ -9,6 +9,7 @@ import type {
   VaultSummary,
 } from '../types/vault';
 import { api } from './api';
+import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 import type { RootState } from './rootReducer';
 
 // A refetch requests every loaded page in sequence, so pages after the first have the maximum size.
@@ -73,7 +74,7 @@ export const vaultApi = api.injectEndpoints({
     listVaultItems: build.infiniteQuery<
       Schemas['VaultItemPageDto'],
       VaultListQuery,
-      string | null
+      Cursor
     >({
       query: ({ queryArg, pageParam }) => ({
         url: '/vault/items',
@@ -81,10 +82,7 @@ export const vaultApi = api.injectEndpoints({
           ? { ...queryArg, cursor: pageParam, limit: NEXT_PAGE_SIZE }
           : queryArg,
       }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING,
       keepUnusedDataFor: SHORT_RETENTION_SECONDS,
       providesTags: (_pages, _failure, query) =>
         isDefaultList(query) ? OFFLINE_TAGS : ['Vault'],

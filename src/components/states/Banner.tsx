@@ -7,6 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { type ColorName, RADIUS, SPACING, useColors } from '../../theme';
 import AppText from '../AppText';
 import Icon, { type IconName } from '../Icon';
@@ -52,6 +53,7 @@ const Banner: FC<BannerProps> = ({
   style,
 }) => {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground, defaultIcon } = STYLES_BY_TONE[tone];
 
   // iOS has no live regions.
@@ -64,6 +66,23 @@ const Banner: FC<BannerProps> = ({
   if (!message) {
     return null;
   }
+
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={isLargeText ? styles.stackedAction : styles.action}
+    >
+      <AppText
+        variant="captionStrong"
+        color={foreground}
+        align="right"
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -80,19 +99,9 @@ const Banner: FC<BannerProps> = ({
         <AppText variant="caption" color={foreground}>
           {message}
         </AppText>
+        {isLargeText && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText
-            variant="captionStrong"
-            color={foreground}
-            align="right"
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isLargeText && actionButton}
     </View>
   );
 };
@@ -107,6 +116,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, paddingVertical: 10 },
   action: { justifyContent: 'center', maxWidth: '35%' },
+  stackedAction: { alignSelf: 'flex-start', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });
 
