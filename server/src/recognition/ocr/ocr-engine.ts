@@ -61,7 +61,11 @@ export async function createOcrEngine(): Promise<OcrEngine> {
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   };
   const [detector, reader, dictionary] = await Promise.all([
-    InferenceSession.create(models.detectionPath, options),
+    // An arena would keep the memory of the largest bitmap ever detected.
+    InferenceSession.create(models.detectionPath, {
+      ...options,
+      enableCpuMemArena: false,
+    }),
     InferenceSession.create(models.recognitionPath, options),
     readFile(models.dictionaryPath, 'utf8'),
   ]);
