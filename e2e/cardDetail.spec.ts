@@ -1,5 +1,6 @@
 import { E2E_TODAY } from './support/constants';
 import { expect, test } from './support/fixtures';
+import { waitForStoredText } from './support/storage';
 
 const REF_ID = 'en:detail-1';
 const CARD_PATH = `/card/${REF_ID}`;
@@ -110,12 +111,7 @@ test('the grading fee is remembered after a restart', async ({
 }) => {
   await backend.openApp(await backend.createUser(), CARD_PATH);
   await page.getByLabel('Grading fee').fill('25');
-  // The write is asynchronous, and a reload would abort it.
-  await expect
-    .poll(async () =>
-      JSON.stringify(await page.context().storageState({ indexedDB: true })),
-    )
-    .toMatch(/feeEur\W+25/);
+  await waitForStoredText(page, /feeEur\W+25/);
 
   await page.reload();
 

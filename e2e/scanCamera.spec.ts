@@ -6,6 +6,7 @@ import { renderSamplePhoto } from '../dev/sample-market/photo/sample-photo';
 import config from '../playwright.config';
 import { expect, test } from './support/fixtures';
 import { fetchPrice, formatEuros, getStatus } from './support/scan';
+import { waitForStoredText } from './support/storage';
 import { getButton, getItemRow, openTab } from './support/vault';
 
 const CARD = { refId: 'en:fw01-003', name: 'Solvarra' };
@@ -81,6 +82,7 @@ test('an offline scan survives a restart', async ({
 }) => {
   await backend.openApp(await backend.createUser(), '/scan');
   await captureWhileOffline(page);
+  await waitForStoredText(page, 'idempotencyKey');
 
   await page.goto('about:blank');
   await context.setOffline(false);

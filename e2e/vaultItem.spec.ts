@@ -52,7 +52,7 @@ test('an edit changes the language and the grade', async ({
   await chooseOption(page, 'Grade', 'CGC 9.5');
   await getButton(page, 'Save').click();
 
-  await expect(getItemRow(page, card)).toContainText(/CGC 9\.5.*· DE/);
+  await expect(getItemRow(page, card)).toContainText(/CGC 9\.5.*·\sDE/);
 });
 
 test('an invalid amount is not saved', async ({ page, backend }) => {

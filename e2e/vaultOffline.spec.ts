@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Backend } from './support/Backend';
 import { E2E_TODAY } from './support/constants';
 import { expect, test } from './support/fixtures';
+import { waitForStoredText } from './support/storage';
 import {
   createOwner,
   getButton,
@@ -28,12 +29,7 @@ function getHeading(page: Page, name: string) {
 }
 
 function waitForStoredQueries(page: Page) {
-  return expect(async () => {
-    const storage = await page.context().storageState({ indexedDB: true });
-    for (const endpointName of OFFLINE_ENDPOINT_NAMES) {
-      expect(JSON.stringify(storage)).toContain(endpointName);
-    }
-  }).toPass();
+  return waitForStoredText(page, ...OFFLINE_ENDPOINT_NAMES);
 }
 
 /** Opens a vault of 3 cards that are worth €10 each. */
@@ -128,6 +124,7 @@ test('an offline add survives a restart and a lost response, and is applied once
   await getButton(page, 'Add to vault').click();
   await openTab(page, 'Vault');
   await expect(getHeading(page, 'Waiting to be sent')).toBeVisible();
+  await waitForStoredText(page, 'wasAttempted');
 
   await page.goto('about:blank');
   await page.context().setOffline(false);
