@@ -18,6 +18,8 @@ export class FileReport {
   rowCount = 0;
   changedRowCount = 0;
   skippedRowCount = 0;
+  /** The line numbers of the skipped rows, in a CSV or JSON Lines file. */
+  readonly skippedLines: number[] = [];
   /** Rows that are stored, but whose card, finish or product is unknown. */
   pendingRowCount = 0;
   /** The first skipped rows, then the first pending ones. */
@@ -26,7 +28,7 @@ export class FileReport {
   constructor(readonly name: string) {}
 
   /** Counts a row and returns its records. If `parseRow` throws an InputError, the row is skipped. */
-  readRow<Row>(location: string, parseRow: () => Row[]): Row[] {
+  readRow<Row>(line: number, parseRow: () => Row[]): Row[] {
     this.rowCount++;
     try {
       return parseRow();
@@ -34,7 +36,8 @@ export class FileReport {
       if (!(error instanceof InputError)) {
         throw error;
       }
-      this.skipRow(location, error.message);
+      this.skippedLines.push(line);
+      this.skipRow(`line ${line}`, error.message);
       return [];
     }
   }

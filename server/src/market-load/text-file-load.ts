@@ -5,13 +5,21 @@ import type { FileContext, FileLoader, LoadContext } from './load-context';
 import { FileReport } from './load-report';
 import { LoadedFile } from './loaded-file.entity';
 
-/** Compressing a file does not make it another file. */
-function getStoredPath(file: MarketFile): string {
-  return file.absolutePath.replace(/\.gz$/i, '');
+/** Compressing a file does not make it another file, unless both forms have been present at once. */
+function getStoredPath(
+  { absolutePath }: MarketFile,
+  presentPaths: ReadonlySet<string>,
+  versionByPath: ReadonlyMap<string, string | null>,
+): string {
+  const uncompressedPath = absolutePath.replace(/\.gz$/i, '');
+  return presentPaths.has(uncompressedPath) || versionByPath.has(absolutePath)
+    ? absolutePath
+    : uncompressedPath;
 }
 
 async function storeFile(
   file: MarketFile,
+  storedPath: string,
   loadFile: FileLoader,
   report: FileReport,
   context: LoadContext,
@@ -20,7 +28,7 @@ async function storeFile(
   const [{ id }] = await database.query<{ id: number }>(
     `INSERT INTO loaded_files (path, version) VALUES ($1, $2)
      ON CONFLICT (path) DO UPDATE SET version = $2 RETURNING id`,
-    [getStoredPath(file), file.version],
+    [storedPath, file.version],
   );
   const fileContext: FileContext = {
     ...context,
@@ -48,21 +56,23 @@ export async function loadTextFiles(
   const versionByPath = new Map(
     loadedFiles.map(({ path, version }) => [path, version]),
   );
+  const presentPaths = new Set(files.map(file => file.absolutePath));
   const reports: FileReport[] = [];
   for (const file of files) {
     const report = new FileReport(file.name);
     reports.push(report);
     const loadFile = findFileLoader(file.name);
+    const storedPath = getStoredPath(file, presentPaths, versionByPath);
     if (!loadFile) {
       report.status = 'ignored';
       report.error = 'The name matches no supported format or language.';
-    } else if (versionByPath.get(getStoredPath(file)) === file.version) {
+    } else if (versionByPath.get(storedPath) === file.version) {
       report.status = 'unchanged';
     } else {
       context.reportProgress(`Reading ${file.name}`);
       await database.query('SAVEPOINT market_file');
       try {
-        await storeFile(file, loadFile, report, context);
+        await storeFile(file, storedPath, loadFile, report, context);
       } catch (error) {
         if (!(error instanceof InputError)) {
           throw error;

@@ -73,7 +73,7 @@ export async function* readCsvTable<Row>(
       const row = new TableRow(line, columnNames, cells, decimalSeparator);
       const columnCount = columnNames.findLastIndex(Boolean) + 1;
       incompleteLine = cells.length < columnCount ? line : null;
-      yield* report.readRow(`line ${line}`, () => {
+      yield* report.readRow(line, () => {
         if (
           cells.length < columnCount ||
           cells.slice(columnCount).some(Boolean)

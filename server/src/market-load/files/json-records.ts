@@ -77,9 +77,7 @@ export function* readJsonRecords<Entry>(
   parseJsonDocument(lines[lines.length - 1], z.unknown());
   for (const [index, line] of lines.entries()) {
     if (line.trim() !== '') {
-      yield* report.readRow(`line ${index + 1}`, () => [
-        parseJsonDocument(line, schema),
-      ]);
+      yield* report.readRow(index + 1, () => [parseJsonDocument(line, schema)]);
     }
   }
 }

@@ -1,21 +1,17 @@
 import type { EntityTarget } from 'typeorm';
-import { type EpochDay, toCalendarDate } from '../../common/calendar';
+import { toCalendarDate } from '../../common/calendar';
 import type { Database } from '../../database/database';
 import { stageRows, upsertStagedRows } from '../../database/staged-rows';
 import { refreshStatistics } from '../../database/statistics';
 import { MarketSale } from '../../prices/market-sale.entity';
 import { PricePoint } from '../../prices/price-point.entity';
 import type { FileContext } from '../load-context';
+import { deleteWithdrawnRows, type MarketChange } from './csv-withdrawal';
 import { assertNoPriceJump } from './price-jump';
 
 const JUMP_SAMPLE_SIZE = 10_000;
 const PROVENANCE_COLUMNS = ['file_id', 'line', 'file_modified_at'];
-
-interface MarketChange {
-  marketKey: string;
-  firstDay: EpochDay;
-  rowCount: number;
-}
+const SERIES_COLUMNS = ['market_key', 'finish', 'language', 'tier'];
 
 /** Returns an SQL condition that is true if the row `alias` may replace the row `stored`. */
 export function getReplaceCondition(alias: string): string {
@@ -26,12 +22,16 @@ function listColumns(alias: string, columnNames: readonly string[]): string {
   return columnNames.map(name => `${alias}.${name}`).join(', ');
 }
 
+function createJoinCondition(columnNames: readonly string[]): string {
+  return `(${listColumns('stored', columnNames)}) = (${listColumns('staged', columnNames)})`;
+}
+
 /** Returns the SQL condition that joins a `stored` row to the `staged` row with its key. */
 async function createKeyCondition(
   database: Database,
   keyNames: readonly string[],
 ): Promise<string> {
-  const condition = `(${listColumns('stored', keyNames)}) = (${listColumns('staged', keyNames)})`;
+  const condition = createJoinCondition(keyNames);
   if (!keyNames.includes('date')) {
     return condition;
   }
@@ -45,26 +45,13 @@ async function createKeyCondition(
   return `${condition} AND stored.date BETWEEN ${first} AND ${last}`;
 }
 
-// A row that an edit removed from its file is deleted. Rows are kept if the file has moved on to
-// other dates or cards, or if they lay beyond its new end, as they do when it is truncated.
-function createDeleteQuery(tableName: string, keyCondition: string): string {
-  return `
-    DELETE FROM ${tableName} AS stored
-    WHERE file_id = $1 AND date IN (SELECT date FROM staged_rows)
-      AND NOT EXISTS (SELECT FROM staged_rows AS staged WHERE ${keyCondition})
-      AND EXISTS (SELECT FROM ${tableName} WHERE file_id = $1
-        AND market_key IN (SELECT market_key FROM staged_rows))
-      AND line <= (SELECT max(greatest(staged.line, stored.line)) FROM staged_rows AS staged
-        LEFT JOIN ${tableName} AS stored ON ${keyCondition} AND stored.file_id = $1)
-    RETURNING market_key AS "marketKey", date - DATE 'epoch' AS "firstDay", 1 AS "rowCount"`;
-}
-
 /** Merges the rows of one file into the table of `entity`, and returns what changed. */
 async function mergeRecords<Row extends PricePoint | MarketSale>(
-  { database, fileId }: FileContext,
+  context: FileContext,
   entity: EntityTarget<Row>,
   rows: AsyncIterable<Row>,
 ): Promise<MarketChange[]> {
+  const { database } = context;
   const { tableName, columns, primaryColumns } =
     database.manager.getRepository(entity).metadata;
   const keyNames = primaryColumns.map(column => column.databaseName);
@@ -72,6 +59,10 @@ async function mergeRecords<Row extends PricePoint | MarketSale>(
     .map(column => column.databaseName)
     .filter(name => !PROVENANCE_COLUMNS.includes(name));
   const centsNames = valueNames.filter(name => name.endsWith('_cents'));
+  // Each source of prices is a series of its own, whereas the sales of all sources are pooled.
+  const seriesNames = keyNames.includes('source')
+    ? [...SERIES_COLUMNS, 'source']
+    : SERIES_COLUMNS;
 
   await stageRows(database, entity, rows);
   const keyCondition = await createKeyCondition(database, keyNames);
@@ -81,10 +72,11 @@ async function mergeRecords<Row extends PricePoint | MarketSale>(
      FROM ${tableName} AS stored
      WHERE ${keyCondition} AND stored.original_amounts = staged.original_amounts`,
   );
-  const deletions = await database.query<MarketChange>(
-    createDeleteQuery(tableName, keyCondition),
-    [fileId],
-  );
+  const deletions = await deleteWithdrawnRows(context, {
+    tableName,
+    keyCondition,
+    seriesCondition: createJoinCondition(seriesNames),
+  });
   // A corrected sale can move to another card or date, which changes its former market too.
   const updates = await database.query<MarketChange>(
     `SELECT changed.market_key AS "marketKey", min(changed.date) - DATE 'epoch' AS "firstDay",
