@@ -85,19 +85,28 @@ function createCursor(
   };
 }
 
+/** A PriceCharting link does not affect the prices of other sources. */
+function getLinkKey(market: Market, layer: PriceLayer): string {
+  const pricechartingId =
+    layer.kind === 'pricecharting' ? market.pricechartingId : null;
+  return [market.cardmarketId, market.usesHoloFields, pricechartingId].join(
+    '|',
+  );
+}
+
 class SeriesBuilder {
   readonly series: PriceSeries;
   private lastCursor?: LayerCursor;
   private lastCents = 0;
 
-  constructor(linkKey: string) {
+  constructor(private readonly market: Market) {
     this.series = {
       days: [],
       cents: [],
       isNewlyPriced: [],
       origins: [],
       lastObservedDay: 0,
-      linkKey,
+      linkKey: '',
     };
   }
 
@@ -151,6 +160,9 @@ class SeriesBuilder {
       series.isNewlyPriced.push(isNewlyPriced);
       series.origins.push(cursor.origin);
     }
+    if (isNewlyPriced) {
+      series.linkKey = getLinkKey(this.market, cursor.layer);
+    }
     series.lastObservedDay = lastDay;
     this.lastCursor = cursor;
     this.lastCents = cents;
@@ -182,11 +194,7 @@ export function resolveSeries(
       );
     }
   }
-  const builder = new SeriesBuilder(
-    [market.cardmarketId, market.usesHoloFields, market.pricechartingId].join(
-      '|',
-    ),
-  );
+  const builder = new SeriesBuilder(market);
   periods.forEach(period =>
     builder.appendLayers(period.cursors, period.endDay),
   );

@@ -154,3 +154,23 @@ test('older history that arrives with a move does not suppress its alert', async
 
   expect(await scenario.listAlerts()).toMatchObject([{ changePercent: 12 }]);
 });
+
+test("a card's first PriceCharting link does not hide a Cardmarket move", async () => {
+  const refId = 'en:guide-4';
+  await loadMarket(server, {
+    cards: [{ refId, productId: 40, tcgplayerId: 400 }],
+    guides: { [TEST_TODAY]: [{ idProduct: 40, trend: 100 }] },
+  });
+  const scenario = await createAlertScenario(server, { refId });
+
+  await scenario.loadAndCheck('2026-08-23T10:00Z', {
+    guides: { '2026-08-23': [{ idProduct: 40, trend: 120 }] },
+    rates: { '2026-08-21': { USD: 2 } },
+    files: {
+      'prices/pricecharting_2026-08-23.csv':
+        'id,tcg-id,console-name,product-name,loose-price\n77,400,Ember Skies,Emberfox #4,$6.00\n',
+    },
+  });
+
+  expect(await scenario.listAlerts()).toMatchObject([{ changePercent: 20 }]);
+});
