@@ -1,6 +1,7 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { catalogEntrySchema } from '../catalog/catalog-entry.dto';
+import { catalogKeySchema } from '../common/schemas';
 import { priceQuoteSchema } from '../prices/price-quote.dto';
 import { isTier } from '../prices/tier';
 
@@ -16,7 +17,7 @@ export class SequencePageQueryDto extends createZodDto(
 ) {}
 
 export const targetInputSchema = z.strictObject({
-  refId: z.string().min(1).max(200),
+  refId: catalogKeySchema,
   finish: z
     .string()
     .max(200)

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
 import { CatalogService } from '../catalog/catalog.service';
-import { ApiError, NotFoundError } from '../common/api-error';
+import { resolveFinish } from '../catalog/resolve-finish';
+import { NotFoundError } from '../common/api-error';
 import { type EpochDay, toCalendarDate } from '../common/calendar';
 import { Database } from '../database/database';
 import { MarketActivityService } from '../prices/market-activity.service';
@@ -9,18 +10,6 @@ import { PriceService } from '../prices/price.service';
 import { CARD_TIERS, type Tier } from '../prices/tier';
 import type { CardPricesDto, TierPrice } from './card-prices.dto';
 import { toTierPrice } from './tier-price';
-
-function resolveFinish(entry: CatalogEntry, finish?: string): string | null {
-  if (finish && !entry.finishes.includes(finish)) {
-    throw new ApiError(
-      400,
-      'unknown_finish',
-      `"${entry.refId}" has no finish "${finish}". Its finishes are [${entry.finishes.join(', ')}].`,
-      { field: 'finish' },
-    );
-  }
-  return finish || (entry.finishes[0] ?? null);
-}
 
 @Injectable()
 export class CardPricesService {

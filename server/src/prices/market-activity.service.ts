@@ -92,7 +92,7 @@ export class MarketActivityService {
             },
             tiers[0],
           );
-        return activity?.latestPoint?.salesCount7d ?? null;
+        return activity?.latestPoint.salesCount7d ?? null;
       });
     }, 'REPEATABLE READ');
   }
@@ -151,7 +151,7 @@ export class MarketActivityService {
        JOIN markets USING (market_key, finish), LATERAL (
          SELECT DISTINCT ON (market_key, language, tier, source) language, tier, source,
            CASE WHEN market_key = markets.market_key THEN 'csv_trend' ELSE 'pricecharting' END AS kind,
-           date - DATE 'epoch' AS day, ask_low_cents AS "askLowCents", trend_cents AS "trendCents",
+           date - DATE 'epoch' AS day, ask_low_cents AS "askLowCents",
            sold_average_cents AS "soldAverageCents", sales_count AS "salesCount7d"
          FROM price_points
          WHERE market_key IN (markets.market_key, '${PRICECHARTING_KEY_PREFIX}' || pricecharting_id)
@@ -175,7 +175,7 @@ export class MarketActivityService {
     const prefix = market.usesHoloFields ? 'holo_' : '';
     // The inner LIMIT keeps the planner on one key lookup for each guide, newest first.
     const points = await this.database.query<PointLayer>(
-      `SELECT guide.date - DATE 'epoch' AS day, point.*, NULL AS "salesCount7d"
+      `SELECT guide.date - DATE 'epoch' AS day, "askLowCents", "soldAverageCents", NULL AS "salesCount7d"
        FROM (SELECT date FROM price_guides ORDER BY date DESC) AS guide, LATERAL (
          SELECT ${prefix}ask_low_cents AS "askLowCents", ${prefix}trend_cents AS "trendCents",
            ${prefix}sold_average_cents AS "soldAverageCents"

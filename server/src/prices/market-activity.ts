@@ -15,7 +15,6 @@ const RECENT_SALE_COUNT = 10;
 interface PointFigures {
   day: EpochDay;
   askLowCents: Cents | null;
-  trendCents: Cents | null;
   soldAverageCents: Cents | null;
   salesCount7d: number | null;
 }
@@ -24,12 +23,11 @@ export interface LatestPoint extends PointFigures {
   source: string;
   /** Differs from `source` where individual sales give the average beside a file's trend. */
   soldAverageSource: string;
-  isTrendSalesMedian: boolean;
 }
 
 export interface TierActivity {
   /** Its `salesCount7d` is null unless it is of the newest market day. */
-  latestPoint: LatestPoint | null;
+  latestPoint: LatestPoint;
   /** Newest first. */
   recentSales: Sale[];
 }
@@ -52,8 +50,6 @@ function toFilePoint(layer: PointLayer): LatestPoint {
     source: formatSource(layer),
     soldAverageSource: formatSource(layer),
     askLowCents: layer.askLowCents,
-    trendCents: layer.trendCents,
-    isTrendSalesMedian: false,
     soldAverageCents: layer.soldAverageCents,
     salesCount7d: layer.salesCount7d,
   };
@@ -73,8 +69,6 @@ function toSalesPoints(
         source,
         soldAverageSource: source,
         askLowCents: null,
-        trendCents: point.medianCents,
-        isTrendSalesMedian: true,
         soldAverageCents: point.averageCents,
         salesCount7d: point.saleCount,
       };
@@ -98,12 +92,9 @@ function combinePoints(
   if (filePoint.day !== salesPoint.day) {
     return filePoint.day > salesPoint.day ? filePoint : salesPoint;
   }
-  const trendPoint = filePoint.trendCents === null ? salesPoint : filePoint;
   const averagePoint = filePoint.salesCount7d === null ? salesPoint : filePoint;
   return {
     ...filePoint,
-    trendCents: trendPoint.trendCents,
-    isTrendSalesMedian: trendPoint.isTrendSalesMedian,
     soldAverageCents: averagePoint.soldAverageCents,
     soldAverageSource: averagePoint.source,
     salesCount7d: averagePoint.salesCount7d,

@@ -4,11 +4,10 @@ import {
   CARD_LANGUAGES,
   catalogEntrySchema,
 } from '../catalog/catalog-entry.dto';
+import { catalogKeySchema } from '../common/schemas';
 import { priceQuoteSchema } from '../prices/price-quote.dto';
 import { CARD_TIERS, GRADERS } from '../prices/tier';
 import { SCAN_STATUSES } from './scan-status';
-
-const catalogKeySchema = z.string().min(1).max(200);
 
 const scannedCardSchema = z.object({
   refId: z.string(),

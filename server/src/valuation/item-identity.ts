@@ -1,4 +1,5 @@
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
+import { resolveFinish } from '../catalog/resolve-finish';
 import { GRADES_BY_GRADER } from '../prices/tier';
 import { InvalidFieldError } from './invalid-field-error';
 import type { ItemFields } from './vault-item.entity';
@@ -50,17 +51,10 @@ export function resolveIdentity(
       `The catalog has no ${input.refType ?? 'entry'} with refId "${input.refId}".`,
     );
   }
-  if (input.finish && !entry.finishes.includes(input.finish)) {
-    throw new InvalidFieldError(
-      'unknown_finish',
-      'finish',
-      `"${entry.refId}" has no finish "${input.finish}". Its finishes are [${entry.finishes.join(', ')}].`,
-    );
-  }
   return {
     refId: entry.refId,
     refType: entry.refType,
-    finish: input.finish || (entry.finishes[0] ?? null),
+    finish: resolveFinish(entry, input.finish),
     ...resolveGrading(input, entry),
   };
 }

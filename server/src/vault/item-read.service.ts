@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { CatalogService } from '../catalog/catalog.service';
 import { toCalendarDate } from '../common/calendar';
 import { Clock } from '../common/clock';
+import { toPage } from '../common/page';
 import { Database } from '../database/database';
 import { assertValidItem, createItem } from '../valuation/item-rules';
 import { ItemStore } from '../valuation/item-store';
@@ -52,13 +53,9 @@ export class ItemReadService {
       sql,
       parameters,
     );
-    const pageRows = rows.slice(0, query.limit);
-    const valuedItems = await this.valuer.valueItems(pageRows, context);
-    return {
-      items: valuedItems.map(toItemDto),
-      nextCursor:
-        rows.length > query.limit ? formatCursor(rows[query.limit - 1]) : null,
-    };
+    const page = toPage(rows, query.limit, formatCursor);
+    const valuedItems = await this.valuer.valueItems(page.items, context);
+    return { ...page, items: valuedItems.map(toItemDto) };
   }
 
   /** A set that is owned in several languages takes its most frequent name. */

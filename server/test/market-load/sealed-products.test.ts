@@ -62,7 +62,6 @@ test("a sealed product's sold average is the guide's avg", async () => {
     .getActivity('sealed:900', null);
 
   expect(activity.get('sealed')!.latestPoint).toMatchObject({
-    trendCents: 12000,
     soldAverageCents: 11000,
   });
 });

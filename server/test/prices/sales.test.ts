@@ -171,7 +171,6 @@ describe('the latest point', () => {
       'normal',
       {
         askLowCents: 100,
-        trendCents: 200,
         soldAverageCents: 300,
         salesCount7d: null,
       },
@@ -180,7 +179,6 @@ describe('the latest point', () => {
       'reverse',
       {
         askLowCents: 400,
-        trendCents: 500,
         soldAverageCents: 600,
         salesCount7d: null,
       },
@@ -203,7 +201,6 @@ describe('the latest point', () => {
     });
 
     expect((await getActivity()).latestPoint).toMatchObject({
-      trendCents: 200,
       soldAverageCents: 900,
       salesCount7d: 1,
     });
@@ -216,7 +213,6 @@ describe('the latest point', () => {
     });
 
     expect((await getActivity()).latestPoint).toMatchObject({
-      trendCents: 1000,
       salesCount7d: null,
     });
   });
