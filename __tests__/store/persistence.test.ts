@@ -82,3 +82,14 @@ test('a failed storage read overwrites nothing', async () => {
 
   expect(services.storage.setItem).not.toHaveBeenCalled();
 });
+
+test('signing out does not wait for a request that hangs', async () => {
+  mockServer(() => new Promise(() => undefined));
+  const services = createMemoryServices(API_URL);
+  const store = await createStore(services);
+
+  void store.dispatch(signOut());
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(await services.tokenStore.load()).toBeNull();
+});

@@ -3,6 +3,8 @@ import { api } from './api';
 import { type AppThunk, userDataCleared } from './rootReducer';
 import { sessionExpired, sessionStarted } from './sessionSlice';
 
+const LOGOUT_TIMEOUT_MS = 3000;
+
 function clearUserData(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     dispatch(userDataCleared());
@@ -49,9 +51,12 @@ function clearSession(): AppThunk {
 export function signOut(): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
     // Offline, the server's session cannot be revoked. It expires unused once its tokens are deleted.
-    await apiClient
-      .sendRequest({ url: '/auth/logout', method: 'POST' })
-      .catch(() => undefined);
+    await Promise.race([
+      apiClient
+        .sendRequest({ url: '/auth/logout', method: 'POST' })
+        .catch(() => undefined),
+      new Promise<void>(resolve => setTimeout(resolve, LOGOUT_TIMEOUT_MS)),
+    ]);
     await dispatch(clearSession());
   };
 }
