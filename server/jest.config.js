@@ -11,6 +11,9 @@ module.exports = {
   roots: ['<rootDir>/server/test'],
   testEnvironment: 'node',
   globalSetup: '<rootDir>/server/test/support/global-setup.ts',
+  // A test mostly waits for PostgreSQL, and each worker opens up to 30 of its 100 connections.
+  maxWorkers: 3,
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
   transform: {
     '\\.[jt]s$': [

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { LessThan } from 'typeorm';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { formatKeyArray } from '../database/prepared-statements';
 import { UnauthorizedError } from '../http/request-context';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { Profile } from '../profiles/profile.entity';
@@ -15,6 +16,11 @@ const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
 @Injectable()
 export class SessionService {
+  /** Every signed-in request calls this. */
+  readonly findSessionProfile = this.database.createBatchedReader(
+    (sessionIds: readonly string[]) => this.readSessionProfiles(sessionIds),
+  );
+
   constructor(
     private readonly database: Database,
     private readonly tokens: TokenService,
@@ -81,16 +87,6 @@ export class SessionService {
     };
   }
 
-  async findSessionProfile(sessionId: string): Promise<Profile | undefined> {
-    // Raw SQL, because this runs on every request and entity hydration costs more than the query.
-    const [profile] = await this.database.query<Profile>(
-      `SELECT ${this.database.getSelectList(Profile)} FROM profiles
-       WHERE id = (SELECT profile_id FROM sessions WHERE id = $1)`,
-      [sessionId],
-    );
-    return profile;
-  }
-
   async deleteSession(sessionId: string): Promise<void> {
     await this.database.manager.delete(Session, { id: sessionId });
   }
@@ -100,6 +96,18 @@ export class SessionService {
     await this.database.manager.delete(Session, {
       expiresAt: LessThan(this.clock.now()),
     });
+  }
+
+  private async readSessionProfiles(
+    sessionIds: readonly string[],
+  ): Promise<(Profile | undefined)[]> {
+    const rows = await this.database.query<Profile & { sessionId: string }>(
+      `SELECT sessions.id AS "sessionId", ${this.database.getSelectList(Profile)}
+       FROM sessions JOIN profiles ON profiles.id = profile_id WHERE sessions.id = ANY(${formatKeyArray(1)}::uuid[])`,
+      [sessionIds],
+    );
+    const profilesBySessionId = new Map(rows.map(row => [row.sessionId, row]));
+    return sessionIds.map(id => profilesBySessionId.get(id));
   }
 
   private getExpiry(): Date {

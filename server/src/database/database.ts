@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import type { PoolClient } from 'pg';
 import {
   DataSource,
@@ -42,6 +43,21 @@ export class Database implements OnApplicationShutdown {
         await runner.release();
       }
     }
+  }
+
+  /**
+   * Returns a reader whose calls in one turn of the event loop share one `readValues` call. That
+   * call starts after all of them, so none gets an older value than a query of its own would.
+   */
+  createBatchedReader<Key, Value>(
+    readValues: (keys: readonly Key[]) => Promise<Value[]>,
+  ): (key: Key) => Promise<Value> {
+    const loader = new DataLoader(readValues, {
+      cache: false,
+      batchScheduleFn: dispatchBatch => setImmediate(dispatchBatch),
+    });
+    return async key =>
+      this.transactionRunner ? (await readValues([key]))[0] : loader.load(key);
   }
 
   /** Returns a SELECT list that aliases each column of `entity` to its property name. */

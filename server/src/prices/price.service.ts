@@ -25,9 +25,20 @@ type SeriesConverter<Result> = (
 
 @Injectable()
 export class PriceService {
+  private readonly readBatchedState = this.database.createBatchedReader(
+    async (keys: readonly 'state'[]) => {
+      const state = await this.queryState();
+      return keys.map(() => state);
+    },
+  );
+
   constructor(private readonly database: Database) {}
 
-  async getState(): Promise<PriceState> {
+  getState(): Promise<PriceState> {
+    return this.readBatchedState('state');
+  }
+
+  private async queryState(): Promise<PriceState> {
     const [state] = await this.database.query<PriceState>(
       `SELECT revision, newest_market_date - DATE 'epoch' AS "newestMarketDay"
        FROM price_revisions ORDER BY revision DESC LIMIT 1`,

@@ -48,6 +48,10 @@ function canCarryForward(
  */
 @Injectable()
 export class VaultCacheService {
+  private readonly loadVaultState = this.database.createBatchedReader(
+    (owners: readonly VaultOwner[]) => this.loadVaultStates(owners),
+  );
+
   constructor(
     private readonly database: Database,
     private readonly profiles: ProfileService,
@@ -62,7 +66,7 @@ export class VaultCacheService {
   /** Recomputes whatever is stale. Every read and write of a vault calls this first. */
   async refreshVault(owner: VaultOwner): Promise<ValuationContext> {
     const market = await this.prices.getState();
-    const [vault] = await this.loadVaultStates([owner]);
+    const vault = await this.loadVaultState(owner);
     if (vault.cache?.hasItemFigures && hasCurrentSnapshots(vault, market)) {
       return createContext(market, vault.cache.lastDay);
     }
@@ -90,7 +94,7 @@ export class VaultCacheService {
     }
     // Read again under the lock: a parallel request may have done the work.
     const market = await this.prices.getState();
-    const [vault] = await this.loadVaultStates([owner]);
+    const vault = await this.loadVaultState(owner);
     const { cache, localDay } = vault;
     if (cache?.hasItemFigures && hasCurrentSnapshots(vault, market)) {
       return createContext(market, cache.lastDay);
