@@ -93,11 +93,11 @@ export class Photo {
       const larger = this.levels[this.levels.length - 1];
       const smaller = new cv.Mat();
       this.levels.push(smaller);
-      const size = new cv.Size(
+      const halfSize = new cv.Size(
         Math.ceil(larger.cols / 2),
         Math.ceil(larger.rows / 2),
       );
-      cv.resize(larger, smaller, size);
+      cv.resize(larger, smaller, halfSize);
     }
     return this.levels[levelIndex];
   }
