@@ -34,14 +34,23 @@ function createPostings(
   bucketsByValue: number[][],
   bucketCount: number,
 ): Postings {
-  const { offsets, positions } = sortByKey(bucketsByValue.flat(), bucketCount);
+  // Typed arrays: flattening millions of numbers on the heap would set a load's peak memory.
+  const allBuckets = new Int32Array(
+    bucketsByValue.reduce((count, buckets) => count + buckets.length, 0),
+  );
+  const values = new Int32Array(allBuckets.length);
+  let start = 0;
+  bucketsByValue.forEach((buckets, value) => {
+    allBuckets.set(buckets, start);
+    values.fill(value, start, start + buckets.length);
+    start += buckets.length;
+  });
+  const { offsets, positions } = sortByKey(allBuckets, bucketCount);
   const postings = createSharedArray(offsets.length + positions.length);
   postings.set(offsets.map(offset => offsets.length + offset));
-  bucketsByValue
-    .flatMap((buckets, value) => buckets.map(() => value))
-    .forEach((value, index) => {
-      postings[offsets.length + positions[index]] = value;
-    });
+  values.forEach((value, index) => {
+    postings[offsets.length + positions[index]] = value;
+  });
   return postings;
 }
 
