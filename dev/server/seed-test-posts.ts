@@ -57,13 +57,11 @@ async function postMostValuableItems(
   for (const [index, { item, entry }] of valuedItems.entries()) {
     const image = await renderPostImage(app, entry.imageUrl!);
     const { url } = await app.get(UploadService).createUpload(author.id, image);
-    await app
-      .get(PostWriteService)
-      .createPost(author, {
-        vaultItemId: item.id,
-        imageUrl: url,
-        caption: CAPTIONS[index],
-      });
+    await app.get(PostWriteService).createPost(author, {
+      vaultItemId: item.id,
+      imageUrl: url,
+      caption: CAPTIONS[index],
+    });
   }
 }
 

@@ -14,7 +14,10 @@ import { mapInMarketOrder } from './market-order';
 import type { ValuationContext } from './valuation-context';
 import type { ItemFields } from './vault-item.entity';
 
-const RECENT_SERIES_COUNT = 4000;
+// About 80 MB, or a year of prices for the first vault page of 400 users.
+const MAX_RECENT_STEP_COUNT = 2_000_000;
+// The fixed size of a cache entry, in steps.
+const ENTRY_OVERHEAD_STEP_COUNT = 20;
 
 export interface ValuedItem {
   item: ItemFields;
@@ -78,7 +81,11 @@ export class ItemValuer {
   private readonly recentSeries = new LRUCache<
     string,
     { series: PriceSeries | null }
-  >({ max: RECENT_SERIES_COUNT });
+  >({
+    maxSize: MAX_RECENT_STEP_COUNT,
+    sizeCalculation: ({ series }) =>
+      ENTRY_OVERHEAD_STEP_COUNT + (series?.days.length ?? 0),
+  });
 
   constructor(
     private readonly catalog: CatalogService,
