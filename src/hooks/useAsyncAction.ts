@@ -40,7 +40,7 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -52,5 +52,5 @@ export function useAsyncAction<Args extends unknown[]>(
     setIsPending(false);
   }
 
-  return { run, isPending, errorMessage };
+  return { run: runAction, isPending, errorMessage };
 }
