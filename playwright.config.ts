@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/find-chromium';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   // Each worker runs its own server and browser.
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
