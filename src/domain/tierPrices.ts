@@ -1,5 +1,4 @@
-import type { TierPrice } from '../types/prices';
-import { parseTier } from './grading';
+import type { CardPrices, TierPrice } from '../types/prices';
 
 export const RAW_TIER = 'raw_NM';
 
@@ -7,20 +6,22 @@ export function getBaseTier(refId: string): string {
   return refId.startsWith('sealed:') ? 'sealed' : RAW_TIER;
 }
 
-/** Returns the price of `tier`, or else the raw price marked as an estimate. */
+/** Returns the price of `tier`, or else the estimate that the server names for it. */
 export function findTierPrice(
-  prices: readonly TierPrice[],
+  { tiers, fallbacks }: Pick<CardPrices, 'tiers' | 'fallbacks'>,
   tier: string,
 ): TierPrice | null {
-  const ownPrice = prices.find(price => price.tier === tier);
-  const rawPrice = prices.find(price => price.tier === RAW_TIER);
-  if (ownPrice || !rawPrice) {
-    return ownPrice ?? null;
+  const ownPrice = tiers.find(price => price.tier === tier);
+  if (ownPrice) {
+    return ownPrice;
   }
-  return {
-    ...rawPrice,
-    estimateReason: parseTier(tier).grader
-      ? 'estimated_from_raw'
-      : 'not_adjusted_for_condition',
-  };
+  const fallback = fallbacks?.find(({ tierPrefix }) =>
+    tier.startsWith(tierPrefix),
+  );
+  const fallbackPrice = tiers.find(
+    price => price.tier === fallback?.fallbackTier,
+  );
+  return fallback && fallbackPrice
+    ? { ...fallbackPrice, estimateReason: fallback.estimateReason }
+    : null;
 }

@@ -10,7 +10,7 @@ import {
   eurosSchema,
   percentSchema,
 } from '../common/schemas';
-import { priceQuoteSchema } from '../prices/price-quote.dto';
+import { ESTIMATE_REASONS, priceQuoteSchema } from '../prices/price-quote.dto';
 
 export class CardParamsDto extends createZodDto(
   z.object({ id: catalogKeySchema }),
@@ -57,6 +57,16 @@ const tierPriceSchema = z
 
 export type TierPrice = z.infer<typeof tierPriceSchema>;
 
+const tierFallbackSchema = z
+  .object({
+    tierPrefix: z.string().describe('Such as `raw_` or `PSA_`.'),
+    fallbackTier: z.string(),
+    estimateReason: z.enum(ESTIMATE_REASONS),
+  })
+  .meta({ id: 'TierFallbackDto' });
+
+export type TierFallback = z.infer<typeof tierFallbackSchema>;
+
 export class CardPricesDto extends createZodDto(
   z.object({
     entry: catalogEntrySchema,
@@ -70,5 +80,8 @@ export class CardPricesDto extends createZodDto(
       .describe(
         'The tiers with a price of their own: conditions, then grades.',
       ),
+    fallbacks: z
+      .array(tierFallbackSchema)
+      .describe('Which price a tier takes if it is absent from `tiers`.'),
   }),
 ) {}

@@ -9,7 +9,7 @@ import { MarketActivityService } from '../prices/market-activity.service';
 import { PriceService } from '../prices/price.service';
 import { CARD_TIERS, type Tier } from '../prices/tier';
 import type { CardPricesDto, TierPrice } from './card-prices.dto';
-import { toTierPrice } from './tier-price';
+import { TIER_FALLBACKS, toTierPrice } from './tier-price';
 
 @Injectable()
 export class CardPricesService {
@@ -45,6 +45,7 @@ export class CardPricesService {
           marketDay === null
             ? []
             : await this.listTierPrices(entry, finish, marketDay),
+        fallbacks: TIER_FALLBACKS,
       };
     }, 'REPEATABLE READ');
   }

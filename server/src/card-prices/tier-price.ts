@@ -9,10 +9,32 @@ import {
   getPriceOnDay,
   type PriceSeries,
 } from '../prices/price-series';
-import type { SourcedAmount, TierPrice } from './card-prices.dto';
+import {
+  getFallbackTiers,
+  GRADERS,
+  isGradedTier,
+  type Tier,
+} from '../prices/tier';
+import type { SourcedAmount, TierFallback, TierPrice } from './card-prices.dto';
 
 const CHANGE_DAY_COUNT = 7;
 const CHART_DAY_COUNT = 30;
+
+function getTierFallback(tier: Tier): TierFallback {
+  return {
+    tierPrefix: `${tier.split('_')[0]}_`,
+    fallbackTier: getFallbackTiers(tier)[1],
+    estimateReason: isGradedTier(tier)
+      ? 'estimated_from_raw'
+      : 'not_adjusted_for_condition',
+  };
+}
+
+/** All tiers with one prefix fall back alike, so one tier represents each prefix. */
+export const TIER_FALLBACKS = [
+  getTierFallback('raw_LP'),
+  ...GRADERS.map(grader => getTierFallback(`${grader}_10`)),
+];
 
 export function getWeeklyChange(
   series: PriceSeries,

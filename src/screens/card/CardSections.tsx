@@ -15,7 +15,7 @@ import { formatTierName } from './tierLabels';
 const CardSections: FC<SelectionProps> = selectionProps => {
   const { t } = useTranslation();
   const { card, tier, onSelectionChange } = selectionProps;
-  const price = findTierPrice(card.tiers, tier);
+  const price = findTierPrice(card, tier);
   return (
     <>
       <CardSummary entry={card.entry} price={price}>

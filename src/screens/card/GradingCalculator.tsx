@@ -5,7 +5,7 @@ import ChipGroup from '../../components/forms/ChipGroup';
 import Section from '../../components/Section';
 import Surface from '../../components/Surface';
 import { GRADERS, parseTier } from '../../domain/grading';
-import { findTierPrice, RAW_TIER } from '../../domain/tierPrices';
+import { RAW_TIER } from '../../domain/tierPrices';
 import { selectGradingFee } from '../../store/gradingFeeSlice';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme';
@@ -26,7 +26,7 @@ const GradingCalculator: FC<GradingCalculatorProps> = ({ prices }) => {
   const listGradedPrices = (grader: Grader): TierPrice[] =>
     prices.filter(price => parseTier(price.tier).grader === grader);
   const graders = GRADERS.filter(grader => listGradedPrices(grader).length > 0);
-  const rawPrice = findTierPrice(prices, RAW_TIER);
+  const rawPrice = prices.find(price => price.tier === RAW_TIER);
 
   if (!rawPrice || graders.length === 0) {
     return null;

@@ -49,10 +49,7 @@ const SelectionChips: FC<SelectionProps> = ({
         options={[...tiers].map(value => ({
           value,
           label: formatTierName(t, value),
-          detail: formatPriceAmount(
-            formatter,
-            findTierPrice(card.tiers, value),
-          ),
+          detail: formatPriceAmount(formatter, findTierPrice(card, value)),
         }))}
         value={tier}
         valueLabel={formatTier(t, tier)}
