@@ -13,7 +13,7 @@ const INSERT_PRICE_REVISION = `
   FROM (
     SELECT greatest(
       (SELECT max(date) FROM price_guides),
-      (SELECT max(date) FROM market_sales),
+      (SELECT max(date) FROM market_sales WHERE NOT is_withdrawn),
       (SELECT max(date) FROM price_points
        WHERE num_nonnulls(ask_low_cents, trend_cents, sold_average_cents, sales_count) > 0)
     ) AS date

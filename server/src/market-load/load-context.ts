@@ -26,6 +26,7 @@ export interface LoadContext {
   changes: MarketChanges;
   isDryRun: boolean;
   isForced: boolean;
+  minFileAgeMs: number;
   /** The latest date that a price may have. */
   latestDate: CalendarDate;
   getConverter(): Promise<EuroConverter>;
@@ -35,6 +36,10 @@ export interface LoadContext {
 export interface FileContext extends LoadContext {
   fileId: number;
   fileModifiedAt: Date;
+  /** The last line of the version of this file that was loaded before, if any. */
+  previousLastLine: string | null;
+  /** The paths of the directory's files, as `loaded_files` has them. */
+  storedPaths: readonly string[];
   report: FileReport;
   /** Set if a row lacked an exchange rate, so that the next load reads the file again. */
   hasUnconvertedRows: boolean;

@@ -24,6 +24,8 @@ export class FileReport {
   pendingRowCount = 0;
   /** The first skipped rows, then the first pending ones. */
   readonly problems: RowProblem[] = [];
+  /** What became of the rows that the previous version had and this one lacks. */
+  readonly notices: string[] = [];
 
   constructor(readonly name: string) {}
 

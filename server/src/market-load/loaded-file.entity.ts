@@ -12,4 +12,8 @@ export class LoadedFile {
   /** Changes when the file does. Null while rows lack an exchange rate, so that it is read again. */
   @Column('text', { nullable: true })
   version!: string | null;
+
+  /** Helps to tell whether the next version is truncated. */
+  @Column('text', { nullable: true })
+  lastLine!: string | null;
 }

@@ -12,9 +12,9 @@ import { SETTINGS, type Settings } from '../config/settings';
 import { Database } from '../database/database';
 import type { EuroConverter } from '../prices/euro-converter';
 import { ExchangeRateService } from '../prices/exchange-rate.service';
-import { PriceService } from '../prices/price.service';
 import { RecognitionIndexer } from '../recognition/recognition-indexer';
 import { SnapshotJobService } from '../valuation/snapshot-job.service';
+import { RevisionService } from '../revisions/revision.service';
 import { updateDerivedData } from './derived-data';
 import { listMarketFiles } from './files/market-files';
 import { loadImages } from './image-load';
@@ -28,8 +28,10 @@ import { loadTextFiles } from './text-file-load';
 export interface LoadOptions {
   /** Reports what would change, and stores nothing. */
   isDryRun?: boolean;
-  /** Accepts a day on which most prices jump tenfold. */
+  /** Accepts a day on which most prices jump tenfold, and a file that lost its last cards. */
   isForced?: boolean;
+  /** Waits until each file has been unchanged for this long, to notice one that is still growing. */
+  minFileAgeMs?: number;
   onProgress?: (message: string) => void;
 }
 
@@ -37,7 +39,7 @@ export interface LoadOptions {
 export class MarketLoadService {
   constructor(
     private readonly database: Database,
-    private readonly prices: PriceService,
+    private readonly revisions: RevisionService,
     private readonly exchangeRates: ExchangeRateService,
     private readonly recognitionIndexer: RecognitionIndexer,
     private readonly snapshotJobs: SnapshotJobService,
@@ -119,7 +121,7 @@ export class MarketLoadService {
     }
     const changedMarketCount = await updateDerivedData(context);
     await reportPendingRows(files, context);
-    const { newestMarketDay } = await this.prices.getState();
+    const { newestMarketDay } = await this.revisions.getRevisions();
     return {
       files,
       changedMarketCount,
@@ -131,6 +133,7 @@ export class MarketLoadService {
   private createContext({
     isDryRun = false,
     isForced = false,
+    minFileAgeMs = 0,
     onProgress,
   }: LoadOptions): LoadContext {
     let converter: Promise<EuroConverter> | undefined;
@@ -139,6 +142,7 @@ export class MarketLoadService {
       changes: new MarketChanges(),
       isDryRun,
       isForced,
+      minFileAgeMs,
       latestDate: addCalendarDays(getLocalDate(this.clock.now(), 'UTC'), 1),
       // Rates load before any file that needs them, so one converter serves the whole load.
       getConverter: () => (converter ??= this.exchangeRates.loadConverter()),

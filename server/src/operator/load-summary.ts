@@ -13,6 +13,7 @@ function formatFile(file: FileReport, changeVerb: string): string[] {
     file.skippedRowCount + file.pendingRowCount - file.problems.length;
   return [
     `${file.name}: ${file.error ? `${file.status}. ${file.error}` : counts.join(', ')}`,
+    ...(file.error ? [] : file.notices.map(notice => `  ${notice}`)),
     ...file.problems.map(
       ({ location, message }) => `  ${file.name}, ${location}: ${message}`,
     ),

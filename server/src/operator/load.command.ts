@@ -6,6 +6,8 @@ import { MarketLoadService } from '../market-load/market-load.service';
 import { formatLoadSummary } from './load-summary';
 import { printLine } from './output';
 
+const MIN_FILE_AGE_MS = 1000;
+
 @Command({
   name: 'load',
   arguments: '<directory>',
@@ -28,6 +30,7 @@ export class LoadCommand extends CommandRunner {
       {
         isDryRun: dryRun,
         isForced: force,
+        minFileAgeMs: MIN_FILE_AGE_MS,
         onProgress: printLine,
       },
     );
@@ -50,7 +53,8 @@ export class LoadCommand extends CommandRunner {
 
   @Option({
     flags: '--force',
-    description: 'Accept a day on which most prices jump tenfold',
+    description:
+      'Accept a day on which most prices jump tenfold, and a file that lost its last cards',
   })
   parseForce(): boolean {
     return true;

@@ -8,6 +8,7 @@ import { JobsModule } from '../jobs/jobs.module';
 import { MarketLoadModule } from '../market-load/market-load.module';
 import { PlansModule } from '../plans/plans.module';
 import { ProfilesModule } from '../profiles/profiles.module';
+import { RevisionsModule } from '../revisions/revisions.module';
 import { DoubtfulLinksCommand } from './doubtful-links.command';
 import { GrantProCommand } from './grant-pro.command';
 import { LoadCommand } from './load.command';
@@ -19,6 +20,7 @@ import { MigrateModule } from './migrate.module';
     JobsModule,
     ProfilesModule,
     PlansModule,
+    RevisionsModule,
     AlertChecksModule,
     MarketLoadModule,
     MigrateModule,

@@ -33,4 +33,8 @@ export class MarketSale extends ConvertedCsvRecord {
 
   @Column('integer')
   priceCents!: Cents;
+
+  /** The row is kept, so that an older file with the same sale cannot restore it. */
+  @Column('boolean', { default: false })
+  isWithdrawn!: boolean;
 }

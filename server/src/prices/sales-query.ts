@@ -26,13 +26,14 @@ export function querySales(
      FROM (
        SELECT DISTINCT ON (1) sale_key || coalesce(default_market.finish, '') AS sale_key,
          sale.market_key, coalesce(default_market.finish, sale.finish) AS finish,
-         language, tier, date, price_cents, source
+         language, tier, date, price_cents, source, is_withdrawn
        FROM market_sales AS sale
        LEFT JOIN markets AS default_market ON sale.finish = ''
          AND default_market.market_key = sale.market_key AND default_market.finish_index = 0
        WHERE sale.market_key = ANY($1) AND date >= DATE 'epoch' + $2::integer
-       ORDER BY 1, sale.finish DESC
+       ORDER BY 1, is_withdrawn DESC, sale.finish DESC
      ) AS unique_sales
+     WHERE NOT is_withdrawn
      GROUP BY market_key, finish, language, tier`,
     [marketKeys, firstDay],
   );

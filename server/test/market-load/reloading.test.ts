@@ -6,7 +6,7 @@ import {
   type LoadOptions,
   MarketLoadService,
 } from '../../src/market-load/market-load.service';
-import { PriceService } from '../../src/prices/price.service';
+import { RevisionService } from '../../src/revisions/revision.service';
 import {
   type FixtureMarket,
   formatGuide,
@@ -58,11 +58,11 @@ describe('loading again', () => {
 
   test('from a copy of the files leaves the revision as it is', async () => {
     await updateDirectory(market);
-    const state = await server.app.get(PriceService).getState();
+    const state = await server.app.get(RevisionService).getRevisions();
 
     await loadMarket(server, market);
 
-    expect(await server.app.get(PriceService).getState()).toEqual(state);
+    expect(await server.app.get(RevisionService).getRevisions()).toEqual(state);
   });
 });
 

@@ -63,6 +63,7 @@ export interface FixtureSale extends FixtureRow {
   date: string;
   price: Amount;
   saleId?: string;
+  isWithdrawn?: boolean;
 }
 
 export interface FixtureMarket {
@@ -266,6 +267,7 @@ export function createMarketFiles(market: FixtureMarket) {
         ...createMarketCells(sale, sale.date),
         price: sale.price,
         sale_id: sale.saleId,
+        ...(sale.isWithdrawn && { withdrawn: 'true' }),
       })),
     ),
   };

@@ -3,11 +3,25 @@ import {
   parseAmount,
 } from '../../common/amount-parsing';
 import { findDelimiter, readCsvRows } from '../../common/csv';
-import { InputError } from '../../common/input-error';
-import type { FileReport } from '../load-report';
+import { InputError, quoteValue } from '../../common/input-error';
+import type { FileContext } from '../load-context';
+import {
+  getLastLine,
+  isLastCellComplete,
+  type LastCell,
+} from './csv-truncation';
 
 /** A title or a note may come before the header. */
 const MAX_HEADER_LINE = 20;
+
+/** The last row's shape is compared with this many rows at the end of the file. */
+const COMPARED_ROW_COUNT = 1000;
+
+export interface CsvFormat {
+  requiredColumns: readonly string[];
+  /** Returns true for a column of amounts, rates or counts. */
+  isFigureColumn?: (columnName: string) => boolean;
+}
 
 /** `Card ID`, `card-id` and `card_id` name the same column. */
 function normalizeColumnName(name: string): string {
@@ -19,7 +33,7 @@ export class TableRow {
     readonly line: number,
     /** In lower case, with underscores between words. */
     readonly columnNames: readonly string[],
-    private readonly cells: readonly string[],
+    readonly cells: readonly string[],
     private readonly decimalSeparator?: DecimalSeparator,
   ) {}
 
@@ -53,45 +67,90 @@ export class TableRow {
   }
 }
 
+function parseRowCells<Row>(
+  row: TableRow,
+  parseRow: (row: TableRow) => Row[],
+): Row[] {
+  const { cells, columnNames } = row;
+  if (
+    cells.length < columnNames.length ||
+    cells.slice(columnNames.length).some(Boolean)
+  ) {
+    throw new InputError(
+      `Expected ${columnNames.length} cells; found ${cells.length}.`,
+    );
+  }
+  return parseRow(row);
+}
+
+/** Rejects a file that may end inside the last of `rows`. */
+function assertLastRowComplete(
+  rows: readonly TableRow[],
+  lastLine: string,
+  { isFigureColumn }: CsvFormat,
+  { previousLastLine }: FileContext,
+): void {
+  const lastRow = rows.at(-1);
+  if (!lastRow || lastLine.endsWith('\n')) {
+    return;
+  }
+  const { line, cells, columnNames } = lastRow;
+  const otherRows = rows.slice(0, -1);
+  const hasTrailingDelimiter = (row: TableRow): boolean =>
+    row.cells.length > columnNames.length && row.cells.at(-1) === '';
+  if (cells.length < columnNames.length) {
+    throw new InputError(`The file is truncated: it ends inside line ${line}.`);
+  }
+  if (hasTrailingDelimiter(lastRow)) {
+    return;
+  }
+  const columnIndex = columnNames.length - 1;
+  const lacksTrailingDelimiter =
+    otherRows.length > 0 && otherRows.every(hasTrailingDelimiter);
+  const lastCell: LastCell = {
+    text: cells[columnIndex],
+    isFigure: isFigureColumn?.(columnNames[columnIndex]) ?? false,
+    otherTexts: otherRows.map(row => row.cells[columnIndex] ?? ''),
+    lastLine,
+    previousLastLine,
+  };
+  if (lacksTrailingDelimiter || !isLastCellComplete(lastCell)) {
+    throw new InputError(
+      `The file may be truncated: it ends with no line break after ${quoteValue(lastCell.text)} in column ${columnNames[columnIndex]} of line ${line}. If that value is complete, add a line break after it.`,
+    );
+  }
+}
+
 /**
  * Yields the records that `parseRow` returns for each row below the header. A row with the wrong
  * number of cells, or for which `parseRow` throws an InputError, is reported and skipped.
  */
 export async function* readCsvTable<Row>(
   text: string,
-  requiredColumns: readonly string[],
-  report: FileReport,
+  format: CsvFormat,
+  context: FileContext,
   parseRow: (row: TableRow) => Row[],
 ): AsyncGenerator<Row> {
   // Spreadsheets that write decimal commas separate cells with something else.
   const decimalSeparator = findDelimiter(text) === ',' ? '.' : undefined;
   let columnNames: string[] = [];
-  let missingColumns = requiredColumns;
-  let incompleteLine: number | null = null;
+  let missingColumns = format.requiredColumns;
+  const lastRows: TableRow[] = [];
   for await (const { line, cells } of readCsvRows(text)) {
     if (missingColumns.length === 0) {
       const row = new TableRow(line, columnNames, cells, decimalSeparator);
-      const columnCount = columnNames.findLastIndex(Boolean) + 1;
-      incompleteLine = cells.length < columnCount ? line : null;
-      yield* report.readRow(line, () => {
-        if (
-          cells.length < columnCount ||
-          cells.slice(columnCount).some(Boolean)
-        ) {
-          throw new InputError(
-            `Expected ${columnCount} cells; found ${cells.length}.`,
-          );
-        }
-        return parseRow(row);
-      });
+      if (lastRows.push(row) > COMPARED_ROW_COUNT) {
+        lastRows.shift();
+      }
+      yield* context.report.readRow(line, () => parseRowCells(row, parseRow));
     } else if (line <= MAX_HEADER_LINE) {
       const names = cells.map(normalizeColumnName);
-      const missing = requiredColumns.filter(
+      const missing = format.requiredColumns.filter(
         name => !names.includes(normalizeColumnName(name)),
       );
       if (missing.length < missingColumns.length) {
         missingColumns = missing;
-        columnNames = names;
+        columnNames = names.slice(0, names.findLastIndex(Boolean) + 1);
       }
     } else {
       break;
@@ -102,9 +161,5 @@ export async function* readCsvTable<Row>(
       `The header lacks these columns: ${missingColumns.join(', ')}.`,
     );
   }
-  if (incompleteLine !== null && !/[\r\n]/.test(text.slice(-1))) {
-    throw new InputError(
-      `The file is truncated: it ends inside line ${incompleteLine}.`,
-    );
-  }
+  assertLastRowComplete(lastRows, getLastLine(text), format, context);
 }

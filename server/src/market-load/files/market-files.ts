@@ -1,5 +1,7 @@
+import type { Stats } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { getErrorMessage } from '../../common/error-message';
 import { InputError } from '../../common/input-error';
@@ -28,6 +30,10 @@ export interface MarketFile {
   version: string;
 }
 
+function getVersion(stats: Stats): string {
+  return `${stats.size}:${stats.mtimeMs}:${stats.ctimeMs}`;
+}
+
 async function listFiles(
   directory: string,
   name: string,
@@ -41,7 +47,7 @@ async function listFiles(
         absolutePath,
         byteCount: stats.size,
         modifiedAt: new Date(stats.mtimeMs),
-        version: `${stats.size}:${stats.mtimeMs}:${stats.ctimeMs}`,
+        version: getVersion(stats),
       },
     ];
   }
@@ -87,6 +93,24 @@ function decompressBytes(bytes: Buffer): Buffer {
       (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE'
         ? SIZE_MESSAGE
         : `The gzip data is corrupt or truncated: ${getErrorMessage(error)}`,
+    );
+  }
+}
+
+/** Rejects a file that has changed since it was listed, or does so before it is `minAgeMs` old. */
+export async function assertFileUnchanged(
+  file: MarketFile,
+  minAgeMs: number,
+): Promise<void> {
+  // File times follow the system clock, not the injected one.
+  const ageMs = Math.abs(Date.now() - file.modifiedAt.getTime());
+  if (ageMs < minAgeMs) {
+    await sleep(minAgeMs - ageMs);
+  }
+  const version = await stat(file.absolutePath).then(getVersion, () => null);
+  if (version !== file.version) {
+    throw new InputError(
+      'The file changed during the load, so it may be incomplete. Load again once it is written.',
     );
   }
 }

@@ -92,7 +92,7 @@ function parseCurrency(text: string): string {
   return text.toUpperCase();
 }
 
-function parseBoolean(text: string): boolean {
+export function parseBoolean(text: string): boolean {
   if (!/^(true|yes|1|false|no|0|)$/i.test(text)) {
     throw new InputError(`${quoteValue(text)} is not true or false.`);
   }

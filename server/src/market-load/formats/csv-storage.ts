@@ -6,17 +6,40 @@ import { refreshStatistics } from '../../database/statistics';
 import { MarketSale } from '../../prices/market-sale.entity';
 import { PricePoint } from '../../prices/price-point.entity';
 import type { FileContext } from '../load-context';
-import { deleteWithdrawnRows, type MarketChange } from './csv-withdrawal';
+import { deleteWithdrawnPrices } from '../versions/price-withdrawal';
+import type { MarketChange } from '../versions/previous-version';
+import { deleteCorrectedSales } from '../versions/sales-withdrawal';
+import { assertNoLostEnding } from '../versions/lost-ending';
 import { assertNoPriceJump } from './price-jump';
 
 const JUMP_SAMPLE_SIZE = 10_000;
 const PROVENANCE_COLUMNS = ['file_id', 'line', 'file_modified_at'];
-const SERIES_COLUMNS = ['market_key', 'finish', 'language', 'tier'];
 
 /** Returns an SQL condition that is true if the row `alias` may replace the row `stored`. */
 export function getReplaceCondition(alias: string): string {
   return `(${alias}.file_id = stored.file_id OR ${alias}.file_modified_at >= stored.file_modified_at)`;
 }
+
+interface MergeTarget {
+  entity: EntityTarget<PricePoint | MarketSale>;
+  getReplaceCondition(alias: string): string;
+  deleteWithdrawnRows(context: FileContext): Promise<MarketChange[]>;
+}
+
+const PRICE_TARGET: MergeTarget = {
+  entity: PricePoint,
+  getReplaceCondition,
+  deleteWithdrawnRows: deleteWithdrawnPrices,
+};
+
+const SALES_TARGET: MergeTarget = {
+  entity: MarketSale,
+  // A withdrawal outranks a newer export that repeats the sale.
+  getReplaceCondition: alias =>
+    `(${alias}.file_id = stored.file_id OR (${alias}.is_withdrawn, ${alias}.file_modified_at)
+       >= (stored.is_withdrawn, stored.file_modified_at))`,
+  deleteWithdrawnRows: deleteCorrectedSales,
+};
 
 function listColumns(alias: string, columnNames: readonly string[]): string {
   return columnNames.map(name => `${alias}.${name}`).join(', ');
@@ -45,26 +68,21 @@ async function createKeyCondition(
   return `${condition} AND stored.date BETWEEN ${first} AND ${last}`;
 }
 
-/** Merges the rows of one file into the table of `entity`, and returns what changed. */
-async function mergeRecords<Row extends PricePoint | MarketSale>(
+/** Merges the staged rows of one file into the table of `target`, and returns what changed. */
+async function mergeRecords(
   context: FileContext,
-  entity: EntityTarget<Row>,
-  rows: AsyncIterable<Row>,
+  target: MergeTarget,
 ): Promise<MarketChange[]> {
   const { database } = context;
-  const { tableName, columns, primaryColumns } =
-    database.manager.getRepository(entity).metadata;
+  const { tableName, columns, primaryColumns } = database.manager.getRepository(
+    target.entity,
+  ).metadata;
   const keyNames = primaryColumns.map(column => column.databaseName);
   const valueNames = columns
     .map(column => column.databaseName)
     .filter(name => !PROVENANCE_COLUMNS.includes(name));
   const centsNames = valueNames.filter(name => name.endsWith('_cents'));
-  // Each source of prices is a series of its own, whereas the sales of all sources are pooled.
-  const seriesNames = keyNames.includes('source')
-    ? [...SERIES_COLUMNS, 'source']
-    : SERIES_COLUMNS;
 
-  await stageRows(database, entity, rows);
   const keyCondition = await createKeyCondition(database, keyNames);
   // An amount is converted once: a rate loaded since then does not change it.
   await database.query(
@@ -72,11 +90,7 @@ async function mergeRecords<Row extends PricePoint | MarketSale>(
      FROM ${tableName} AS stored
      WHERE ${keyCondition} AND stored.original_amounts = staged.original_amounts`,
   );
-  const deletions = await deleteWithdrawnRows(context, {
-    tableName,
-    keyCondition,
-    seriesCondition: createJoinCondition(seriesNames),
-  });
+  const deletions = await target.deleteWithdrawnRows(context);
   // A corrected sale can move to another card or date, which changes its former market too.
   const updates = await database.query<MarketChange>(
     `SELECT changed.market_key AS "marketKey", min(changed.date) - DATE 'epoch' AS "firstDay",
@@ -86,10 +100,14 @@ async function mergeRecords<Row extends PricePoint | MarketSale>(
      LATERAL (VALUES (staged.market_key, staged.date, 1), (stored.market_key, stored.date, 0))
        AS changed (market_key, date, row_count)
      WHERE (${listColumns('stored', valueNames)}) IS DISTINCT FROM (${listColumns('staged', valueNames)})
-       AND ${getReplaceCondition('staged')} IS NOT FALSE AND changed.market_key IS NOT NULL
+       AND ${target.getReplaceCondition('staged')} IS NOT FALSE AND changed.market_key IS NOT NULL
      GROUP BY changed.market_key`,
   );
-  await upsertStagedRows(database, entity, getReplaceCondition('excluded'));
+  await upsertStagedRows(
+    database,
+    target.entity,
+    target.getReplaceCondition('excluded'),
+  );
   await refreshStatistics(database, [tableName]);
   return [...deletions, ...updates];
 }
@@ -108,14 +126,17 @@ export async function storeSales(
   context: FileContext,
   sales: AsyncIterable<MarketSale>,
 ): Promise<void> {
-  recordChanges(context, await mergeRecords(context, MarketSale, sales));
+  await stageRows(context.database, MarketSale, sales);
+  recordChanges(context, await mergeRecords(context, SALES_TARGET));
 }
 
 export async function storePricePoints(
   context: FileContext,
   points: AsyncIterable<PricePoint>,
 ): Promise<void> {
-  const marketChanges = await mergeRecords(context, PricePoint, points);
+  await stageRows(context.database, PricePoint, points);
+  await assertNoLostEnding(context);
+  const marketChanges = await mergeRecords(context, PRICE_TARGET);
   if (marketChanges.length > 0) {
     await assertNoPriceJump(
       context,

@@ -2,8 +2,21 @@ import { parseDate } from '../../common/date-parsing';
 import { InputError, quoteValue } from '../../common/input-error';
 import { stageRows, upsertStagedRows } from '../../database/staged-rows';
 import { DailyRates } from '../../prices/daily-rates.entity';
-import { readCsvTable, type TableRow } from '../files/csv-table';
+import {
+  type CsvFormat,
+  readCsvTable,
+  type TableRow,
+} from '../files/csv-table';
 import type { FileContext } from '../load-context';
+
+function isCurrencyColumn(columnName: string): boolean {
+  return /^[a-z]{3}$/.test(columnName);
+}
+
+const RATES_FORMAT: CsvFormat = {
+  requiredColumns: ['Date'],
+  isFigureColumn: isCurrencyColumn,
+};
 
 /** A rate has no thousands separator, so either mark is the decimal separator. */
 function parseRate(text: string): string {
@@ -16,7 +29,7 @@ function parseRate(text: string): string {
 
 function parseDailyRates(row: TableRow): DailyRates[] {
   const currencies = row.columnNames.filter(
-    name => /^[a-z]{3}$/.test(name) && !/^(N\/A)?$/i.test(row.getText(name)),
+    name => isCurrencyColumn(name) && !/^(N\/A)?$/i.test(row.getText(name)),
   );
   return [
     {
@@ -33,12 +46,13 @@ function parseDailyRates(row: TableRow): DailyRates[] {
 
 export async function loadRates(
   text: string,
-  { database, report }: FileContext,
+  context: FileContext,
 ): Promise<void> {
+  const { database, report } = context;
   await stageRows(
     database,
     DailyRates,
-    readCsvTable(text, ['Date'], report, parseDailyRates),
+    readCsvTable(text, RATES_FORMAT, context, parseDailyRates),
   );
   // A file with fewer currencies leaves the others of its days in place.
   await database.query(

@@ -61,7 +61,7 @@ export async function loadLinks(
   report.changedRowCount = await upsertRows(
     database,
     OperatorLink,
-    readCsvTable(text, LINK_COLUMNS, report, parseLink),
+    readCsvTable(text, { requiredColumns: LINK_COLUMNS }, context, parseLink),
     getReplaceCondition('excluded'),
   );
   changes.haveProductsChanged ||= report.changedRowCount > 0;

@@ -1,5 +1,9 @@
 import type { PricePoint } from '../../prices/price-point.entity';
-import { readCsvTable, type TableRow } from '../files/csv-table';
+import {
+  type CsvFormat,
+  readCsvTable,
+  type TableRow,
+} from '../files/csv-table';
 import type { FileContext } from '../load-context';
 import { createAmountReader } from './csv-amounts';
 import {
@@ -11,7 +15,11 @@ import {
 import { storePricePoints } from './csv-storage';
 
 const AMOUNT_COLUMNS = ['ask_low', 'trend', 'sold_avg'];
-const PRICE_COLUMNS = [...MARKET_COLUMNS, ...AMOUNT_COLUMNS, 'sales_count_7d'];
+const FIGURE_COLUMNS = [...AMOUNT_COLUMNS, 'sales_count_7d'];
+const PRICE_FORMAT: CsvFormat = {
+  requiredColumns: [...MARKET_COLUMNS, ...FIGURE_COLUMNS],
+  isFigureColumn: name => FIGURE_COLUMNS.includes(name),
+};
 
 export async function loadPriceCsv(
   text: string,
@@ -38,6 +46,6 @@ export async function loadPriceCsv(
 
   await storePricePoints(
     context,
-    readCsvTable(text, PRICE_COLUMNS, context.report, parsePoint),
+    readCsvTable(text, PRICE_FORMAT, context, parsePoint),
   );
 }

@@ -8,7 +8,11 @@ import {
   PRICECHARTING_SOURCE,
 } from '../../prices/price-layer';
 import type { PricePoint } from '../../prices/price-point.entity';
-import { readCsvTable, type TableRow } from '../files/csv-table';
+import {
+  type CsvFormat,
+  readCsvTable,
+  type TableRow,
+} from '../files/csv-table';
 import { PricechartingProduct } from '../linking/pricecharting-product.entity';
 import type { FileContext } from '../load-context';
 import { createAmountReader } from './csv-amounts';
@@ -21,8 +25,6 @@ import {
 } from './csv-fields';
 import { storePricePoints } from './csv-storage';
 
-const REQUIRED_COLUMNS = ['id', 'console-name', 'product-name', 'loose-price'];
-
 // The guide reuses its video game columns for grades.
 const TIER_BY_COLUMN = {
   loose_price: 'raw_NM',
@@ -33,6 +35,11 @@ const TIER_BY_COLUMN = {
   manual_only_price: 'PSA_10',
   bgs_10_price: 'BGS_10',
   condition_17_price: 'CGC_10',
+};
+
+const GUIDE_FORMAT: CsvFormat = {
+  requiredColumns: ['id', 'console-name', 'product-name', 'loose-price'],
+  isFigureColumn: name => Object.hasOwn(TIER_BY_COLUMN, name),
 };
 
 async function storeProducts(
@@ -107,7 +114,7 @@ export async function loadPricechartingGuide(
 
   await storePricePoints(
     context,
-    readCsvTable(text, REQUIRED_COLUMNS, report, parsePoints),
+    readCsvTable(text, GUIDE_FORMAT, context, parsePoints),
   );
   await storeProducts(context, products);
 }

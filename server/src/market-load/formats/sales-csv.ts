@@ -1,17 +1,26 @@
 import { InputError } from '../../common/input-error';
 import type { MarketSale } from '../../prices/market-sale.entity';
-import { readCsvTable, type TableRow } from '../files/csv-table';
+import {
+  type CsvFormat,
+  readCsvTable,
+  type TableRow,
+} from '../files/csv-table';
 import type { FileContext } from '../load-context';
+import { SALE_ID_PREFIX } from '../versions/sales-correction';
 import { createAmountReader } from './csv-amounts';
 import {
   getCsvRecord,
   MARKET_COLUMNS,
+  parseBoolean,
   parseMarketFields,
   parseRequiredText,
 } from './csv-fields';
 import { storeSales } from './csv-storage';
 
-const SALE_COLUMNS = [...MARKET_COLUMNS, 'price'];
+const SALES_FORMAT: CsvFormat = {
+  requiredColumns: [...MARKET_COLUMNS, 'price'],
+  isFigureColumn: name => name === 'price',
+};
 
 export async function loadSalesCsv(
   text: string,
@@ -27,13 +36,14 @@ export async function loadSalesCsv(
       throw new InputError('price: A sale needs a price above 0.');
     }
     const saleKey = row.getText('sale_id')
-      ? `id|${row.parseCell('sale_id', parseRequiredText)}|`
+      ? `${SALE_ID_PREFIX}${row.parseCell('sale_id', parseRequiredText)}|`
       : [fields.refId, fields.tier, originalAmounts, fields.finish].join('|');
     return [
       {
         saleKey,
         priceCents,
         originalAmounts,
+        isWithdrawn: row.parseCell('withdrawn', parseBoolean),
         ...fields,
         ...getCsvRecord(row, context),
       },
@@ -42,6 +52,6 @@ export async function loadSalesCsv(
 
   await storeSales(
     context,
-    readCsvTable(text, SALE_COLUMNS, context.report, parseSale),
+    readCsvTable(text, SALES_FORMAT, context, parseSale),
   );
 }
