@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { Between, IsNull } from 'typeorm';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { JobQueue } from '../jobs/job-queue';
-import { Mailer } from '../mail/mailer';
+import { Mailer, type SendRecord } from '../mail/mailer';
 import { Profile } from '../profiles/profile.entity';
 import {
   MAIL_JOB_NAME,
@@ -11,6 +13,7 @@ import {
   type MailJob,
 } from './alert-delivery.service';
 import { createAlertMail } from './alert-mail';
+import { Alert } from './alert.entity';
 import { InboxService } from './inbox.service';
 import { isQuietTime } from './quiet-hours';
 
@@ -42,12 +45,43 @@ export class AlertMailService {
       });
       return;
     }
-    const alerts = await this.inbox.listMailAlerts(job);
+    const alerts = await this.inbox.listUnmailedAlerts(job);
     if (alerts.length > 0) {
       await this.mailer.sendMail(
         profile.email,
         createAlertMail(profile.language, alerts),
+        this.createSendRecord(job),
       );
     }
+  }
+
+  private createSendRecord({
+    profileId,
+    firstAlertId,
+    lastAlertId,
+  }: MailJob): SendRecord {
+    const { manager } = this.database;
+    const alerts = {
+      ownerId: profileId,
+      id: Between(firstAlertId, lastAlertId),
+    };
+    const mailAttemptId = randomUUID();
+    return {
+      key: `alert:${profileId}:${firstAlertId}`,
+      markSent: async () => {
+        const { affected } = await manager.update(
+          Alert,
+          { ...alerts, mailAttemptId: IsNull() },
+          { mailAttemptId },
+        );
+        return affected !== 0;
+      },
+      markUnsent: () =>
+        manager.update(
+          Alert,
+          { ...alerts, mailAttemptId },
+          { mailAttemptId: null },
+        ),
+    };
   }
 }

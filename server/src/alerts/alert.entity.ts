@@ -55,4 +55,8 @@ export class Alert {
   /** True until a device has shown the alert as a notification. */
   @Column('boolean', { default: false })
   isPushPending!: boolean;
+
+  /** The attempt that sent the alert's e-mail. Null until one has. */
+  @Column('uuid', { nullable: true })
+  mailAttemptId!: string | null;
 }

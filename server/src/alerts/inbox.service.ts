@@ -35,13 +35,14 @@ export class InboxService {
     return toPage(alerts, PAGE_SIZE, alert => String(alert.id));
   }
 
-  listMailAlerts({
+  listUnmailedAlerts({
     profileId,
     firstAlertId,
     lastAlertId,
   }: MailJob): Promise<AlertDto[]> {
     return this.queryAlerts(
-      'owner_id = $1 AND id BETWEEN $2 AND $3 ORDER BY abs(price_cents - base_cents) DESC, id',
+      `owner_id = $1 AND id BETWEEN $2 AND $3 AND mail_attempt_id IS NULL
+       ORDER BY abs(price_cents - base_cents) DESC, id`,
       [profileId, firstAlertId, lastAlertId],
     );
   }

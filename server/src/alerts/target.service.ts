@@ -8,6 +8,7 @@ import { PriceService } from '../prices/price.service';
 import { InvalidFieldError } from '../valuation/invalid-field-error';
 import { resolveIdentity } from '../valuation/item-identity';
 import { toPriceTarget } from '../valuation/item-valuer';
+import { RevisionService } from '../revisions/revision.service';
 import type { PricedTargetDto, TargetInputDto } from './watch.dto';
 import type { AlertTarget } from './watch.entity';
 
@@ -22,6 +23,7 @@ export interface TargetDetails<Target> {
 @Injectable()
 export class TargetService {
   constructor(
+    private readonly revisions: RevisionService,
     private readonly catalog: CatalogService,
     private readonly prices: PriceService,
   ) {}
@@ -69,7 +71,7 @@ export class TargetService {
   ): Promise<TargetDetails<Target>[]> {
     const namedTargets = await this.attachEntries(targets);
     const seriesList = await this.loadSeries(namedTargets);
-    const { newestMarketDay } = await this.prices.getState();
+    const { newestMarketDay } = await this.revisions.getRevisions();
     return namedTargets.map((target, index) => {
       const { entry, finish, tier } = target;
       const series = seriesList[index];

@@ -13,7 +13,7 @@ export class SignInCode {
   @Column('text')
   language!: UiLanguage;
 
-  /** Null, like `expiresAt`, until the mail job generates the code. */
+  /** Null, like `expiresAt`, until the mail job sends the code. */
   @Column('text', { nullable: true })
   codeHash!: string | null;
 

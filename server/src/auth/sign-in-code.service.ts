@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
-import { LessThan, MoreThan } from 'typeorm';
+import { IsNull, LessThan, MoreThan } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import type { UiLanguage } from '../common/schemas';
@@ -72,10 +72,9 @@ export class SignInCodeService {
   /** Generates the code here, so that its plain text is in no job payload. */
   @JobHandler({ name: SEND_CODE_JOB })
   async sendCode({ codeId }: { codeId: number }): Promise<void> {
-    const request = await this.database.manager.findOneBy(SignInCode, {
-      id: codeId,
-      isUsed: false,
-    });
+    const { manager } = this.database;
+    const unsentRequest = { id: codeId, isUsed: false, codeHash: IsNull() };
+    const request = await manager.findOneBy(SignInCode, unsentRequest);
     if (!request) {
       return;
     }
@@ -83,13 +82,26 @@ export class SignInCodeService {
       CODE_LENGTH,
       '0',
     );
-    await this.database.manager.update(SignInCode, codeId, {
-      codeHash: this.tokens.hashValues(request.email, code),
-      expiresAt: addMinutes(this.clock.now(), CODE_LIFETIME_MINUTES),
-    });
+    const codeHash = this.tokens.hashValues(request.email, code);
     await this.mailer.sendMail(
       request.email,
       createSignInMail(request.language, code, CODE_LIFETIME_MINUTES),
+      {
+        key: `sign-in:${codeId}:${request.requestedAt.toISOString()}`,
+        markSent: async () => {
+          const { affected } = await manager.update(SignInCode, unsentRequest, {
+            codeHash,
+            expiresAt: addMinutes(this.clock.now(), CODE_LIFETIME_MINUTES),
+          });
+          return affected !== 0;
+        },
+        markUnsent: () =>
+          manager.update(
+            SignInCode,
+            { id: codeId, codeHash },
+            { codeHash: null, expiresAt: null },
+          ),
+      },
     );
   }
 

@@ -95,7 +95,7 @@ test('a process finishes the job that an outage interrupted', async () => {
   expect(listMail(server, email)).toHaveLength(1);
 });
 
-test('busy workers that repeatedly lose their connections lose no job', async () => {
+test('busy workers that repeatedly lose their connections send each mail once', async () => {
   const addresses = Array.from(
     { length: 100 },
     (_, index) => `user${index}@example.com`,
@@ -117,5 +117,7 @@ test('busy workers that repeatedly lose their connections lose no job', async ()
   }
   await waitForJobRetries();
 
-  expect(listUnmailedAddresses()).toEqual([]);
+  expect(
+    addresses.filter(address => listMail(server, address).length !== 1),
+  ).toEqual([]);
 });
