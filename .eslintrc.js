@@ -11,6 +11,7 @@ const SERVER_LAYERS = [
   'plans',
   'follows',
   'media',
+  'revisions',
   'catalog',
   'prices',
   'search',
@@ -57,6 +58,13 @@ module.exports = {
   rules: {
     curly: 'error',
     'no-void': ['error', { allowAsStatement: true }],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: 'Decorator[expression.callee.name="Controller"]',
+        message: 'Use @ApiController, which runs each write in a transaction.',
+      },
+    ],
     'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [
       'error',

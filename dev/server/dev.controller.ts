@@ -1,13 +1,6 @@
-import {
-  Body,
-  Controller,
-  Get,
-  Inject,
-  Param,
-  Post,
-  Put,
-} from '@nestjs/common';
+import { Body, Get, Inject, Param, Post, Put } from '@nestjs/common';
 import { Public } from '../../server/src/auth/auth.guard';
+import { ApiController } from '../../server/src/http/api-controller';
 import { JobQueue } from '../../server/src/jobs/job-queue';
 import { assertLoadSucceeded } from '../../server/src/market-load/load-report';
 import { MarketLoadService } from '../../server/src/market-load/market-load.service';
@@ -17,7 +10,7 @@ import { SettableClock } from './settable-clock';
 export const MAIL_CATCHER = Symbol('MAIL_CATCHER');
 
 /** Lets the dev panel and the browser tests control the stand-ins and act as the operator. */
-@Controller('dev')
+@ApiController('dev')
 export class DevController {
   constructor(
     @Inject(MAIL_CATCHER) private readonly mailCatcher: MailCatcher,

@@ -1,5 +1,4 @@
 import {
-  Controller,
   Get,
   Header,
   Param,
@@ -8,10 +7,11 @@ import {
   StreamableFile,
 } from '@nestjs/common';
 import { Public } from '../../server/src/auth/auth.guard';
+import { ApiController } from '../../server/src/http/api-controller';
 import { renderSamplePhoto } from '../sample-market/photo/sample-photo';
 
 /** Serves the pictures that the browser's camera shows in place of a webcam. */
-@Controller('dev/sample-photos')
+@ApiController('dev/sample-photos')
 export class SamplePhotoController {
   @Get(':refId')
   @Public()

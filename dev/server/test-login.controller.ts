@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { Body, Controller, Param, Post } from '@nestjs/common';
+import { Body, Param, Post } from '@nestjs/common';
 import type { TokensDto } from '../../server/src/auth/auth.dto';
 import { Public } from '../../server/src/auth/auth.guard';
 import { SessionService } from '../../server/src/auth/session.service';
+import { ApiController } from '../../server/src/http/api-controller';
 import { PlanService } from '../../server/src/plans/plan.service';
 import type { Plan } from '../../server/src/profiles/profile.entity';
 import { ProfileService } from '../../server/src/profiles/profile.service';
 import { getTestEmail, TEST_PLAN_EXPIRY } from './test-accounts';
 
-@Controller('dev/logins')
+@ApiController('dev/logins')
 export class TestLoginController {
   constructor(
     private readonly profiles: ProfileService,

@@ -23,6 +23,7 @@ import { JobsModule } from './jobs/jobs.module';
 import { MarketLoadModule } from './market-load/market-load.module';
 import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
+import { RevisionsModule } from './revisions/revisions.module';
 import { ScansModule } from './scans/scans.module';
 import { SearchModule } from './search/search.module';
 import { SocialModule } from './social/social.module';
@@ -43,6 +44,7 @@ export interface ServerOptions {
     ProfilesModule,
     HttpModule,
     AuthModule,
+    RevisionsModule,
     CatalogModule,
     PricesModule,
     SearchModule,

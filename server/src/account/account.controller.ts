@@ -1,5 +1,6 @@
-import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
+import { Body, Delete, Get, HttpCode, Patch } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { ManualTransaction } from '../http/write-transaction.interceptor';
 import { Profile } from '../profiles/profile.entity';
@@ -7,7 +8,7 @@ import { AccountDeletionService } from './account-deletion.service';
 import { AccountDto, UpdateAccountDto } from './account.dto';
 import { AccountService } from './account.service';
 
-@Controller('me')
+@ApiController('me')
 export class AccountController {
   constructor(
     private readonly accounts: AccountService,

@@ -1,8 +1,9 @@
-import { Controller, Get } from '@nestjs/common';
+import { Get } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { TimezonesDto } from './account.dto';
 
-@Controller('timezones')
+@ApiController('timezones')
 export class TimezonesController {
   /** The phone's JavaScript engine cannot list time zones. */
   @Get()

@@ -1,15 +1,7 @@
-import {
-  Body,
-  Controller,
-  Delete,
-  Get,
-  HttpCode,
-  Param,
-  Put,
-  Query,
-} from '@nestjs/common';
+import { Body, Delete, Get, HttpCode, Param, Put, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { IdParamsDto } from '../common/id-params.dto';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import {
@@ -22,7 +14,7 @@ import {
 import { AlertRuleService } from './alert-rule.service';
 import { SequencePageQueryDto } from './watch.dto';
 
-@Controller('alert-rules')
+@ApiController('alert-rules')
 export class AlertRulesController {
   constructor(private readonly rules: AlertRuleService) {}
 

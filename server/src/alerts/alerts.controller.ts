@@ -1,13 +1,6 @@
-import {
-  Body,
-  Controller,
-  Get,
-  HttpCode,
-  Post,
-  Put,
-  Query,
-} from '@nestjs/common';
+import { Body, Get, HttpCode, Post, Put, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile, CurrentSessionId } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import {
@@ -19,7 +12,7 @@ import {
 import { InboxService } from './inbox.service';
 import { SequencePageQueryDto } from './watch.dto';
 
-@Controller()
+@ApiController()
 export class AlertsController {
   constructor(private readonly inbox: InboxService) {}
 

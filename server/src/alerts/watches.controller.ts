@@ -1,6 +1,5 @@
 import {
   Body,
-  Controller,
   Delete,
   Get,
   HttpCode,
@@ -10,6 +9,7 @@ import {
 } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { IdParamsDto } from '../common/id-params.dto';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import {
@@ -20,7 +20,7 @@ import {
 } from './watch.dto';
 import { WatchService } from './watch.service';
 
-@Controller('watches')
+@ApiController('watches')
 export class WatchesController {
   constructor(private readonly watches: WatchService) {}
 

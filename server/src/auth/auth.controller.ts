@@ -1,5 +1,6 @@
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { Body, HttpCode, Post } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { RateLimit } from '../http/rate-limit';
 import { CurrentSessionId, IdempotencyKey } from '../http/request-context';
 import { ProfileService } from '../profiles/profile.service';
@@ -8,7 +9,7 @@ import { Public } from './auth.guard';
 import { SessionService } from './session.service';
 import { SignInCodeService } from './sign-in-code.service';
 
-@Controller('auth')
+@ApiController('auth')
 export class AuthController {
   constructor(
     private readonly codes: SignInCodeService,

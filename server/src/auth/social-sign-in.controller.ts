@@ -1,6 +1,5 @@
 import {
   Body,
-  Controller,
   Get,
   HttpCode,
   type HttpRedirectResponse,
@@ -16,6 +15,7 @@ import {
   ApiOkResponse,
   ApiSeeOtherResponse,
 } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { RateLimit } from '../http/rate-limit';
 import { ProfileService } from '../profiles/profile.service';
 import { TokensDto } from './auth.dto';
@@ -31,7 +31,7 @@ import {
 } from './social-sign-in.dto';
 import { SocialSignInService } from './social-sign-in.service';
 
-@Controller('auth/social')
+@ApiController('auth/social')
 export class SocialSignInController {
   constructor(
     private readonly registry: IdentityProviderRegistry,

@@ -1,5 +1,6 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Get, Param, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import {
   CardParamsDto,
   CardPricesDto,
@@ -7,7 +8,7 @@ import {
 } from './card-prices.dto';
 import { CardPricesService } from './card-prices.service';
 
-@Controller('cards')
+@ApiController('cards')
 export class CardPricesController {
   constructor(private readonly cardPrices: CardPricesService) {}
 

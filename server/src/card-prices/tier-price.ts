@@ -9,12 +9,8 @@ import {
   getPriceOnDay,
   type PriceSeries,
 } from '../prices/price-series';
-import {
-  getFallbackTiers,
-  GRADERS,
-  isGradedTier,
-  type Tier,
-} from '../prices/tier';
+import { getRawFallbackReason } from '../prices/series-resolution';
+import { getFallbackTiers, GRADERS, type Tier } from '../prices/tier';
 import type { SourcedAmount, TierFallback, TierPrice } from './card-prices.dto';
 
 const CHANGE_DAY_COUNT = 7;
@@ -24,9 +20,7 @@ function getTierFallback(tier: Tier): TierFallback {
   return {
     tierPrefix: `${tier.split('_')[0]}_`,
     fallbackTier: getFallbackTiers(tier)[1],
-    estimateReason: isGradedTier(tier)
-      ? 'estimated_from_raw'
-      : 'not_adjusted_for_condition',
+    estimateReason: getRawFallbackReason(tier),
   };
 }
 

@@ -3,6 +3,8 @@ import { Inject, Injectable } from '@nestjs/common';
 import { SETTINGS, type Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { formatKeyArray } from '../database/prepared-statements';
+import { RevisionLruCache } from '../revisions/revision-lru-cache';
+import { RevisionService } from '../revisions/revision.service';
 import { CardSet } from './card-set.entity';
 import type { Card } from './card.entity';
 import { type CatalogEntryRow, toCatalogEntry } from './catalog-entry';
@@ -12,6 +14,9 @@ import { CATALOG_IMAGE_DIRECTORY } from './catalog-image.entity';
 import { Market } from './market.entity';
 import { getMarketKey, isWesternLanguage, splitRefId } from './ref-id';
 import { SealedProduct } from './sealed-product.entity';
+
+// About 25 MB.
+const MAX_CACHED_ENTRY_COUNT = 40_000;
 
 export type CatalogCard = Omit<
   Card,
@@ -62,29 +67,35 @@ const ENTRIES_QUERY = `
 
 @Injectable()
 export class CatalogService {
+  private readonly entries = new RevisionLruCache({
+    maxSize: MAX_CACHED_ENTRY_COUNT,
+    getKey: (refId: string) => refId,
+    loadValues: refIds => this.queryEntries(refIds),
+  });
+
   constructor(
     private readonly database: Database,
+    private readonly revisions: RevisionService,
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
-
-  /** Increases with each load that changes the catalog. It is 0 before the first. */
-  async getRevision(): Promise<number> {
-    const [{ revision }] = await this.database.query<{ revision: number }>(
-      'SELECT coalesce(max(revision), 0) AS revision FROM catalog_revisions',
-    );
-    return revision;
-  }
 
   /** Returns entries by refId, derived western printings included. Unknown refIds are absent. */
   async getEntries(
     refIds: readonly string[],
   ): Promise<Map<string, CatalogEntry>> {
-    const uniqueRefIds = [...new Set(refIds)];
-    const rows = await this.database.query<CatalogEntryRow>(ENTRIES_QUERY, [
-      uniqueRefIds,
-      uniqueRefIds.map(getMarketKey),
-    ]);
-    return new Map(rows.map(row => [row.refId, toCatalogEntry(row)]));
+    if (refIds.length === 0) {
+      return new Map();
+    }
+    const { catalogRevision } = await this.revisions.getRevisions();
+    const entries = await this.entries.getValues(
+      [...new Set(refIds)],
+      catalogRevision,
+    );
+    return new Map(
+      entries
+        .filter(entry => entry !== undefined)
+        .map(entry => [entry.refId, entry]),
+    );
   }
 
   async findEntry(refId: string): Promise<CatalogEntry | undefined> {
@@ -109,14 +120,23 @@ export class CatalogService {
     }));
   }
 
-  /** Lists every printing in the catalog. Derived printings are not listed. */
-  listCards(): Promise<CatalogCard[]> {
+  /** Lists the market key of every card, in the order of `listCards`. */
+  async listCardKeys(): Promise<string[]> {
+    const rows = await this.database.query<{ marketKey: string }>(
+      'SELECT market_key AS "marketKey" FROM cards GROUP BY market_key ORDER BY min(ref_id)',
+    );
+    return rows.map(row => row.marketKey);
+  }
+
+  /** Lists every printing in the catalog, or those of `marketKeys`. Derived printings are not listed. */
+  listCards(marketKeys?: readonly string[]): Promise<CatalogCard[]> {
     return this.database.query(
       `SELECT ref_id AS "refId", market_key AS "marketKey", language, set_id AS "setId",
          set_name AS "setName", set_official_count AS "setOfficialCount", number, name, rarity,
          category, illustrator, hp, regulation_mark AS "regulationMark", dex_ids AS "dexIds",
          attacks, abilities
-       FROM cards ORDER BY ref_id`,
+       FROM cards WHERE $1::text[] IS NULL OR market_key = ANY($1) ORDER BY ref_id`,
+      [marketKeys],
     );
   }
 
@@ -152,5 +172,16 @@ export class CatalogService {
       ...row,
       absolutePath: path.join(directory, row.fileName),
     }));
+  }
+
+  private async queryEntries(
+    refIds: string[],
+  ): Promise<(CatalogEntry | undefined)[]> {
+    const rows = await this.database.query<CatalogEntryRow>(ENTRIES_QUERY, [
+      refIds,
+      refIds.map(getMarketKey),
+    ]);
+    const entries = new Map(rows.map(row => [row.refId, toCatalogEntry(row)]));
+    return refIds.map(refId => entries.get(refId));
   }
 }

@@ -1,11 +1,12 @@
 import path from 'node:path';
-import { Controller, Get, Inject, Next, Param, Res } from '@nestjs/common';
+import { Get, Inject, Next, Param, Res } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import type { NextFunction, Response } from 'express';
 import { Public } from '../auth/auth.guard';
 import { NotFoundError } from '../common/api-error';
 import { SETTINGS, type Settings } from '../config/settings';
+import { ApiController } from '../http/api-controller';
 import { CATALOG_IMAGE_DIRECTORY } from './catalog-image.entity';
 
 // A file name is a content hash, so its response never changes.
@@ -15,7 +16,7 @@ const IMAGE_HEADERS = {
 };
 
 @ApiExcludeController()
-@Controller('images')
+@ApiController('images')
 export class ImagesController {
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 

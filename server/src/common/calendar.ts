@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone and sorts as text. */
 export type CalendarDate = string;
@@ -11,8 +12,15 @@ export function toEpochDay(date: CalendarDate): EpochDay {
   return Date.parse(date) / millisecondsInDay;
 }
 
+// Every chart and snapshot formats the same recent days.
+const datesByDay = new LRUCache<EpochDay, CalendarDate>({
+  max: 1000,
+  memoMethod: day =>
+    new Date(day * millisecondsInDay).toISOString().slice(0, 10),
+});
+
 export function toCalendarDate(day: EpochDay): CalendarDate {
-  return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+  return datesByDay.memo(day);
 }
 
 export function addCalendarDays(

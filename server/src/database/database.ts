@@ -46,15 +46,24 @@ export class Database implements OnApplicationShutdown {
   }
 
   /**
-   * Returns a reader whose calls in one turn of the event loop share one `readValues` call. That
-   * call starts after all of them, so none gets an older value than a query of its own would.
+   * Returns a reader whose concurrent calls share one `readValues` call. That call starts after all
+   * of them, so none gets an older value than a query of its own would. It also starts after the
+   * previous one ends, so batches grow with the load.
    */
   createBatchedReader<Key, Value>(
     readValues: (keys: readonly Key[]) => Promise<Value[]>,
   ): (key: Key) => Promise<Value> {
-    const loader = new DataLoader(readValues, {
+    let previousRead: Promise<Value[]> | undefined;
+    function readBatch(keys: readonly Key[]): Promise<Value[]> {
+      previousRead = readValues(keys);
+      return previousRead;
+    }
+    const loader = new DataLoader(readBatch, {
       cache: false,
-      batchScheduleFn: dispatchBatch => setImmediate(dispatchBatch),
+      batchScheduleFn: async dispatchBatch => {
+        await Promise.allSettled([previousRead]);
+        setImmediate(dispatchBatch);
+      },
     });
     return async key =>
       this.transactionRunner ? (await readValues([key]))[0] : loader.load(key);

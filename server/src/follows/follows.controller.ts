@@ -1,11 +1,12 @@
-import { Controller, Delete, HttpCode, Param, Post } from '@nestjs/common';
+import { Delete, HttpCode, Param, Post } from '@nestjs/common';
 import { ApiCreatedResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { FollowDto, HandleParamsDto } from './follow.dto';
 import { FollowService } from './follow.service';
 
-@Controller()
+@ApiController()
 export class FollowsController {
   constructor(private readonly follows: FollowService) {}
 

@@ -1,24 +1,27 @@
-import { Controller, Get } from '@nestjs/common';
+import { Get } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
 import { Public } from '../auth/auth.guard';
 import { ApiError } from '../common/api-error';
 import { toCalendarDate } from '../common/calendar';
-import { PriceService } from '../prices/price.service';
+import { ApiController } from '../http/api-controller';
+import { RevisionService } from '../revisions/revision.service';
 import { HealthDto } from './health.dto';
 
-@Controller('health')
+@ApiController('health')
 export class HealthController {
-  constructor(private readonly prices: PriceService) {}
+  constructor(private readonly revisions: RevisionService) {}
 
   @Get()
   @Public()
   @SkipThrottle()
   @ApiOkResponse({ type: HealthDto })
   async getHealth(): Promise<HealthDto> {
-    const { newestMarketDay } = await this.prices.getState().catch(() => {
-      throw new ApiError(503, 'server_error', 'The database is unreachable.');
-    });
+    const { newestMarketDay } = await this.revisions
+      .getRevisions()
+      .catch(() => {
+        throw new ApiError(503, 'server_error', 'The database is unreachable.');
+      });
     return {
       status: 'ok',
       newestMarketDay:

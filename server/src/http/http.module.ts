@@ -1,17 +1,17 @@
-import { Module } from '@nestjs/common';
-import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE, Reflector } from '@nestjs/core';
+import { Global, Module } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE, Reflector } from '@nestjs/core';
 import { ThrottlerModule } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
 import { ZodValidationPipe } from 'nestjs-zod';
 import { SETTINGS } from '../config/settings';
 import { ErrorFilter } from './error.filter';
-import { FileUploadInterceptor } from './file-upload';
 import { IdempotencyService } from './idempotency.service';
 import { createLoggerOptions } from './logging';
 import { createThrottlerOptions } from './rate-limit';
 import { StorableTextPipe } from './storable-text.pipe';
-import { WriteTransactionInterceptor } from './write-transaction.interceptor';
+import { ProfileMutex } from './write-transaction.interceptor';
 
+@Global()
 @Module({
   imports: [
     LoggerModule.forRootAsync({
@@ -25,12 +25,12 @@ import { WriteTransactionInterceptor } from './write-transaction.interceptor';
   ],
   providers: [
     IdempotencyService,
+    ProfileMutex,
     { provide: APP_FILTER, useClass: ErrorFilter },
-    // Interceptors and pipes run in this order.
-    { provide: APP_INTERCEPTOR, useClass: FileUploadInterceptor },
-    { provide: APP_INTERCEPTOR, useClass: WriteTransactionInterceptor },
+    // Pipes run in this order.
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_PIPE, useClass: StorableTextPipe },
   ],
+  exports: [IdempotencyService, ProfileMutex],
 })
 export class HttpModule {}

@@ -42,10 +42,11 @@ export class IdempotencyService {
       return handleRequest();
     }
     const requestHash = hashRequest(request);
-    const record = await this.database.manager.findOneBy(IdempotencyRecord, {
-      profileId,
-      key,
-    });
+    const [record] = await this.database.query<IdempotencyRecord>(
+      `SELECT ${this.database.getSelectList(IdempotencyRecord)} FROM idempotency_keys
+       WHERE profile_id = $1 AND key = $2`,
+      [profileId, key],
+    );
     if (record && record.requestHash !== requestHash) {
       throw new ApiError(
         422,
@@ -59,13 +60,17 @@ export class IdempotencyService {
         : JSON.parse(record.responseJson);
     }
     const response = await handleRequest();
-    await this.database.manager.insert(IdempotencyRecord, {
-      profileId,
-      key,
-      requestHash,
-      responseJson: JSON.stringify(response) ?? null,
-      createdAt: this.clock.now(),
-    });
+    await this.database.query(
+      `INSERT INTO idempotency_keys (profile_id, key, request_hash, response_json, created_at)
+       VALUES ($1, $2, $3, $4, $5)`,
+      [
+        profileId,
+        key,
+        requestHash,
+        JSON.stringify(response) ?? null,
+        this.clock.now(),
+      ],
+    );
     return response;
   }
 

@@ -16,7 +16,9 @@ import {
   UnauthorizedError,
 } from './request-context';
 
-const READ_METHODS = ['GET', 'HEAD'];
+/** Waiting for the profile lock takes a pooled connection, so a user's further writes wait here. */
+@Injectable()
+export class ProfileMutex extends KeyedMutex {}
 
 /** Exempts a slow write route. Its handler manages transactions and Idempotency-Key itself. */
 export const ManualTransaction = Reflector.createDecorator<void, boolean>({
@@ -29,13 +31,11 @@ export const ManualTransaction = Reflector.createDecorator<void, boolean>({
  */
 @Injectable()
 export class WriteTransactionInterceptor implements NestInterceptor {
-  // Waiting for the profile lock takes a pooled connection, so a user's further writes wait here.
-  private readonly profileMutex = new KeyedMutex();
-
   constructor(
     private readonly reflector: Reflector,
     private readonly database: Database,
     private readonly profiles: ProfileService,
+    private readonly profileMutex: ProfileMutex,
     private readonly idempotency: IdempotencyService,
   ) {}
 
@@ -44,7 +44,6 @@ export class WriteTransactionInterceptor implements NestInterceptor {
     const profileId = request.profile?.id;
     if (
       !profileId ||
-      READ_METHODS.includes(request.method) ||
       this.reflector.get(ManualTransaction, context.getHandler())
     ) {
       return next.handle();

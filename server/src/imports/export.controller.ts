@@ -1,11 +1,12 @@
-import { Controller, Get, Header } from '@nestjs/common';
+import { Get, Header } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { ValuationService } from '../valuation/valuation.service';
 import { formatVaultCsv } from './vault-export';
 
-@Controller('vault/export')
+@ApiController('vault/export')
 export class ExportController {
   constructor(private readonly valuation: ValuationService) {}
 

@@ -1,7 +1,6 @@
 import querystring from 'node:querystring';
 import {
   Body,
-  Controller,
   Get,
   HttpCode,
   Param,
@@ -12,6 +11,7 @@ import {
 } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { IdParamsDto } from '../common/id-params.dto';
+import { ApiController } from '../http/api-controller';
 import { FileUpload } from '../http/file-upload';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
@@ -26,7 +26,7 @@ import {
 import { ImportService } from './import.service';
 import { MAX_FILE_MEGABYTES } from './table/read-table';
 
-@Controller('imports')
+@ApiController('imports')
 export class ImportsController {
   constructor(private readonly imports: ImportService) {}
 

@@ -1,12 +1,13 @@
-import { Body, Controller, Get, HttpCode, Post } from '@nestjs/common';
+import { Body, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { PLAN_LIMITS } from './plan-limits';
 import { PlansDto, ReceiptDto } from './plans.dto';
 import { ReceiptService } from './receipt.service';
 
-@Controller()
+@ApiController()
 export class PlansController {
   constructor(private readonly receipts: ReceiptService) {}
 

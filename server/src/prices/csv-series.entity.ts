@@ -1,9 +1,10 @@
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import type { PriceKind } from './price-layer';
 
 /** The values that one source gives a market and tier within a segment. Derived from price_points and market_sales. */
 @Entity('csv_series')
 export class CsvSeries {
+  @Index({ where: "language <> ''" })
   @PrimaryColumn('text', { collation: 'C' })
   marketKey!: string;
 

@@ -12,117 +12,124 @@ import { formatKeyArray } from '../database/prepared-statements';
 import {
   findTierActivity,
   type MarketRecords,
+  type PointFigures,
   type PointLayer,
   type SalesLayer,
   type TierActivity,
 } from './market-activity';
-import { createCardmarketLayer, PRICECHARTING_KEY_PREFIX } from './price-layer';
+import { createCardmarketLayer, IS_KEY_OF_MARKET } from './price-layer';
 import type { PriceTarget } from './price-target';
-import { PriceService } from './price.service';
 import { SALES_WINDOW_DAYS } from './sales-points';
 import { querySales } from './sales-query';
 import { CARD_TIERS, type Tier } from './tier';
 
+interface MarketOverview extends Market {
+  guidePoint: PointFigures | null;
+  hasCsvPoints: boolean;
+  hasSales: boolean;
+}
+
+function formatGuideColumn(name: string): string {
+  return `CASE WHEN uses_holo_fields THEN holo_${name} ELSE ${name} END`;
+}
+
+// Selects the newest guide point of a row of `markets`. The inner LIMIT keeps the planner on one
+// key lookup for each guide, newest first.
+const GUIDE_POINT_QUERY = `
+  SELECT json_build_object('day', guide.date - DATE 'epoch', 'askLowCents', ask_low,
+    'soldAverageCents', sold_average, 'salesCount7d', NULL)
+  FROM (SELECT date FROM price_guides ORDER BY date DESC) AS guide, LATERAL (
+    SELECT ${formatGuideColumn('ask_low_cents')} AS ask_low, ${formatGuideColumn('trend_cents')} AS trend,
+      ${formatGuideColumn('sold_average_cents')} AS sold_average
+    FROM guide_points WHERE date = guide.date AND product_id = cardmarket_id LIMIT 1
+  ) AS point
+  WHERE cardmarket_id IS NOT NULL AND num_nonnulls(ask_low, trend, sold_average) > 0
+  ORDER BY guide.date DESC LIMIT 1`;
+
 @Injectable()
 export class MarketActivityService {
-  constructor(
-    private readonly database: Database,
-    private readonly prices: PriceService,
-  ) {}
+  constructor(private readonly database: Database) {}
 
-  /** Returns the latest point and recent sales of each tier that has any. A null `finish` is the default. */
-  async getActivity(
+  /** Returns the newest points and the sales of a market. A null `finish` is the default. */
+  async findRecords(
     refId: string,
     finish: string | null,
-  ): Promise<Map<Tier, TierActivity>> {
-    const records = await this.database.runInTransaction(
-      () => this.queryRecords(refId, finish),
-      'REPEATABLE READ',
+    newestMarketDay: EpochDay,
+  ): Promise<MarketRecords | null> {
+    const [market] = await this.database.query<MarketOverview>(
+      `SELECT ${this.database.getSelectList(Market)}, (${GUIDE_POINT_QUERY}) AS "guidePoint",
+         EXISTS (SELECT FROM price_points WHERE ${IS_KEY_OF_MARKET}) AS "hasCsvPoints",
+         EXISTS (SELECT FROM market_sales WHERE market_key = $1) AS "hasSales"
+       FROM markets WHERE market_key = $1 AND coalesce(finish = $2, finish_index = 0)`,
+      [getMarketKey(refId), finish || null],
     );
-    const activityByTier = new Map<Tier, TierActivity>();
-    for (const tier of [...CARD_TIERS, 'sealed' as const]) {
-      const activity = records && findTierActivity(records, tier);
-      if (activity) {
-        activityByTier.set(tier, activity);
-      }
+    if (!market) {
+      return null;
     }
-    return activityByTier;
+    const csvPoints = market.hasCsvPoints
+      ? await this.queryCsvPoints([market], 0)
+      : undefined;
+    const sales = market.hasSales
+      ? await this.querySalesLayers([market], 0)
+      : undefined;
+    const pointLayers = csvPoints?.get(getMarketId(market)) ?? [];
+    const salesLayers = sales?.get(getMarketId(market)) ?? [];
+    if (market.guidePoint) {
+      pointLayers.push({
+        ...market.guidePoint,
+        ...createCardmarketLayer(market),
+      });
+    }
+    return { refId, market, pointLayers, salesLayers, newestMarketDay };
   }
 
   /** Returns the sales of each target's first tier in the week to the newest market day, if known. */
-  getWeeklySalesCounts(
+  async getWeeklySalesCounts(
     targets: readonly PriceTarget[],
+    newestMarketDay: EpochDay | null,
   ): Promise<(number | null)[]> {
-    return this.database.runInTransaction(async () => {
-      const { newestMarketDay } = await this.prices.getState();
-      if (newestMarketDay === null) {
-        return targets.map(() => null);
-      }
-      const firstDay = newestMarketDay - SALES_WINDOW_DAYS + 1;
-      const markets = await this.database.query<Market>(
-        `SELECT ${this.database.getSelectList(Market)} FROM markets
-         WHERE market_key = ANY($1) AND (
+    if (newestMarketDay === null) {
+      return targets.map(() => null);
+    }
+    const firstDay = newestMarketDay - SALES_WINDOW_DAYS + 1;
+    const markets = await this.database.query<Market>(
+      `SELECT ${this.database.getSelectList(Market)} FROM markets
+         WHERE market_key = ANY(${formatKeyArray(1)}::text[]) AND (
            EXISTS (SELECT FROM price_points
              WHERE market_key = markets.market_key AND date = $2 AND sales_count IS NOT NULL)
            OR EXISTS (SELECT FROM market_sales WHERE market_key = markets.market_key AND date >= $3))`,
-        [
-          targets.map(target => getMarketKey(target.refId)),
-          toCalendarDate(newestMarketDay),
-          toCalendarDate(firstDay),
-        ],
-      );
-      const marketsByKey = groupBy(markets, market => market.marketKey);
-      const pointLayers = await this.queryCsvPoints(markets, newestMarketDay);
-      const salesLayers = await this.querySalesLayers(markets, firstDay);
-      return targets.map(({ refId, finish, tiers }) => {
-        const market = marketsByKey
-          .get(getMarketKey(refId))
-          ?.find(candidate =>
-            finish ? candidate.finish === finish : candidate.finishIndex === 0,
-          );
-        const activity =
-          market &&
-          findTierActivity(
-            {
-              refId,
-              market,
-              pointLayers: pointLayers.get(getMarketId(market)) ?? [],
-              salesLayers: salesLayers.get(getMarketId(market)) ?? [],
-              newestMarketDay,
-            },
-            tiers[0],
-          );
-        return activity?.latestPoint.salesCount7d ?? null;
-      });
-    }, 'REPEATABLE READ');
-  }
-
-  private async queryRecords(
-    refId: string,
-    finish: string | null,
-  ): Promise<MarketRecords | null> {
-    const { newestMarketDay } = await this.prices.getState();
-    const [market] = await this.database.query<Market>(
-      `SELECT ${this.database.getSelectList(Market)} FROM markets
-       WHERE market_key = $1 AND coalesce(finish = $2, finish_index = 0)`,
-      [getMarketKey(refId), finish || null],
-    );
-    if (!market || newestMarketDay === null) {
-      return null;
-    }
-    const csvPoints = await this.queryCsvPoints([market], 0);
-    const guidePoints = await this.queryGuidePoints(market);
-    const salesLayers = await this.querySalesLayers([market], 0);
-    return {
-      refId,
-      market,
-      pointLayers: [
-        ...(csvPoints.get(getMarketId(market)) ?? []),
-        ...guidePoints,
+      [
+        targets.map(target => getMarketKey(target.refId)),
+        toCalendarDate(newestMarketDay),
+        toCalendarDate(firstDay),
       ],
-      salesLayers: salesLayers.get(getMarketId(market)) ?? [],
-      newestMarketDay,
-    };
+    );
+    if (markets.length === 0) {
+      return targets.map(() => null);
+    }
+    const marketsByKey = groupBy(markets, market => market.marketKey);
+    const pointLayers = await this.queryCsvPoints(markets, newestMarketDay);
+    const salesLayers = await this.querySalesLayers(markets, firstDay);
+    return targets.map(({ refId, finish, tiers }) => {
+      const market = marketsByKey
+        .get(getMarketKey(refId))
+        ?.find(candidate =>
+          finish ? candidate.finish === finish : candidate.finishIndex === 0,
+        );
+      const activity =
+        market &&
+        findTierActivity(
+          {
+            refId,
+            market,
+            pointLayers: pointLayers.get(getMarketId(market)) ?? [],
+            salesLayers: salesLayers.get(getMarketId(market)) ?? [],
+            newestMarketDay,
+          },
+          tiers[0],
+        );
+      return activity?.latestPoint.salesCount7d ?? null;
+    });
   }
 
   private async querySalesLayers(
@@ -154,7 +161,7 @@ export class MarketActivityService {
            date - DATE 'epoch' AS day, ask_low_cents AS "askLowCents",
            sold_average_cents AS "soldAverageCents", sales_count AS "salesCount7d"
          FROM price_points
-         WHERE market_key IN (markets.market_key, '${PRICECHARTING_KEY_PREFIX}' || pricecharting_id)
+         WHERE ${IS_KEY_OF_MARKET}
            AND (finish = markets.finish
              OR finish = '' AND (finish_index = 0 OR market_key <> markets.market_key))
            AND date >= DATE 'epoch' + $3::integer
@@ -168,26 +175,5 @@ export class MarketActivityService {
       ],
     );
     return groupBy(rows, getMarketId);
-  }
-
-  /** Returns the newest guide point of `market`, if it has one. */
-  private async queryGuidePoints(market: Market): Promise<PointLayer[]> {
-    const prefix = market.usesHoloFields ? 'holo_' : '';
-    // The inner LIMIT keeps the planner on one key lookup for each guide, newest first.
-    const points = await this.database.query<PointLayer>(
-      `SELECT guide.date - DATE 'epoch' AS day, "askLowCents", "soldAverageCents", NULL AS "salesCount7d"
-       FROM (SELECT date FROM price_guides ORDER BY date DESC) AS guide, LATERAL (
-         SELECT ${prefix}ask_low_cents AS "askLowCents", ${prefix}trend_cents AS "trendCents",
-           ${prefix}sold_average_cents AS "soldAverageCents"
-         FROM guide_points WHERE date = guide.date AND product_id = $1 LIMIT 1
-       ) AS point
-       WHERE num_nonnulls("askLowCents", "trendCents", "soldAverageCents") > 0
-       ORDER BY guide.date DESC LIMIT 1`,
-      [market.cardmarketId],
-    );
-    return points.map(point => ({
-      ...point,
-      ...createCardmarketLayer(market),
-    }));
   }
 }

@@ -12,7 +12,7 @@ import type { Tier } from './tier';
 
 const RECENT_SALE_COUNT = 10;
 
-interface PointFigures {
+export interface PointFigures {
   day: EpochDay;
   askLowCents: Cents | null;
   soldAverageCents: Cents | null;

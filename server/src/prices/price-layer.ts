@@ -6,6 +6,9 @@ const CARDMARKET_SOURCE = 'Cardmarket';
 export const PRICECHARTING_SOURCE = 'PriceCharting';
 export const PRICECHARTING_KEY_PREFIX = 'pricecharting:';
 
+/** SQL: a price's `market_key` is that of a row of `markets`, or of its PriceCharting product. */
+export const IS_KEY_OF_MARKET = `market_key IN (markets.market_key, '${PRICECHARTING_KEY_PREFIX}' || markets.pricecharting_id)`;
+
 /** The `language` of a price that is not restricted to one language. */
 export const ALL_LANGUAGES = '';
 
@@ -32,6 +35,16 @@ export interface PriceLayer {
   source: string;
 }
 
+/** The part of a market that decides which layers price it. */
+export type MarketLinks = Pick<
+  Market,
+  | 'marketKey'
+  | 'cardmarketId'
+  | 'pricechartingId'
+  | 'usesHoloFields'
+  | 'isSharedFirstEdition'
+>;
+
 export function getBaseTier(refId: string): Tier {
   return refId.startsWith('sealed:') ? 'sealed' : 'raw_NM';
 }
@@ -40,7 +53,7 @@ export function getPricechartingKey(productId: number): string {
   return `${PRICECHARTING_KEY_PREFIX}${productId}`;
 }
 
-export function createCardmarketLayer(market: Market): PriceLayer {
+export function createCardmarketLayer(market: MarketLinks): PriceLayer {
   return {
     language: ALL_LANGUAGES,
     tier: getBaseTier(market.marketKey),
@@ -75,7 +88,7 @@ export function getPriceLanguages(refId: string): string[] {
 /** Returns the layers that price `tier` of `market` in `language`, by precedence. */
 export function selectLayers<Layer extends PriceLayer>(
   layers: readonly Layer[],
-  market: Market,
+  market: MarketLinks,
   tier: Tier,
   language: string,
 ): Layer[] {

@@ -1,8 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { getMarketKey } from '../catalog/ref-id';
 import type { EpochDay } from '../common/calendar';
 import { groupBy, splitIntoBatches } from '../common/collections';
 import { Database } from '../database/database';
-import { queryGuideRanges, queryMarketLayers } from './market-layers-query';
+import { RevisionLruCache } from '../revisions/revision-lru-cache';
+import { RevisionService } from '../revisions/revision.service';
+import { decodeLayers, queryMarketLayers } from './market-layers-query';
+import { type PriceCoverage, queryPriceCoverage } from './price-coverage';
 import { getBaseTier } from './price-layer';
 import { getCurrentQuote, type PriceQuote } from './price-quote';
 import type { PriceSeries } from './price-series';
@@ -12,39 +16,37 @@ import { resolveSeries } from './series-resolution';
 /** Bounds the time for which decoding blocks the event loop. */
 const MARKET_BATCH_SIZE = 2000;
 
-export interface PriceState {
-  /** Increases in the transaction of any change to a series, a link or the catalog. */
-  revision: number;
-  newestMarketDay: EpochDay | null;
-}
+// About 20 MB. The whole catalog has about 40,000 markets.
+const MAX_CACHED_QUOTE_COUNT = 60_000;
 
 type SeriesConverter<Result> = (
   series: PriceSeries,
-  newestMarketDay: EpochDay,
+  newestMarketDay: EpochDay | null,
 ) => Result;
+
+function toDefaultTarget(refId: string): PriceTarget {
+  return { refId, finish: null, tiers: [getBaseTier(refId)] };
+}
+
+/** Combines the targets of one refId and finish into one that needs all their tiers. */
+function mergeTargets(targets: PriceTarget[]): PriceTarget {
+  const [{ refId, finish }] = targets;
+  return { refId, finish, tiers: targets.flatMap(target => target.tiers) };
+}
 
 @Injectable()
 export class PriceService {
-  private readonly readBatchedState = this.database.createBatchedReader(
-    async (keys: readonly 'state'[]) => {
-      const state = await this.queryState();
-      return keys.map(() => state);
-    },
-  );
+  private readonly defaultQuotes = new RevisionLruCache({
+    maxSize: MAX_CACHED_QUOTE_COUNT,
+    getKey: (refId: string) => refId,
+    loadValues: refIds => this.getQuotes(refIds.map(toDefaultTarget)),
+  });
+  private coverage?: PriceCoverage;
 
-  constructor(private readonly database: Database) {}
-
-  getState(): Promise<PriceState> {
-    return this.readBatchedState('state');
-  }
-
-  private async queryState(): Promise<PriceState> {
-    const [state] = await this.database.query<PriceState>(
-      `SELECT revision, newest_market_date - DATE 'epoch' AS "newestMarketDay"
-       FROM price_revisions ORDER BY revision DESC LIMIT 1`,
-    );
-    return state ?? { revision: 0, newestMarketDay: null };
-  }
+  constructor(
+    private readonly database: Database,
+    private readonly revisions: RevisionService,
+  ) {}
 
   /** Returns the earliest day whose prices may have changed after `sinceRevision`, if any did. */
   async getFirstChangedDay(sinceRevision: number): Promise<EpochDay | null> {
@@ -69,16 +71,28 @@ export class PriceService {
   async getDefaultQuotes(
     refIds: readonly string[],
   ): Promise<Map<string, PriceQuote>> {
-    const quotes = await this.getQuotes(
-      refIds.map(refId => ({
-        refId,
-        finish: null,
-        tiers: [getBaseTier(refId)],
-      })),
+    const { priceRevision } = await this.revisions.getRevisions();
+    const { languagePricedMarketKeys } = await this.getCoverage(priceRevision);
+    // Unless one of them has a price of its own, the languages of a market share one quote.
+    const quotedRefIds = refIds.map(refId => {
+      const marketKey = getMarketKey(refId);
+      return languagePricedMarketKeys.has(marketKey) ? refId : marketKey;
+    });
+    const quotes = await this.defaultQuotes.getValues(
+      quotedRefIds,
+      priceRevision,
     );
     return new Map(
       quotes.flatMap((quote, index) => (quote ? [[refIds[index], quote]] : [])),
     );
+  }
+
+  /** Returns the coverage of `priceRevision`, or of a later one if a load has committed since. */
+  private async getCoverage(priceRevision: number): Promise<PriceCoverage> {
+    if (this.coverage?.priceRevision !== priceRevision) {
+      this.coverage = await queryPriceCoverage(this.database);
+    }
+    return this.coverage;
   }
 
   /** Reads again if a load commits meanwhile, so all results are of one revision in any transaction. */
@@ -86,55 +100,34 @@ export class PriceService {
     targets: readonly PriceTarget[],
     convertSeries: SeriesConverter<Result>,
   ): Promise<(Result | null)[]> {
-    if (targets.length === 0) {
-      return [];
-    }
-    const { revision, newestMarketDay } = await this.getState();
-    if (newestMarketDay === null) {
-      return targets.map(() => null);
-    }
-    const results = await this.readSeries(
-      targets,
-      newestMarketDay,
-      convertSeries,
-    );
-    const isConsistent = revision === (await this.getState()).revision;
-    return isConsistent ? results : this.mapSeries(targets, convertSeries);
-  }
-
-  private async readSeries<Result>(
-    targets: readonly PriceTarget[],
-    newestMarketDay: EpochDay,
-    convertSeries: SeriesConverter<Result>,
-  ): Promise<(Result | null)[]> {
     const results = new Map<PriceTarget, Result | null>();
     const groups = groupBy(
       targets,
       ({ refId, finish }) => `${refId}|${finish ?? ''}`,
     );
-    const guideRanges = await queryGuideRanges(this.database);
+    let coverage: PriceCoverage | undefined;
     for (const batch of splitIntoBatches(
       [...groups.values()],
       MARKET_BATCH_SIZE,
     )) {
-      const marketTargets = batch.map(group => ({
-        refId: group[0].refId,
-        finish: group[0].finish,
-        tiers: group.flatMap(target => target.tiers),
-      }));
-      const markets = await queryMarketLayers(
+      const rows = await queryMarketLayers(
         this.database,
-        marketTargets,
-        guideRanges,
+        batch.map(mergeTargets),
       );
-      for (const { targetIndex, market, layers } of markets) {
-        const targetsByTiers = groupBy(batch[targetIndex], target =>
+      for (const row of rows) {
+        coverage ??= await this.getCoverage(row.priceRevision);
+        if (coverage.priceRevision !== row.priceRevision) {
+          return this.mapSeries(targets, convertSeries);
+        }
+        const { guideRanges, newestMarketDay } = coverage;
+        const layers = decodeLayers(row, guideRanges);
+        const targetsByTiers = groupBy(batch[row.targetIndex], target =>
           target.tiers.join(),
         );
         for (const equalTargets of targetsByTiers.values()) {
           const series = resolveSeries(
             equalTargets[0],
-            market,
+            row,
             layers,
             newestMarketDay,
           );

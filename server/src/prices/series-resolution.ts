@@ -1,4 +1,3 @@
-import type { Market } from '../catalog/market.entity';
 import { isWesternLanguage, splitRefId } from '../catalog/ref-id';
 import type { EpochDay } from '../common/calendar';
 import type { Cents } from '../common/money';
@@ -6,6 +5,7 @@ import {
   ALL_LANGUAGES,
   formatSource,
   getPriceLanguages,
+  type MarketLinks,
   type PriceKind,
   type PriceLayer,
   selectLayers,
@@ -47,17 +47,22 @@ function isSameSource(first: PriceLayer, second: PriceLayer): boolean {
   );
 }
 
+/** Labels the `raw_NM` price where it values an item of `ownTier`. */
+export function getRawFallbackReason(ownTier: Tier): EstimateReason {
+  return isGradedTier(ownTier)
+    ? 'estimated_from_raw'
+    : 'not_adjusted_for_condition';
+}
+
 function getEstimateReason(
   target: PriceTarget,
-  market: Market,
+  market: MarketLinks,
   tier: Tier,
   layer: PriceLayer,
 ): EstimateReason | null {
   const [ownTier] = target.tiers;
   if (tier !== ownTier && tier === 'raw_NM') {
-    return isGradedTier(ownTier)
-      ? 'estimated_from_raw'
-      : 'not_adjusted_for_condition';
+    return getRawFallbackReason(ownTier);
   }
   return layer.kind === 'cardmarket' && market.isSharedFirstEdition
     ? 'shared_first_edition'
@@ -66,7 +71,7 @@ function getEstimateReason(
 
 function createCursor(
   target: PriceTarget,
-  market: Market,
+  market: MarketLinks,
   tier: Tier,
   layer: SeriesLayer,
 ): LayerCursor {
@@ -86,7 +91,7 @@ function createCursor(
 }
 
 /** A PriceCharting link does not affect the prices of other sources. */
-function getLinkKey(market: Market, layer: PriceLayer): string {
+function getLinkKey(market: MarketLinks, layer: PriceLayer): string {
   const pricechartingId =
     layer.kind === 'pricecharting' ? market.pricechartingId : null;
   return [market.cardmarketId, market.usesHoloFields, pricechartingId].join(
@@ -99,7 +104,7 @@ class SeriesBuilder {
   private lastCursor?: LayerCursor;
   private lastCents = 0;
 
-  constructor(private readonly market: Market) {
+  constructor(private readonly market: MarketLinks) {
     this.series = {
       days: [],
       cents: [],
@@ -175,10 +180,13 @@ class SeriesBuilder {
  */
 export function resolveSeries(
   target: PriceTarget,
-  market: Market,
+  market: MarketLinks,
   layers: readonly SeriesLayer[],
-  newestMarketDay: EpochDay,
+  newestMarketDay: EpochDay | null,
 ): PriceSeries | null {
+  if (newestMarketDay === null) {
+    return null;
+  }
   const languages = getPriceLanguages(target.refId);
   const periods: { cursors: LayerCursor[]; endDay: EpochDay }[] = [];
   let endDay = newestMarketDay + 1;

@@ -43,11 +43,17 @@ export function getFallbackTiers(tier: Tier): Tier[] {
 
 const POOLED_PREFIX = 'ANY_';
 
+const POOLED_TIERS = new Map(
+  CARD_TIERS.filter(isGradedTier).map(tier => [
+    tier,
+    `${POOLED_PREFIX}${tier.split('_')[1]}`,
+  ]),
+);
+
 /** Returns the tiers of a file that fill `tier`: itself and, for a grade, `ANY_<grade>`. */
 export function getFileTiers(tier: Tier): string[] {
-  return isGradedTier(tier)
-    ? [tier, `${POOLED_PREFIX}${tier.split('_')[1]}`]
-    : [tier];
+  const pooledTier = POOLED_TIERS.get(tier);
+  return pooledTier ? [tier, pooledTier] : [tier];
 }
 
 export function isPooledTier(fileTier: string): boolean {

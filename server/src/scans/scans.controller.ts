@@ -1,5 +1,4 @@
 import {
-  Controller,
   Get,
   HttpCode,
   Param,
@@ -10,6 +9,7 @@ import {
 } from '@nestjs/common';
 import { ApiAcceptedResponse, ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
+import { ApiController } from '../http/api-controller';
 import { FileUpload } from '../http/file-upload';
 import { CurrentProfile, IdempotencyKey } from '../http/request-context';
 import { ManualTransaction } from '../http/write-transaction.interceptor';
@@ -26,7 +26,7 @@ import {
 import { ScanService } from './scan.service';
 import { ScannedCardService } from './scanned-card.service';
 
-@Controller('scans')
+@ApiController('scans')
 export class ScansController {
   constructor(
     private readonly scans: ScanService,

@@ -3,8 +3,9 @@ import type { CardSet } from '../catalog/card-set.entity';
 import { CatalogService } from '../catalog/catalog.service';
 import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
+import { RevisionCache } from '../revisions/revision-cache';
+import { RevisionService } from '../revisions/revision.service';
 import type { CatalogSnapshot, SnapshotCard } from './catalog-snapshot';
-import { RevisionCache } from './revision-cache';
 
 /** Bounds the time for which parsing rows blocks the event loop. */
 const CARD_BATCH_SIZE = 2000;
@@ -27,12 +28,14 @@ export class CatalogSnapshotService {
 
   constructor(
     private readonly database: Database,
+    private readonly revisions: RevisionService,
     private readonly catalog: CatalogService,
   ) {}
 
   /** Returns the same object until a load, by any process, changes the catalog. */
   async getSnapshot(): Promise<CatalogSnapshot> {
-    return this.cache.getValue(await this.catalog.getRevision());
+    const { catalogRevision } = await this.revisions.getRevisions();
+    return this.cache.getValue(catalogRevision);
   }
 
   private loadSnapshot(): Promise<CatalogSnapshot> {

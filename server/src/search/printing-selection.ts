@@ -1,8 +1,9 @@
 import type { CardLanguage } from '../catalog/catalog-entry.dto';
 import { splitRefId } from '../catalog/ref-id';
 import { FIELD_KINDS, SEARCH_FIELDS } from './search-fields';
-import type { PostingList, SearchIndex, TokenMatches } from './search-index';
+import type { PostingList, SearchIndex } from './search-index';
 import { MATCH_QUALITY } from './term-matching';
+import type { TokenMatches } from './token-matches';
 
 export interface LanguageOptions {
   /** The language filter. */
@@ -10,39 +11,22 @@ export interface LanguageOptions {
   preferredLanguage: CardLanguage;
 }
 
-interface ScoredList {
-  list: PostingList;
-  score: number;
-}
-
 /**
- * Returns, for each of `documentIndexes`, the texts that a token matches in its best field. A
- * prefix counts like a word: "team rocket" is as English as Spanish for "Team Rocket's Mewtwo".
+ * Returns the `documentLists` that a token matches in its best field. A prefix counts like a
+ * word: "team rocket" is as English as Spanish for "Team Rocket's Mewtwo".
  */
 function findMatchedLists(
   tokenMatches: TokenMatches,
-  documentIndexes: number[],
-  documentCount: number,
-): PostingList[][] {
-  const resultIndexes = new Int16Array(documentCount).fill(-1);
-  documentIndexes.forEach((documentIndex, resultIndex) => {
-    resultIndexes[documentIndex] = resultIndex;
-  });
-  const matchesByResult = documentIndexes.map((): ScoredList[] => []);
-  for (const [list, quality] of tokenMatches) {
-    const score = list.field.weight * Math.min(quality, MATCH_QUALITY.prefix);
-    for (const documentIndex of list.documentIndexes) {
-      if (resultIndexes[documentIndex] >= 0) {
-        matchesByResult[resultIndexes[documentIndex]].push({ list, score });
-      }
-    }
-  }
-  return matchesByResult.map(matches => {
-    const bestScore = Math.max(...matches.map(({ score }) => score));
-    return matches
-      .filter(({ score }) => score === bestScore)
-      .map(({ list }) => list);
-  });
+  documentLists: PostingList[],
+): PostingList[] {
+  const lists = documentLists.filter(list => tokenMatches.lists.has(list));
+  const scores = lists.map(
+    list =>
+      list.field.weight *
+      Math.min(tokenMatches.lists.get(list)!, MATCH_QUALITY.prefix),
+  );
+  const bestScore = Math.max(...scores);
+  return lists.filter((_, listIndex) => scores[listIndex] === bestScore);
 }
 
 /** In order of precedence: the language named, that of the typed name, of the set, the preferred. */
@@ -73,20 +57,19 @@ function selectLanguage(
 
 /** Returns the refId of the one printing that represents each of `documentIndexes`. */
 export function selectRefIds(
-  { documents }: SearchIndex,
+  { documents, listsByDocument }: SearchIndex,
   documentIndexes: number[],
   queryMatches: TokenMatches[],
   options: LanguageOptions,
 ): string[] {
-  const listsByToken = queryMatches.map(tokenMatches =>
-    findMatchedLists(tokenMatches, documentIndexes, documents.length),
-  );
-  return documentIndexes.map((documentIndex, resultIndex) => {
+  return documentIndexes.map(documentIndex => {
     const { marketKey, productType, languages } = documents[documentIndex];
     if (productType) {
       return marketKey;
     }
-    const matchedLists = listsByToken.flatMap(lists => lists[resultIndex]);
+    const matchedLists = queryMatches.flatMap(tokenMatches =>
+      findMatchedLists(tokenMatches, listsByDocument[documentIndex]),
+    );
     const language =
       options.language ??
       selectLanguage(languages, matchedLists, options.preferredLanguage);

@@ -1,88 +1,106 @@
 import { groupBy } from '../common/collections';
-import { DocumentScores } from './document-scores';
-import {
-  findLiteralMatches,
-  findTypoMatches,
-  parseQuery,
-} from './query-matching';
+import type { QueryMatcher } from './query-matcher';
 import { FIELD_KINDS } from './search-fields';
-import type { DocumentSelector } from './search-filters';
-import type { SearchIndex, TokenMatches } from './search-index';
+import { filterDocuments, type SearchFilters } from './search-filters';
+import type { SearchIndex } from './search-index';
 import { isWholeWordMatch } from './term-matching';
+import {
+  createTokenMatches,
+  getDocumentScore,
+  hasWordIn,
+  type TokenMatches,
+} from './token-matches';
+import type { ValueOrder } from './value-order';
+
+export interface IndexState {
+  index: SearchIndex;
+  matcher: QueryMatcher;
+  valueOrder: ValueOrder;
+}
+
+interface SearchScope extends IndexState {
+  filters: SearchFilters;
+}
 
 export interface Ranking {
   /** The best match is first. */
-  documentIndexes: number[];
+  documentIndexes: readonly number[];
   isPartialMatch: boolean;
   queryMatches: TokenMatches[];
 }
 
-/** A stable bucket sort: thousands of documents share a few distinct scores. */
-function sortByScore(indexes: number[], scores: DocumentScores): number[] {
-  const buckets = [...groupBy(indexes, index => scores.getScore(index))]
+/** Filters `documentIndexes`, and sorts them by score and then by value. */
+function rankMatches(
+  { index, valueOrder, filters }: SearchScope,
+  documentIndexes: number[],
+  queryMatches: TokenMatches[],
+): number[] {
+  // A stable bucket sort: thousands of documents share a few distinct scores.
+  const bucketsByScore = groupBy(
+    valueOrder.sortDocuments(filterDocuments(index, documentIndexes, filters)),
+    documentIndex => getDocumentScore(queryMatches, documentIndex),
+  );
+  const buckets = [...bucketsByScore]
     .sort(([firstScore], [secondScore]) => secondScore - firstScore)
     .map(([, bucket]) => bucket);
   return ([] as number[]).concat(...buckets);
 }
 
 function rankFullMatches(
-  index: SearchIndex,
-  selectDocuments: DocumentSelector,
+  scope: SearchScope,
   queryMatches: TokenMatches[],
 ): Ranking {
-  const scores = new DocumentScores(index.documents.length, queryMatches);
-  const matches = selectDocuments(
-    candidate => scores.getMatchedTokenCount(candidate) === queryMatches.length,
+  const [rarestToken] = queryMatches.toSorted(
+    (first, second) =>
+      first.documentIndexes.length - second.documentIndexes.length,
   );
-  const documentIndexes = sortByScore(matches, scores);
+  const matches = rarestToken.documentIndexes.filter(candidate =>
+    queryMatches.every(({ scores }) => scores[candidate] > 0),
+  );
+  const documentIndexes = rankMatches(scope, matches, queryMatches);
   return { documentIndexes, isPartialMatch: false, queryMatches };
 }
 
 /** Ranks the documents whose name has a whole word of the query, as for "lugia alt art". */
 function rankPartialMatches(
-  index: SearchIndex,
-  selectDocuments: DocumentSelector,
+  scope: SearchScope,
   allMatches: TokenMatches[],
 ): Ranking {
-  const queryMatches = allMatches.map(
-    matches =>
-      new Map([...matches].filter(([, quality]) => isWholeWordMatch(quality))),
+  const queryMatches = allMatches.map(({ lists }) =>
+    createTokenMatches(
+      scope.index,
+      new Map([...lists].filter(([, quality]) => isWholeWordMatch(quality))),
+    ),
   );
-  const scores = new DocumentScores(index.documents.length, queryMatches);
-  const matches = selectDocuments(candidate =>
-    scores.hasWordIn(candidate, FIELD_KINDS.name),
+  const candidates = new Set(
+    queryMatches.flatMap(token => token.documentIndexes),
   );
-  const documentIndexes = sortByScore(matches, scores);
+  const matches = [...candidates].filter(candidate =>
+    hasWordIn(queryMatches, candidate, FIELD_KINDS.name),
+  );
+  const documentIndexes = rankMatches(scope, matches, queryMatches);
   return { documentIndexes, isPartialMatch: matches.length > 0, queryMatches };
 }
 
-/**
- * Ranks documents by relevance, and keeps the order of `selectDocuments` among equals. It
- * tries every word as typed, then every word with typos, then any word of a name.
- */
-export function rankDocuments(
-  index: SearchIndex,
-  selectDocuments: DocumentSelector,
-  query: string,
-): Ranking {
-  const tokens = parseQuery(index, query);
+/** Tries every word as typed, then every word with typos, then any word of a name. */
+export function rankDocuments(scope: SearchScope, query: string): Ranking {
+  const { index, matcher, valueOrder, filters } = scope;
+  const tokens = matcher.parseQuery(query);
   if (tokens.length === 0) {
     const documentIndexes =
-      query.trim() === '' ? selectDocuments(() => true) : [];
+      query.trim() === ''
+        ? filterDocuments(index, valueOrder.documentIndexes, filters)
+        : [];
     return { documentIndexes, isPartialMatch: false, queryMatches: [] };
   }
-  const literalMatches = findLiteralMatches(index, tokens);
-  const literalRanking = rankFullMatches(
-    index,
-    selectDocuments,
-    literalMatches,
-  );
+  const literalMatches = matcher.findLiteralMatches(tokens);
+  const literalRanking = rankFullMatches(scope, literalMatches);
   if (literalRanking.documentIndexes.length > 0) {
     return literalRanking;
   }
-  const typoMatches = findTypoMatches(index, tokens, literalMatches);
-  const typoRanking = rankFullMatches(index, selectDocuments, typoMatches);
+  const typoMatches = matcher.findTypoMatches(tokens, literalMatches);
+  const typoRanking = rankFullMatches(scope, typoMatches);
   return typoRanking.documentIndexes.length > 0
     ? typoRanking
-    : rankPartialMatches(index, selectDocuments, typoMatches);
+    : rankPartialMatches(scope, typoMatches);
 }

@@ -1,12 +1,10 @@
 import type { SearchDocument, SearchIndex } from './search-index';
 import type { SearchQueryDto } from './search.dto';
 
-type SearchFilters = Pick<SearchQueryDto, 'setKey' | 'language' | 'type'>;
-
-/** Lists the indexes of the documents that satisfy `isMatch` and pass the filters. */
-export type DocumentSelector = (
-  isMatch: (documentIndex: number) => boolean,
-) => number[];
+export type SearchFilters = Pick<
+  SearchQueryDto,
+  'setKey' | 'language' | 'type'
+>;
 
 function passesFilters(
   document: SearchDocument,
@@ -20,20 +18,12 @@ function passesFilters(
   );
 }
 
-/** The selector keeps the order of `documentIndexes`. */
-export function createDocumentSelector(
+export function filterDocuments(
   { documents }: SearchIndex,
   documentIndexes: readonly number[],
   filters: SearchFilters,
-): DocumentSelector {
-  const hasFilters = Boolean(
-    filters.setKey || filters.language || filters.type,
-  );
-  return isMatch => {
-    // Reading a document is far slower than reading a score, so only the matches are read.
-    const matches = documentIndexes.filter(isMatch);
-    return hasFilters
-      ? matches.filter(index => passesFilters(documents[index], filters))
-      : matches;
-  };
+): readonly number[] {
+  return filters.setKey || filters.language || filters.type
+    ? documentIndexes.filter(index => passesFilters(documents[index], filters))
+    : documentIndexes;
 }

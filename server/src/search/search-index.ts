@@ -33,21 +33,37 @@ export interface PostingList {
 }
 
 /** The match quality of each posting list that one token matches. */
-export type TokenMatches = Map<PostingList, number>;
+export type ListMatches = Map<PostingList, number>;
 
 type TermBucket = Map<string, PostingList[]>;
 
+const FRAGMENT_LENGTH = 3;
+
 /** Japanese terms share one bucket, because a token can match anywhere in them. */
-function getBucketKey(term: string): string {
+function getInitial(term: string): string {
   return isJapaneseText(term) ? 'japanese' : term[0];
 }
 
+/** Lists the fragments of `term` with which a token that matches it literally can start. */
+function listFragments(term: string): string[] {
+  const startCount = isJapaneseText(term) ? term.length : 1;
+  return Array.from({ length: startCount }, (_, start) =>
+    term.slice(start, start + FRAGMENT_LENGTH),
+  ).filter(fragment => fragment.length === FRAGMENT_LENGTH);
+}
+
+function getBucket(buckets: Map<string, TermBucket>, key: string): TermBucket {
+  const bucket = buckets.get(key) ?? new Map();
+  buckets.set(key, bucket);
+  return bucket;
+}
+
 function scanBucket(
-  bucket: TermBucket,
+  bucket: TermBucket | undefined,
   matchTerm: TermMatcher,
-  matches: TokenMatches,
-): void {
-  bucket.forEach((lists, term) => {
+  matches: ListMatches = new Map(),
+): ListMatches {
+  bucket?.forEach((lists, term) => {
     const quality = matchTerm(term);
     if (quality === MATCH_QUALITY.none) {
       return;
@@ -58,12 +74,15 @@ function scanBucket(
       }
     }
   });
+  return matches;
 }
 
 /** An inverted index. Each distinct text is tokenized and stored once, however many cards have it. */
 export class SearchIndex {
   readonly documents: SearchDocument[] = [];
-  private readonly termBuckets = new Map<string, TermBucket>();
+  readonly listsByDocument: PostingList[][] = [];
+  private readonly bucketsByInitial = new Map<string, TermBucket>();
+  private readonly bucketsByFragment = new Map<string, TermBucket>();
   private readonly listsByField = new Map<
     SearchField,
     Map<string, PostingList>
@@ -71,14 +90,14 @@ export class SearchIndex {
 
   addDocument(document: SearchDocument, values: FieldValue[]): void {
     const documentIndex = this.documents.push(document) - 1;
+    const lists = new Set<PostingList>();
     for (const { field, text, language } of values) {
       if (text) {
-        const { documentIndexes } = this.getPostingList(field, text, language);
-        if (documentIndexes.at(-1) !== documentIndex) {
-          documentIndexes.push(documentIndex);
-        }
+        lists.add(this.getPostingList(field, text, language));
       }
     }
+    lists.forEach(list => list.documentIndexes.push(documentIndex));
+    this.listsByDocument.push([...lists]);
   }
 
   /** Call this after the last `addDocument`. Copying an array drops its spare capacity. */
@@ -91,19 +110,25 @@ export class SearchIndex {
     this.listsByField.clear();
   }
 
-  /** Applies `matchTerm` to the terms that have the first character of `token`. */
-  findMatches(token: string, matchTerm: TermMatcher): TokenMatches {
-    const matches: TokenMatches = new Map();
-    const bucket = this.termBuckets.get(getBucketKey(token));
-    if (bucket) {
-      scanBucket(bucket, matchTerm, matches);
+  /** Applies `matchTerm` to the terms that `token` can match with no typo. */
+  findMatches(token: string, matchTerm: TermMatcher): ListMatches {
+    if (token.length < FRAGMENT_LENGTH) {
+      return this.findMatchesWithInitial(token, matchTerm);
     }
-    return matches;
+    const fragment = token.slice(0, FRAGMENT_LENGTH);
+    return scanBucket(this.bucketsByFragment.get(fragment), matchTerm);
   }
 
-  findMatchesInAllTerms(matchTerm: TermMatcher): TokenMatches {
-    const matches: TokenMatches = new Map();
-    this.termBuckets.forEach(bucket => scanBucket(bucket, matchTerm, matches));
+  /** Applies `matchTerm` to the terms that have the first character of `token`. */
+  findMatchesWithInitial(token: string, matchTerm: TermMatcher): ListMatches {
+    return scanBucket(this.bucketsByInitial.get(getInitial(token)), matchTerm);
+  }
+
+  findMatchesInAllTerms(matchTerm: TermMatcher): ListMatches {
+    const matches: ListMatches = new Map();
+    this.bucketsByInitial.forEach(bucket =>
+      scanBucket(bucket, matchTerm, matches),
+    );
     return matches;
   }
 
@@ -139,14 +164,20 @@ export class SearchIndex {
       exactMatchScore: weight + Math.floor(coverageWeight / terms.size),
       documentIndexes: [],
     };
-    for (const term of terms) {
-      const bucketKey = getBucketKey(term);
-      const bucket: TermBucket = this.termBuckets.get(bucketKey) ?? new Map();
-      const termLists = bucket.get(term) ?? [];
-      termLists.push(list);
-      bucket.set(term, termLists);
-      this.termBuckets.set(bucketKey, bucket);
-    }
+    terms.forEach(term => this.getTermLists(term).push(list));
     return list;
+  }
+
+  private getTermLists(term: string): PostingList[] {
+    const bucket = getBucket(this.bucketsByInitial, getInitial(term));
+    let lists = bucket.get(term);
+    if (!lists) {
+      lists = [];
+      bucket.set(term, lists);
+      for (const fragment of listFragments(term)) {
+        getBucket(this.bucketsByFragment, fragment).set(term, lists);
+      }
+    }
+    return lists;
   }
 }

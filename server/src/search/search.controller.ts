@@ -1,5 +1,6 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Get, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import {
@@ -10,7 +11,7 @@ import {
 } from './search.dto';
 import { SearchService } from './search.service';
 
-@Controller('search')
+@ApiController('search')
 export class SearchController {
   constructor(private readonly search: SearchService) {}
 

@@ -6,7 +6,6 @@ import { PriceService } from '../prices/price.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { selectRefIds } from './printing-selection';
 import { rankDocuments } from './ranking';
-import { createDocumentSelector } from './search-filters';
 import { SearchIndexService } from './search-index.service';
 import type { SearchPageDto, SearchQueryDto, SearchSet } from './search.dto';
 import { listSearchSets } from './set-list';
@@ -24,17 +23,16 @@ export class SearchService {
     query: SearchQueryDto,
     preferredLanguage: CardLanguage,
   ): Promise<SearchPageDto> {
-    const { index, valueOrder } = await this.indexes.getState();
+    const state = await this.indexes.getState();
     const { documentIndexes, queryMatches, isPartialMatch } = rankDocuments(
-      index,
-      createDocumentSelector(index, valueOrder.documentIndexes, query),
+      { ...state, filters: query },
       query.q,
     );
     const totalCount = documentIndexes.length;
     const startOffset = Number(query.cursor ?? 0);
     const endOffset = startOffset + query.limit;
     const refIds = selectRefIds(
-      index,
+      state.index,
       documentIndexes.slice(startOffset, endOffset),
       queryMatches,
       { language: query.language, preferredLanguage },

@@ -1,14 +1,7 @@
-import {
-  Body,
-  Controller,
-  Get,
-  HttpCode,
-  Param,
-  Post,
-  Query,
-} from '@nestjs/common';
+import { Body, Get, HttpCode, Param, Post, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { HandleParamsDto } from '../follows/follow.dto';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import {
@@ -22,7 +15,7 @@ import {
 import { CollectorService } from './collector.service';
 import { ReportService } from './report.service';
 
-@Controller()
+@ApiController()
 export class CollectorsController {
   constructor(
     private readonly collectors: CollectorService,

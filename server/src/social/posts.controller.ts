@@ -1,6 +1,5 @@
 import {
   Body,
-  Controller,
   Delete,
   Get,
   HttpCode,
@@ -11,6 +10,7 @@ import {
 import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { IdParamsDto } from '../common/id-params.dto';
 import { HandleParamsDto } from '../follows/follow.dto';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { PostReadService } from './post-read.service';
@@ -22,7 +22,7 @@ import {
   PostPageQueryDto,
 } from './post.dto';
 
-@Controller()
+@ApiController()
 export class PostsController {
   constructor(
     private readonly reads: PostReadService,

@@ -1,5 +1,4 @@
 import {
-  Controller,
   Get,
   Param,
   Post,
@@ -13,6 +12,7 @@ import {
   ApiProduces,
 } from '@nestjs/swagger';
 import { IdParamsDto } from '../common/id-params.dto';
+import { ApiController } from '../http/api-controller';
 import { FileUpload } from '../http/file-upload';
 import { CurrentProfile } from '../http/request-context';
 import { reencodeImage } from '../media/image-encoding';
@@ -23,7 +23,7 @@ import { UploadService } from './upload.service';
 const MAX_SIDE_PIXELS = 1350;
 const MAX_AVATAR_SIDE_PIXELS = 400;
 
-@Controller('media')
+@ApiController('media')
 export class UploadsController {
   constructor(private readonly uploads: UploadService) {}
 

@@ -37,10 +37,18 @@ export class ColumnSet {
   }
 }
 
+function isNumeric(value: unknown): boolean {
+  return value === null || typeof value === 'number';
+}
+
 /** Returns one array for each of `names`, as the parameters of `ColumnSet.inputTable`. */
 export function toColumnArrays<Row>(
   rows: readonly Row[],
   names: readonly (keyof Row)[],
-): unknown[][] {
-  return names.map(name => rows.map(row => row[name]));
+): unknown[] {
+  return names.map(name => {
+    const values = rows.map(row => row[name]);
+    // The driver would quote and escape each number, which takes several times as long.
+    return values.every(isNumeric) ? `{${values.map(String).join()}}` : values;
+  });
 }

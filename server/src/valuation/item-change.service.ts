@@ -50,15 +50,23 @@ export class ItemChangeService {
     subtractions.forEach((item, index) =>
       differences.addItem(item, subtractionSeries[index]),
     );
-    const rows = await this.valuer.mapPricedItems(items, pricedItem => {
-      const { item, entry, value } = toValuedItem(pricedItem, entries, context);
-      if (item.state !== 'deleted') {
-        differences.addItem(item, pricedItem.series);
-      }
-      const figures = getItemFigures(pricedItem, context);
-      const labels = getItemLabels(item, entry);
-      return { item, entry, value, figures, labels };
-    });
+    const rows = await this.valuer.mapPricedItems(
+      items,
+      context,
+      pricedItem => {
+        const { item, entry, value } = toValuedItem(
+          pricedItem,
+          entries,
+          context,
+        );
+        if (item.state !== 'deleted') {
+          differences.addItem(item, pricedItem.series);
+        }
+        const figures = getItemFigures(pricedItem, context);
+        const labels = getItemLabels(item, entry);
+        return { item, entry, value, figures, labels };
+      },
+    );
 
     await this.items.insertRows(rows.slice(0, insertedItems.length));
     await this.items.updateRows(rows.slice(insertedItems.length));
@@ -68,6 +76,9 @@ export class ItemChangeService {
         .filter(id => !updatedItems.some(item => item.id === id)),
     );
     await this.snapshots.addDifferences(ownerId, differences);
+    if (subtractions.length > 0) {
+      await this.snapshots.deleteEmptyDays(ownerId);
+    }
     // While an item's date holds the vault ahead of the local day, a write can move its last day.
     await this.database.query(
       'DELETE FROM vault_caches WHERE owner_id = $1 AND last_day > local_day',

@@ -27,7 +27,7 @@ type HoldingArrays = { ownerId: string } & {
 
 const ROW_COLUMNS = [...FIELD_COLUMNS, ...FIGURE_COLUMNS, ...LABEL_COLUMNS];
 
-function toRowArrays(rows: readonly ItemRow[]): unknown[][] {
+function toRowArrays(rows: readonly ItemRow[]): unknown[] {
   const items = rows.map(row => row.item);
   const figures = rows.map(row => row.figures);
   const labels = rows.map(row => row.labels);
@@ -134,8 +134,10 @@ export class ItemStore {
     }
   }
 
-  updateRows(rows: readonly ItemRow[]): Promise<void> {
-    return this.updateColumns(ROW_COLUMNS, toRowArrays(rows));
+  async updateRows(rows: readonly ItemRow[]): Promise<void> {
+    if (rows.length > 0) {
+      await this.updateColumns(ROW_COLUMNS, toRowArrays(rows));
+    }
   }
 
   /** The lists are parallel. With no `labels`, the stored labels are kept. */
@@ -164,11 +166,8 @@ export class ItemStore {
   /** Skips the rows whose values are unchanged. `names` includes `id`. */
   private async updateColumns(
     names: readonly (keyof VaultItem)[],
-    columnArrays: unknown[][],
+    columnArrays: unknown[],
   ): Promise<void> {
-    if (columnArrays[0].length === 0) {
-      return;
-    }
     const columns = this.createColumnSet(names);
     const storedValues = columns.formatList(name => `vault_items.${name}`);
     const inputValues = columns.formatList(name => `input.${name}`);

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { LRUCache } from 'lru-cache';
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
 import { CatalogService } from '../catalog/catalog.service';
 import { MarketActivityService } from '../prices/market-activity.service';
@@ -8,6 +7,7 @@ import { findStepIndex, type PriceSeries } from '../prices/price-series';
 import type { PriceTarget } from '../prices/price-target';
 import { PriceService } from '../prices/price.service';
 import { getFallbackTiers } from '../prices/tier';
+import { RevisionLruCache } from '../revisions/revision-lru-cache';
 import type { PricedItem } from './item-figures';
 import { type ItemValue, valueItem } from './item-value';
 import { mapInMarketOrder } from './market-order';
@@ -78,13 +78,14 @@ export function toValuedItem(
 @Injectable()
 export class ItemValuer {
   /** The app reads the same items again after each write, and previews one as the user types. */
-  private readonly recentSeries = new LRUCache<
-    string,
-    { series: PriceSeries | null }
+  private readonly recentSeries = new RevisionLruCache<
+    SeriesTarget,
+    PriceSeries | null
   >({
     maxSize: MAX_RECENT_STEP_COUNT,
-    sizeCalculation: ({ series }) =>
-      ENTRY_OVERHEAD_STEP_COUNT + (series?.days.length ?? 0),
+    getSize: series => ENTRY_OVERHEAD_STEP_COUNT + (series?.days.length ?? 0),
+    getKey: ({ refId, finish, tier }) => `${refId}|${finish}|${tier}`,
+    loadValues: items => this.loadSeries(items),
   });
 
   constructor(
@@ -98,7 +99,10 @@ export class ItemValuer {
     context: ValuationContext,
   ): Promise<ValuedItemWithSeries[]> {
     const entries = await this.loadEntries(items);
-    const seriesList = await this.loadRecentSeries(items, context.revision);
+    const seriesList = await this.recentSeries.getValues(
+      items,
+      context.priceRevision,
+    );
     return seriesList.map((series, index) => ({
       series,
       ...toValuedItem({ item: items[index], series }, entries, context),
@@ -119,10 +123,14 @@ export class ItemValuer {
   /** Calls `mapItem` with each item's prices, which it should not retain: they can be large. */
   async mapPricedItems<Result>(
     items: readonly ItemFields[],
+    { newestMarketDay }: ValuationContext,
     mapItem: (pricedItem: PricedItem) => Result,
   ): Promise<Result[]> {
     const targets = items.map(toPriceTarget);
-    const salesCounts = await this.activity.getWeeklySalesCounts(targets);
+    const salesCounts = await this.activity.getWeeklySalesCounts(
+      targets,
+      newestMarketDay,
+    );
     return mapInMarketOrder(targets, async (batch, indexes) => {
       // One call for both series reads each market once.
       const seriesList = await this.prices.loadSeries([
@@ -138,24 +146,5 @@ export class ItemValuer {
         }),
       );
     });
-  }
-
-  private async loadRecentSeries(
-    items: readonly SeriesTarget[],
-    revision: number,
-  ): Promise<(PriceSeries | null)[]> {
-    const keys = items.map(
-      ({ refId, finish, tier }) => `${revision}|${refId}|${finish}|${tier}`,
-    );
-    const entries = keys.map(key => this.recentSeries.get(key));
-    const missingIndexes = [...keys.keys()].filter(index => !entries[index]);
-    const loadedSeries = await this.loadSeries(
-      missingIndexes.map(index => items[index]),
-    );
-    missingIndexes.forEach((index, loadedIndex) => {
-      entries[index] = { series: loadedSeries[loadedIndex] };
-      this.recentSeries.set(keys[index], entries[index]);
-    });
-    return entries.map(entry => entry?.series ?? null);
   }
 }

@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { JOB_PRIORITY, JobQueue } from '../jobs/job-queue';
-import { PriceService } from '../prices/price.service';
 import {
   type BatchSize,
   listOwnerRanges,
   type OwnerRange,
 } from '../profiles/owner-ranges';
 import { ProfileService } from '../profiles/profile.service';
+import { RevisionService } from '../revisions/revision.service';
 import { ItemStore } from './item-store';
 import { SeriesCache } from './series-cache';
 import { SnapshotUpdater } from './snapshot-updater';
@@ -28,7 +28,7 @@ export class SnapshotJobService {
     private readonly database: Database,
     private readonly queue: JobQueue,
     private readonly profiles: ProfileService,
-    private readonly prices: PriceService,
+    private readonly revisions: RevisionService,
     private readonly seriesCache: SeriesCache,
     private readonly items: ItemStore,
     private readonly snapshotUpdater: SnapshotUpdater,
@@ -69,7 +69,7 @@ export class SnapshotJobService {
 
   private async updateSnapshots(ownerIds: string[]): Promise<void> {
     const owners = await this.profiles.lockProfiles(ownerIds);
-    const market = await this.prices.getState();
+    const market = await this.revisions.getRevisions();
     const vaults = (await this.caches.loadVaultStates(owners)).filter(
       vault => !hasCurrentSnapshots(vault, market),
     );
@@ -89,7 +89,7 @@ export class SnapshotJobService {
     );
     const seriesList = await this.seriesCache.loadSteps(
       holdings.map(({ item }) => item),
-      market.revision,
+      market.priceRevision,
     );
     holdings.forEach(({ item, history }, index) =>
       history.addItem(item, seriesList[index]),

@@ -99,6 +99,10 @@ export class SnapshotStore {
        ON CONFLICT (owner_id, date) DO UPDATE SET ${assignments}`,
       toColumnArrays(toSnapshots(ownerId, differences), ROW_COLUMNS),
     );
+  }
+
+  /** A day on which the vault was empty has no row. */
+  async deleteEmptyDays(ownerId: string): Promise<void> {
     await this.database.query(
       `DELETE FROM value_snapshots
        WHERE owner_id = $1 AND unit_count = 0 AND added_unit_count = 0 AND removed_unit_count = 0`,

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { type EpochDay, toEpochDay } from '../common/calendar';
 import { Database } from '../database/database';
-import { PriceService, type PriceState } from '../prices/price.service';
+import { PriceService } from '../prices/price.service';
 import type { DayRange } from '../prices/series-encoding';
+import type { Revisions } from '../revisions/revision.service';
 import type { Holding } from './item-value';
 import { SnapshotStore, type SnapshotUpdate } from './snapshot-store';
 import { createContext, getSnapshotRange } from './valuation-context';
@@ -17,7 +18,7 @@ export interface VaultState {
 }
 
 export interface VaultUpdate extends SnapshotUpdate {
-  cache: VaultCache;
+  cache: Omit<VaultCache, 'itemsVersion'>;
 }
 
 /**
@@ -66,7 +67,7 @@ export class SnapshotUpdater {
   async createUpdates(
     vaults: readonly VaultState[],
     holdingsByOwner: ReadonlyMap<string, readonly Holding[]>,
-    market: PriceState,
+    market: Revisions,
   ): Promise<VaultUpdate[]> {
     const firstChangedDays = await this.loadFirstChangedDays(vaults);
     return vaults.map(({ ownerId, localDay, cache }) => {
@@ -81,7 +82,7 @@ export class SnapshotUpdater {
           ownerId,
           localDay,
           ...range,
-          priceRevision: market.revision,
+          priceRevision: market.priceRevision,
           hasItemFigures: false,
           catalogRevision: cache?.catalogRevision ?? null,
         },

@@ -1,6 +1,6 @@
 import type { EpochDay } from '../common/calendar';
-import type { PriceState } from '../prices/price.service';
 import type { DayRange } from '../prices/series-encoding';
+import type { Revisions } from '../revisions/revision.service';
 
 export const PERIOD_DAY_COUNTS = {
   '7d': 7,
@@ -10,7 +10,7 @@ export const PERIOD_DAY_COUNTS = {
 } as const;
 export type Period = keyof typeof PERIOD_DAY_COUNTS;
 
-export interface ValuationContext extends PriceState {
+export interface ValuationContext extends Revisions {
   /** The day on which items are valued and the vault's chart ends. */
   day: EpochDay;
   /** The day on which "today", 7 days and 30 days end. */
@@ -18,7 +18,7 @@ export interface ValuationContext extends PriceState {
 }
 
 export function createContext(
-  market: PriceState,
+  market: Revisions,
   day: EpochDay,
 ): ValuationContext {
   const periodEndDay = Math.min(market.newestMarketDay ?? day, day);

@@ -1,4 +1,4 @@
-import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Generated, PrimaryColumn } from 'typeorm';
 import type { EpochDay } from '../common/calendar';
 import { Profile } from '../profiles/profile.entity';
 
@@ -32,4 +32,9 @@ export class VaultCache {
   /** The catalog revision of the items' set and search text. */
   @Column('integer', { nullable: true })
   catalogRevision!: number | null;
+
+  /** A trigger renews it on any change to the owner's items. */
+  @Column('uuid')
+  @Generated('uuid')
+  itemsVersion!: string;
 }

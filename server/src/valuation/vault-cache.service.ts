@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { CatalogService } from '../catalog/catalog.service';
 import { NotFoundError } from '../common/api-error';
 import { toEpochDay } from '../common/calendar';
 import { Database } from '../database/database';
-import { PriceService, type PriceState } from '../prices/price.service';
+import { formatKeyArray } from '../database/prepared-statements';
 import type { Profile } from '../profiles/profile.entity';
 import { ProfileService } from '../profiles/profile.service';
+import { type Revisions, RevisionService } from '../revisions/revision.service';
 import { getItemLabels, type ItemLabels } from './item-columns';
 import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
@@ -21,20 +21,20 @@ export type VaultOwner = Pick<Profile, 'id' | 'timezone'>;
 
 export function hasCurrentSnapshots(
   { cache, localDay }: VaultState,
-  market: PriceState,
+  market: Revisions,
 ): boolean {
   return (
-    cache?.priceRevision === market.revision && cache.localDay === localDay
+    cache?.priceRevision === market.priceRevision && cache.localDay === localDay
   );
 }
 
 /** Whether only the date has advanced, past no price and no item's date. */
 function canCarryForward(
   { cache, localDay }: VaultState,
-  market: PriceState,
+  market: Revisions,
 ): boolean {
   return (
-    cache?.priceRevision === market.revision &&
+    cache?.priceRevision === market.priceRevision &&
     cache.lastDay >= (market.newestMarketDay ?? 0) &&
     cache.lastDay <= localDay
   );
@@ -55,8 +55,7 @@ export class VaultCacheService {
   constructor(
     private readonly database: Database,
     private readonly profiles: ProfileService,
-    private readonly catalog: CatalogService,
-    private readonly prices: PriceService,
+    private readonly revisions: RevisionService,
     private readonly items: ItemStore,
     private readonly valuer: ItemValuer,
     private readonly snapshots: SnapshotStore,
@@ -65,7 +64,7 @@ export class VaultCacheService {
 
   /** Recomputes whatever is stale. Every read and write of a vault calls this first. */
   async refreshVault(owner: VaultOwner): Promise<ValuationContext> {
-    const market = await this.prices.getState();
+    const market = await this.revisions.getRevisions();
     const vault = await this.loadVaultState(owner);
     if (vault.cache?.hasItemFigures && hasCurrentSnapshots(vault, market)) {
       return createContext(market, vault.cache.lastDay);
@@ -73,10 +72,22 @@ export class VaultCacheService {
     return this.database.runInTransaction(() => this.lockAndRefresh(owner.id));
   }
 
+  /** Returns a string that changes whenever anything read from the vault does, if it has a cache. */
+  async findVersion(owner: VaultOwner): Promise<string | undefined> {
+    const [market, { cache, localDay }] = await Promise.all([
+      this.revisions.getRevisions(),
+      this.loadVaultState(owner),
+    ]);
+    return (
+      cache &&
+      `${cache.itemsVersion}|${localDay}|${market.priceRevision}|${market.catalogRevision}`
+    );
+  }
+
   async loadVaultStates(owners: readonly VaultOwner[]): Promise<VaultState[]> {
     const caches = await this.database.query<VaultCache>(
       `SELECT ${this.database.getSelectList(VaultCache)} FROM vault_caches
-       WHERE owner_id = ANY($1)`,
+       WHERE owner_id = ANY(${formatKeyArray(1)}::uuid[])`,
       [owners.map(owner => owner.id)],
     );
     const cachesByOwner = new Map(caches.map(cache => [cache.ownerId, cache]));
@@ -93,7 +104,7 @@ export class VaultCacheService {
       throw new NotFoundError('Profile', ownerId);
     }
     // Read again under the lock: a parallel request may have done the work.
-    const market = await this.prices.getState();
+    const market = await this.revisions.getRevisions();
     const vault = await this.loadVaultState(owner);
     const { cache, localDay } = vault;
     if (cache?.hasItemFigures && hasCurrentSnapshots(vault, market)) {
@@ -112,7 +123,7 @@ export class VaultCacheService {
 
   private async recomputeVault(
     vault: VaultState,
-    market: PriceState,
+    market: Revisions,
   ): Promise<ValuationContext> {
     const items = await this.items.listItems(vault.ownerId);
     const [update] = await this.snapshotUpdater.createUpdates(
@@ -121,11 +132,15 @@ export class VaultCacheService {
       market,
     );
     const context = createContext(market, update.cache.lastDay);
-    const figures = await this.valuer.mapPricedItems(items, pricedItem => {
-      update.history.addItem(pricedItem.item, pricedItem.series);
-      return getItemFigures(pricedItem, context);
-    });
-    const catalogRevision = await this.catalog.getRevision();
+    const figures = await this.valuer.mapPricedItems(
+      items,
+      context,
+      pricedItem => {
+        update.history.addItem(pricedItem.item, pricedItem.series);
+        return getItemFigures(pricedItem, context);
+      },
+    );
+    const { catalogRevision } = market;
     const labels =
       update.cache.catalogRevision === catalogRevision
         ? undefined

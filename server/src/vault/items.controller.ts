@@ -1,6 +1,5 @@
 import {
   Body,
-  Controller,
   Delete,
   Get,
   HttpCode,
@@ -8,13 +7,16 @@ import {
   Patch,
   Post,
   Query,
+  Res,
 } from '@nestjs/common';
 import {
   ApiCreatedResponse,
   ApiNoContentResponse,
   ApiOkResponse,
 } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { IdParamsDto } from '../common/id-params.dto';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { ItemRemovalService } from '../valuation/item-removal.service';
@@ -41,10 +43,12 @@ import {
   VaultItemPageDto,
   VaultItemsDto,
 } from './item.dto';
+import { VaultResponseCache } from './response-cache';
 
-@Controller('vault/items')
+@ApiController('vault/items')
 export class ItemsController {
   constructor(
+    private readonly responses: VaultResponseCache,
     private readonly valuation: ValuationService,
     private readonly reads: ItemReadService,
     private readonly writes: ItemWriteService,
@@ -56,8 +60,11 @@ export class ItemsController {
   listItems(
     @CurrentProfile() profile: Profile,
     @Query() query: ItemListQueryDto,
-  ): Promise<VaultItemPageDto> {
-    return this.reads.listItems(profile, query);
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.responses.sendJson(response, profile, () =>
+      this.reads.listItems(profile, query),
+    );
   }
 
   @Post()

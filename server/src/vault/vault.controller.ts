@@ -1,5 +1,7 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
+import type { Response } from 'express';
+import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
 import { VaultCacheService } from '../valuation/vault-cache.service';
@@ -16,11 +18,13 @@ import {
   VaultHistoryDto,
   VaultSummaryDto,
 } from './report.dto';
+import { VaultResponseCache } from './response-cache';
 import { SummaryService } from './summary.service';
 
-@Controller('vault')
+@ApiController('vault')
 export class VaultController {
   constructor(
+    private readonly responses: VaultResponseCache,
     private readonly caches: VaultCacheService,
     private readonly summaries: SummaryService,
     private readonly histories: HistoryService,
@@ -30,8 +34,13 @@ export class VaultController {
 
   @Get('summary')
   @ApiOkResponse({ type: VaultSummaryDto })
-  getSummary(@CurrentProfile() profile: Profile): Promise<VaultSummaryDto> {
-    return this.summaries.getSummary(profile);
+  getSummary(
+    @CurrentProfile() profile: Profile,
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.responses.sendJson(response, profile, () =>
+      this.summaries.getSummary(profile),
+    );
   }
 
   @Get('history')
@@ -39,30 +48,46 @@ export class VaultController {
   getHistory(
     @CurrentProfile() profile: Profile,
     @Query() { range }: HistoryQueryDto,
-  ): Promise<VaultHistoryDto> {
-    return this.histories.getHistory(profile, range);
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.responses.sendJson(response, profile, () =>
+      this.histories.getHistory(profile, range),
+    );
   }
 
   @Get('movers')
   @ApiOkResponse({ type: MoversDto })
-  async getMovers(
+  getMovers(
     @CurrentProfile() profile: Profile,
     @Query() query: MoversQueryDto,
-  ): Promise<MoversDto> {
-    const context = await this.caches.refreshVault(profile);
-    return this.rankings.getMovers(profile.id, context, query);
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.responses.sendJson(response, profile, async () => {
+      const context = await this.caches.refreshVault(profile);
+      return this.rankings.getMovers(profile.id, context, query);
+    });
   }
 
   @Get('all-psa10')
   @ApiOkResponse({ type: AllPsa10Dto })
-  getAllPsa10(@CurrentProfile() profile: Profile): Promise<AllPsa10Dto> {
-    return this.summaries.getAllPsa10(profile);
+  getAllPsa10(
+    @CurrentProfile() profile: Profile,
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.responses.sendJson(response, profile, () =>
+      this.summaries.getAllPsa10(profile),
+    );
   }
 
   @Get('sets')
   @ApiOkResponse({ type: VaultSetsDto })
-  listSets(@CurrentProfile() profile: Profile): Promise<VaultSetsDto> {
-    return this.reads.listSets(profile);
+  listSets(
+    @CurrentProfile() profile: Profile,
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.responses.sendJson(response, profile, () =>
+      this.reads.listSets(profile),
+    );
   }
 
   @Get('preview')

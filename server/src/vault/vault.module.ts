@@ -6,13 +6,20 @@ import { HistoryService } from './history.service';
 import { ItemReadService } from './item-read.service';
 import { ItemsController } from './items.controller';
 import { RankingService } from './ranking.service';
+import { VaultResponseCache } from './response-cache';
 import { SummaryService } from './summary.service';
 import { VaultController } from './vault.controller';
 
 @Module({
   imports: [PlansModule, CatalogModule, ValuationModule],
   controllers: [VaultController, ItemsController],
-  providers: [HistoryService, ItemReadService, RankingService, SummaryService],
-  exports: [RankingService],
+  providers: [
+    HistoryService,
+    ItemReadService,
+    RankingService,
+    SummaryService,
+    VaultResponseCache,
+  ],
+  exports: [RankingService, VaultResponseCache],
 })
 export class VaultModule {}

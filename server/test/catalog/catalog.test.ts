@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { CatalogService } from '../../src/catalog/catalog.service';
+import { RevisionService } from '../../src/revisions/revision.service';
 import { loadMarket, tryLoadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
 
@@ -101,7 +102,8 @@ describe('entries', () => {
 });
 
 describe('the revision', () => {
-  const getRevision = () => server.app.get(CatalogService).getRevision();
+  const getRevision = async () =>
+    (await server.app.get(RevisionService).getRevisions()).catalogRevision;
 
   test('increases when a card changes', async () => {
     await loadMarket(server, { cards: [ENGLISH_CARD] });

@@ -4,7 +4,6 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { toEpochDay } from '../../src/common/calendar';
 import { MarketLoadService } from '../../src/market-load/market-load.service';
-import { MarketActivityService } from '../../src/prices/market-activity.service';
 import { getPriceOnDay } from '../../src/prices/price-series';
 import { PriceService } from '../../src/prices/price.service';
 import { getFallbackTiers } from '../../src/prices/tier';
@@ -15,7 +14,7 @@ import {
 import { loadMarket } from '../support/market-fixture';
 import { clearMarket, setUpMarketServer } from '../support/market-queries';
 
-const { server, getSeries } = setUpMarketServer();
+const { server, getActivity, getSeries } = setUpMarketServer();
 
 const RUN_COUNT = 15;
 
@@ -121,7 +120,6 @@ async function readMarketState() {
       tiers: getFallbackTiers(tier),
     })),
   );
-  const activity = server.app.get(MarketActivityService);
   return {
     markets: await server.database.query(
       'SELECT * FROM markets ORDER BY market_key, finish',
@@ -129,9 +127,14 @@ async function readMarketState() {
     guideSeries: await server.database.query(
       'SELECT * FROM guide_series ORDER BY product_id, field, segment',
     ),
+    csvSeries: await server.database.query(
+      'SELECT * FROM csv_series ORDER BY csv_series',
+    ),
     series: await server.app.get(PriceService).loadSeries(targets),
     activity: await Promise.all(
-      markets.map(({ refId, finish }) => activity.getActivity(refId, finish)),
+      targets.map(({ refId, finish, tiers: [tier] }) =>
+        getActivity(refId, { finish, tier }),
+      ),
     ),
   };
 }

@@ -1,5 +1,6 @@
 import { toEpochDay } from '../../src/common/calendar';
 import { PriceService } from '../../src/prices/price.service';
+import { RevisionService } from '../../src/revisions/revision.service';
 import { loadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
 
@@ -31,11 +32,13 @@ test.each([
   ],
 ])('the first changed day follows %s', async (_, market, expected) => {
   const prices = server.app.get(PriceService);
-  const { revision } = await prices.getState();
+  const { priceRevision } = await server.app
+    .get(RevisionService)
+    .getRevisions();
 
   await loadMarket(server, market);
 
-  expect(await prices.getFirstChangedDay(revision)).toBe(expected);
+  expect(await prices.getFirstChangedDay(priceRevision)).toBe(expected);
 });
 
 test('health shows the newest market day', async () => {

@@ -1,8 +1,9 @@
-import { MarketActivityService } from '../../src/prices/market-activity.service';
+import { toEpochDay } from '../../src/common/calendar';
 import { loadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
 
-const { server, getQuote, getValue, listSteps } = setUpMarketServer();
+const market = setUpMarketServer();
+const { server, getQuote, getValue, listSteps } = market;
 
 const refId = 'en:tst-1';
 
@@ -19,10 +20,8 @@ function createSales(date: string, prices: number[]) {
   return prices.map(price => ({ refId, date, price }));
 }
 
-async function getActivity(finish: string | null = null) {
-  return (
-    await server.app.get(MarketActivityService).getActivity(refId, finish)
-  ).get('raw_NM')!;
+async function getActivity(finish?: string) {
+  return (await market.getActivity(refId, { finish }))!;
 }
 
 describe('the value', () => {
@@ -244,6 +243,7 @@ test('weekly counts cover the seven days to the newest market day, for each fini
     .get(MarketActivityService)
     .getWeeklySalesCounts(
       [null, 'reverse'].map(finish => ({ refId, finish, tiers: ['raw_NM'] })),
+      toEpochDay('2026-08-22'),
     );
 
   expect(counts).toEqual([2, null]);

@@ -1,4 +1,4 @@
-import { RevisionCache } from '../../src/search/revision-cache';
+import { RevisionCache } from '../../src/revisions/revision-cache';
 import { SearchIndexService } from '../../src/search/search-index.service';
 import { loadMarket } from '../support/market-fixture';
 import { setUpTestServer } from '../support/test-server';

@@ -1,26 +1,36 @@
 import { CatalogService } from '../../src/catalog/catalog.service';
 import { toCalendarDate } from '../../src/common/calendar';
 import { formatEuros } from '../../src/common/money';
+import { findTierActivity } from '../../src/prices/market-activity';
+import { MarketActivityService } from '../../src/prices/market-activity.service';
 import { toPriceQuoteDto } from '../../src/prices/price-quote';
 import { PriceService } from '../../src/prices/price.service';
 import { getFallbackTiers, type Tier } from '../../src/prices/tier';
+import { RevisionService } from '../../src/revisions/revision.service';
 import { setUpTestServer, type TestServer } from './test-server';
 
 interface ItemOptions {
-  finish?: string;
+  finish?: string | null;
   tier?: Tier;
 }
 
 const MARKET_TABLES =
   `card_sets cards sealed_products markets catalog_images exchange_rates
-  price_guides guide_points guide_series price_points market_sales csv_series price_revisions
+  price_guides guide_points guide_series price_points market_sales csv_series
   loaded_files cardmarket_products pricecharting_products operator_links`.split(
     /\s+/,
   );
 
+// Caches require that a revision is never reused.
+const ADD_REVISIONS = `
+  INSERT INTO catalog_revisions SELECT coalesce(max(revision), 0) + 1 FROM catalog_revisions;
+  INSERT INTO price_revisions SELECT coalesce(max(revision), 0) + 1, 'epoch' FROM price_revisions`;
+
 export async function clearMarket({ database }: TestServer) {
   await database.manager.query(
-    MARKET_TABLES.map(name => `DELETE FROM ${name}`).join(';'),
+    [...MARKET_TABLES.map(name => `DELETE FROM ${name}`), ADD_REVISIONS].join(
+      ';',
+    ),
   );
 }
 
@@ -47,10 +57,24 @@ export function setUpMarketServer() {
     return series;
   }
 
+  async function getActivity(
+    refId: string,
+    { finish, tier = 'raw_NM' }: ItemOptions = {},
+  ) {
+    const { newestMarketDay } = await server.app
+      .get(RevisionService)
+      .getRevisions();
+    const records = await server.app
+      .get(MarketActivityService)
+      .findRecords(refId, finish ?? null, newestMarketDay ?? 0);
+    return records && findTierActivity(records, tier);
+  }
+
   return {
     server,
     getQuote,
     getSeries,
+    getActivity,
     getEntry: (refId: string) =>
       server.app.get(CatalogService).findEntry(refId),
 

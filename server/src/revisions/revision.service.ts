@@ -1,0 +1,48 @@
+import { Injectable } from '@nestjs/common';
+import type { EpochDay } from '../common/calendar';
+import { Database } from '../database/database';
+
+/** A load raises a revision in its own transaction. Both are 0 before the first load. */
+export interface Revisions {
+  /** Increases with any change to the catalog, its images included. */
+  catalogRevision: number;
+  /** Increases with any change to a series, a link or a card. */
+  priceRevision: number;
+  newestMarketDay: EpochDay | null;
+}
+
+/** Selects one row of {@link Revisions}. */
+export const REVISIONS_QUERY = `
+  SELECT (SELECT coalesce(max(revision), 0) FROM catalog_revisions) AS "catalogRevision",
+    (SELECT coalesce(max(revision), 0) FROM price_revisions) AS "priceRevision",
+    (SELECT newest_market_date - DATE 'epoch' FROM price_revisions ORDER BY revision DESC LIMIT 1)
+      AS "newestMarketDay"`;
+
+@Injectable()
+export class RevisionService {
+  private readonly readRevisions = this.database.createBatchedReader(
+    async (keys: readonly 'current'[]) => {
+      const [revisions] = await this.database.query<Revisions>(REVISIONS_QUERY);
+      return keys.map(() => revisions);
+    },
+  );
+
+  constructor(private readonly database: Database) {}
+
+  getRevisions(): Promise<Revisions> {
+    return this.readRevisions('current');
+  }
+
+  /** Calls `readResult` again if a load commits meanwhile, so its queries see one state of the market. */
+  async readConsistently<Result>(
+    readResult: (revisions: Revisions) => Promise<Result>,
+  ): Promise<Result> {
+    const before = await this.getRevisions();
+    const result = await readResult(before);
+    const after = await this.getRevisions();
+    return before.catalogRevision === after.catalogRevision &&
+      before.priceRevision === after.priceRevision
+      ? result
+      : this.readConsistently(readResult);
+  }
+}

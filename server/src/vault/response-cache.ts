@@ -1,0 +1,49 @@
+import { Injectable } from '@nestjs/common';
+import type { Response } from 'express';
+import { LRUCache } from 'lru-cache';
+import { PlanService } from '../plans/plan.service';
+import type { Profile } from '../profiles/profile.entity';
+import { VaultCacheService } from '../valuation/vault-cache.service';
+
+// Home and the first page of a vault take about 60 kB.
+const MAX_TOTAL_BYTES = 30_000_000;
+const MAX_RESPONSE_BYTES = 100_000;
+
+interface CachedResponse {
+  version: string;
+  json: Uint8Array;
+}
+
+/** Caches responses that depend only on their URL and the user's vault and plan. */
+@Injectable()
+export class VaultResponseCache {
+  private readonly responses = new LRUCache<string, CachedResponse>({
+    maxSize: MAX_TOTAL_BYTES,
+    maxEntrySize: MAX_RESPONSE_BYTES,
+    sizeCalculation: ({ json }, key) => key.length + json.length,
+  });
+
+  constructor(
+    private readonly plans: PlanService,
+    private readonly caches: VaultCacheService,
+  ) {}
+
+  /** Sends the cached body if it is current, and otherwise the result of `readBody`. */
+  async sendJson(
+    response: Response,
+    profile: Profile,
+    readBody: () => Promise<object>,
+  ): Promise<void> {
+    // The version is read before the vault, so a body is never older than its version.
+    const vaultVersion = await this.caches.findVersion(profile);
+    const version = `${vaultVersion}|${this.plans.getPlan(profile)}`;
+    const key = `${profile.id}|${response.req.originalUrl}`;
+    let entry = this.responses.get(key);
+    if (!vaultVersion || entry?.version !== version) {
+      const json = new TextEncoder().encode(JSON.stringify(await readBody()));
+      entry = { version, json };
+      this.responses.set(key, entry);
+    }
+    response.type('json').send(entry.json);
+  }
+}
