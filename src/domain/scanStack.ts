@@ -22,13 +22,17 @@ export interface StackSummary {
   total: Pick<PriceQuote, 'valueEur' | 'estimateReason'> | null;
 }
 
+export function getCardKey({ refId, finish, tier }: ScannedCard): string {
+  return [refId, finish, tier].join('|');
+}
+
 /** Groups duplicates in the order of their first scan. Entries with no card are left out. */
 export function groupDuplicates(entries: readonly StackEntry[]): CardGroup[] {
   const groupsByKey = new Map<string, CardGroup>();
   for (const entry of entries) {
     const { card } = entry;
     if (card) {
-      const key = [card.refId, card.finish, card.tier].join('|');
+      const key = getCardKey(card);
       const group = groupsByKey.get(key) ?? { key, card, entries: [] };
       group.entries.push(entry);
       groupsByKey.set(key, group);
@@ -82,4 +86,23 @@ export function listAlternatives({
   candidates,
 }: StackEntry): ScannedCard[] {
   return candidates.filter(candidate => !card || !isSameCard(card, candidate));
+}
+
+export function listEntryCards({
+  card,
+  candidates,
+}: StackEntry): ScannedCard[] {
+  return card ? [card, ...candidates] : candidates;
+}
+
+/** `priceDate` is the newest market day, if the app knows it. */
+export function hasStalePrices(
+  entry: StackEntry,
+  priceDate: string | undefined,
+): boolean {
+  return (
+    priceDate !== undefined &&
+    entry.priceDate !== priceDate &&
+    listEntryCards(entry).length > 0
+  );
 }

@@ -9,6 +9,7 @@ import {
   selectNextPendingScan,
 } from './scanStackSlice';
 import { createSingleFlightThunk } from './singleFlight';
+import { selectPriceDate } from './vaultApi';
 
 const POLL_INTERVAL_MS = 400;
 
@@ -45,11 +46,12 @@ function requestScan(entry: StackEntry): AppThunk<Scan> {
 
 /** Sends one request for `entry`, and resolves to whether the queue can continue. */
 function advanceEntry(entry: StackEntry): AppThunk<boolean> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const entryId = entry.id;
+    const priceDate = selectPriceDate(getState());
     try {
       const scan = await dispatch(requestScan(entry));
-      dispatch(scanReceived({ entryId, scan }));
+      dispatch(scanReceived({ entryId, scan, priceDate }));
       await dispatch(updateRemainingScans(scan.remainingScans));
       return !scan.isOverLimit;
     } catch (error) {

@@ -1,6 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { getTier } from '../domain/grading';
-import { isSameCard } from '../domain/scanStack';
+import { getCardKey, isSameCard } from '../domain/scanStack';
 import type {
   QueuePauseReason,
   Scan,
@@ -12,6 +12,13 @@ interface ScanStackState {
   /** In the order of capture. */
   entries: StackEntry[];
   pauseReason: QueuePauseReason | null;
+}
+
+interface Repricing {
+  entryIds: string[];
+  /** Every card of those entries, by `getCardKey`. */
+  cardsByKey: Record<string, ScannedCard>;
+  priceDate: string | undefined;
 }
 
 type EntryAction<Fields> = PayloadAction<Fields & { entryId: string }>;
@@ -43,7 +50,9 @@ export const scanStackSlice = createSlice({
     },
     scanReceived(
       state,
-      { payload: { entryId, scan } }: EntryAction<{ scan: Scan }>,
+      {
+        payload: { entryId, scan, priceDate },
+      }: EntryAction<{ scan: Scan; priceDate?: string }>,
     ) {
       state.pauseReason = scan.isOverLimit ? 'limit' : null;
       const entry = findEntry(state, entryId);
@@ -54,6 +63,7 @@ export const scanStackSlice = createSlice({
       if (scan.status !== 'queued' && scan.status !== 'processing') {
         entry.status = scan.status;
         entry.candidates = scan.candidates;
+        entry.priceDate = priceDate;
         entry.slabTier = scan.slab && getTier(scan.slab);
         entry.card = scan.status === 'matched' ? scan.candidates[0] : null;
       }
@@ -106,6 +116,22 @@ export const scanStackSlice = createSlice({
       }
       entry.card = card;
     },
+    entriesRepriced(
+      state,
+      {
+        payload: { entryIds, cardsByKey, priceDate },
+      }: PayloadAction<Repricing>,
+    ) {
+      const replaceCard = (card: ScannedCard): ScannedCard =>
+        cardsByKey[getCardKey(card)] ?? card;
+      for (const entry of state.entries.filter(({ id }) =>
+        entryIds.includes(id),
+      )) {
+        entry.card = entry.card && replaceCard(entry.card);
+        entry.candidates = entry.candidates.map(replaceCard);
+        entry.priceDate = priceDate;
+      }
+    },
     entriesAdded(state, { payload: entries }: PayloadAction<StackEntry[]>) {
       state.entries.push(...entries);
     },
@@ -135,6 +161,7 @@ export const {
   scanRetried,
   queuePaused,
   cardChosen,
+  entriesRepriced,
   entriesAdded,
   entriesRemoved,
 } = scanStackSlice.actions;

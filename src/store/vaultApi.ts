@@ -12,8 +12,7 @@ import { api } from './api';
 import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 import type { RootState } from './rootReducer';
 
-// A refetch requests every loaded page in sequence, so pages after the first have the maximum size.
-const NEXT_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 // Searches and previews would otherwise fill the stored cache.
 const SHORT_RETENTION_SECONDS = 30;
 
@@ -65,7 +64,7 @@ export const vaultApi = api.injectEndpoints({
     }),
     getVaultSets: build.query<Schemas['VaultSetsDto'], void>({
       query: () => ({ url: '/vault/sets' }),
-      providesTags: ['Vault'],
+      providesTags: OFFLINE_TAGS,
     }),
     getAllPsa10: build.query<Schemas['AllPsa10Dto'], void>({
       query: () => ({ url: '/vault/all-psa10' }),
@@ -78,8 +77,9 @@ export const vaultApi = api.injectEndpoints({
     >({
       query: ({ queryArg, pageParam }) => ({
         url: '/vault/items',
+        // A refetch requests every loaded page in sequence, so later pages are few and large.
         params: pageParam
-          ? { ...queryArg, cursor: pageParam, limit: NEXT_PAGE_SIZE }
+          ? { ...queryArg, cursor: pageParam, limit: MAX_PAGE_SIZE }
           : queryArg,
       }),
       infiniteQueryOptions: CURSOR_PAGING,
@@ -115,6 +115,13 @@ export const {
   useGetItemHistoryQuery,
   useGetItemPreviewQuery,
 } = vaultApi;
+
+export const selectSummaryQuery = vaultApi.endpoints.getVaultSummary.select();
+
+/** Returns the newest market day, if the app knows it. */
+export function selectPriceDate(state: RootState): string | undefined {
+  return selectSummaryQuery(state).data?.priceDate ?? undefined;
+}
 
 /** Finds an item in any cached list, so that it opens at once, and offline. */
 export function selectListedItem(

@@ -24,6 +24,8 @@ export interface StackEntry {
   slabTier: string | null;
   /** What the stack adds to the vault. Null unless `status` is `matched` or `chosen`. */
   card: ScannedCard | null;
+  /** The newest market day when the cards were priced. Absent if unknown, as in release 1.0.0. */
+  priceDate?: string;
   /** Why the server refused the frame. */
   refusal: Schemas['ErrorDto'] | null;
 }

@@ -19,6 +19,7 @@ import {
 } from '../../store/scanStackThunks';
 import type { StackScreenProps } from '../../types/routes';
 import ReviewList from './ReviewList';
+import { useStackRepricing } from './useStackRepricing';
 
 const ReviewStackScreen: FC<StackScreenProps<'ReviewStack'>> = ({
   navigation,
@@ -29,6 +30,7 @@ const ReviewStackScreen: FC<StackScreenProps<'ReviewStack'>> = ({
   const today = useToday();
   const entries = useAppSelector(selectStackEntries);
   const { cardCount } = summarizeStack(entries);
+  useStackRepricing();
 
   const addAll = useAsyncAction(async () => {
     const { isSent } = await dispatch(addStackToVault(today));

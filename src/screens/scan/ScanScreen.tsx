@@ -10,12 +10,14 @@ import ResultPanel from './ResultPanel';
 import ScanTopBar from './ScanTopBar';
 import { usePaywallAtLimit } from './usePaywallAtLimit';
 import { useRemainingScans } from './useRemainingScans';
+import { useStackRepricing } from './useStackRepricing';
 
 const ScanScreen: FC = () => {
   const isFocused = useIsFocused();
   const entries = useAppSelector(selectStackEntries);
   const remainingScans = useRemainingScans();
   usePaywallAtLimit();
+  useStackRepricing();
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}

@@ -6,6 +6,8 @@ import Surface from '../../components/Surface';
 import { summarizeStack } from '../../domain/scanStack';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatPriceAmount } from '../../i18n/priceLabels';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasStalePrices } from '../../store/stackPriceThunks';
 import { SPACING } from '../../theme';
 import type { StackEntry } from '../../types/scan';
 
@@ -17,6 +19,7 @@ const StackTotal: FC<StackTotalProps> = ({ entries }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { cardCount, unpricedCount, total } = summarizeStack(entries);
+  const hasStalePrices = useAppSelector(selectHasStalePrices);
   const unidentifiedCount = entries.length - cardCount;
   return (
     <Surface style={styles.surface}>
@@ -24,6 +27,11 @@ const StackTotal: FC<StackTotalProps> = ({ entries }) => {
         {t('scan.cardCount', { count: cardCount })}
       </AppText>
       <AppText variant="display">{formatPriceAmount(formatter, total)}</AppText>
+      {hasStalePrices && (
+        <AppText variant="caption" color="textSecondary">
+          {t('scan.review.stalePrices')}
+        </AppText>
+      )}
       {unpricedCount > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('scan.review.unpriced', { count: unpricedCount })}
