@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Backend } from './support/Backend';
 import { expect, test } from './support/fixtures';
+import { waitForStoredText } from './support/storage';
 import {
   addItem,
   chooseOption,
@@ -73,6 +74,31 @@ test('the list is searched by name', async ({ page, backend }) => {
   await page.getByRole('searchbox').fill('cheap');
 
   await expect(getRows(page)).toHaveText([/Cheapmoth/]);
+});
+
+test('after a restart with no server, the list sorts, filters and searches', async ({
+  page,
+  backend,
+}) => {
+  const { gradedCard } = await openVault(backend);
+  await waitForStoredText(
+    page,
+    'getVaultSummary',
+    'getVaultSets',
+    'expiryTime',
+  );
+  await page.route('**/api/**', route => route.abort());
+  await page.reload();
+
+  await chooseOption(page, 'Sort by', 'Biggest profit');
+  await expect(getRows(page)).toHaveText([/Cheapmoth/, /Dearwolf/]);
+
+  await chooseOption(page, 'Set', gradedCard.setName);
+  await expect(getRows(page)).toHaveText([/Dearwolf/]);
+
+  await getButton(page, 'Search your vault').click();
+  await page.getByRole('searchbox').fill('cheap');
+  await expect(getButton(page, 'Show everything')).toBeVisible();
 });
 
 test('scrolling loads the following pages', async ({ page, backend }) => {

@@ -20,6 +20,8 @@ export function createMemoryServices(apiUrl: string) {
       setItem: async (key, value) => {
         values.set(key, value);
       },
+      getAllKeys: async () => [...values.keys()],
+      removeMany: async keys => keys.forEach(key => values.delete(key)),
     },
     tokenStore: {
       load: async () => tokens,

@@ -2,4 +2,6 @@
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  removeMany(keys: string[]): Promise<void>;
 }

@@ -10,6 +10,7 @@ import type {
 import { api } from './api';
 import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 import type { AppThunk } from './rootReducer';
+import { copyExpired } from './vaultCopySlice';
 
 const importsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -39,6 +40,10 @@ const importsApi = api.injectEndpoints({
         method: 'POST',
         data,
       }),
+      // The response lists no items, so the offline copy needs a download.
+      onQueryStarted(_answers, { dispatch }) {
+        dispatch(copyExpired());
+      },
       invalidatesTags: ['Vault'],
     }),
     listImportRows: build.infiniteQuery<

@@ -13,6 +13,7 @@ import {
 } from './outboxSlice';
 import { type AppThunk, selectIsOnline } from './rootReducer';
 import { createSingleFlightThunk } from './singleFlight';
+import { applyWriteToCopy } from './vaultCopyThunks';
 
 /** How long a form waits for the server before it leaves its write to the background. */
 export const SUBMIT_TIMEOUT_MS = 5000;
@@ -29,12 +30,14 @@ function sendPendingWrites(): AppThunk {
     let entry = selectNextPendingEntry(getState());
     while (entry) {
       const { key, write } = entry;
+      const { profileId } = getState().session;
       dispatch(writeAttempted(key));
       try {
-        await apiClient.sendRequest({
+        const response = await apiClient.sendRequest({
           ...createWriteRequest(write),
           idempotencyKey: key,
         });
+        await dispatch(applyWriteToCopy(profileId, write, response));
         dispatch(writeRemoved(key));
       } catch (error) {
         const failure = toApiFailure(error);

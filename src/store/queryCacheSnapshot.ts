@@ -6,8 +6,8 @@ const MAX_SNAPSHOT_LENGTH = 600_000;
 const MAX_LIST_ITEM_COUNT = 300;
 // Stored first, so that Home and Vault always open offline.
 const PRIORITY_TAGS = ['Account', 'KeepOffline'];
-// A few images would fill the snapshot.
-const EXCLUDED_ENDPOINT = 'getImage';
+// A few images would fill the snapshot, and the vault's offline copy is already stored.
+const EXCLUDED_ENDPOINTS = ['getImage', 'getCopyItems'];
 
 type Queries = QueryCacheState['queries'];
 
@@ -57,7 +57,10 @@ export function createQueryCacheSnapshot(
   let snapshotLength = 0;
   for (const key of sortKeysByPriority(cache)) {
     const query = cache.queries[key];
-    if (query?.data === undefined || query.endpointName === EXCLUDED_ENDPOINT) {
+    if (
+      query?.data === undefined ||
+      EXCLUDED_ENDPOINTS.some(name => name === query.endpointName)
+    ) {
       continue;
     }
     // A response stays usable even if its latest refetch is pending or has failed.

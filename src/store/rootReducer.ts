@@ -11,6 +11,7 @@ import { scanStackSlice } from './scanStackSlice';
 import { gradingFeeSlice } from './gradingFeeSlice';
 import { sessionSlice } from './sessionSlice';
 import { shownAlertsSlice } from './shownAlertsSlice';
+import { vaultCopySlice } from './vaultCopySlice';
 
 /** Each of these slices is stored on the device under its name. */
 export const persistedReducers = {
@@ -20,6 +21,7 @@ export const persistedReducers = {
   postDrafts: postDraftsSlice.reducer,
   scanStack: scanStackSlice.reducer,
   shownAlerts: shownAlertsSlice.reducer,
+  vaultCopy: vaultCopySlice.reducer,
 };
 
 const combinedReducer = combineReducers({

@@ -2,6 +2,7 @@ import type { Tokens } from '../services/TokenStore';
 import { api } from './api';
 import { type AppThunk, userDataCleared } from './rootReducer';
 import { sessionExpired, sessionStarted } from './sessionSlice';
+import { deleteUnusedChunks } from './vaultCopyThunks';
 
 const LOGOUT_TIMEOUT_MS = 3000;
 
@@ -9,7 +10,10 @@ function clearUserData(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     dispatch(userDataCleared());
     dispatch(api.util.resetApiState());
-    await services.imageStore.clear();
+    await Promise.all([
+      dispatch(deleteUnusedChunks()),
+      services.imageStore.clear(),
+    ]);
   };
 }
 

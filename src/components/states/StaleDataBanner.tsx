@@ -1,13 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsOnline } from '../../store/rootReducer';
+import { useStaleReason } from '../../hooks/useStaleReason';
 import Banner from './Banner';
-
-const SLOW_REQUEST_THRESHOLD_MS = 3000;
 
 /** The fields of an RTK Query hook result that tell whether its data is current. */
 export interface QueryStatus {
@@ -15,23 +11,6 @@ export interface QueryStatus {
   isFetching: boolean;
   fulfilledTimeStamp?: number;
   refetch(): unknown;
-}
-
-function useStaleReason(
-  queries: QueryStatus[],
-): 'offline' | 'failed' | 'slow' | null {
-  const isOnline = useAppSelector(selectIsOnline);
-  const isFetching = queries.some(query => query.isFetching);
-  const isSlow =
-    useDebouncedValue(isFetching, SLOW_REQUEST_THRESHOLD_MS, false) &&
-    isFetching;
-  if (!isOnline) {
-    return 'offline';
-  }
-  if (queries.some(query => query.error)) {
-    return 'failed';
-  }
-  return isSlow ? 'slow' : null;
 }
 
 interface StaleDataBannerProps {

@@ -2,16 +2,14 @@ import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useVaultSearch } from '../../hooks/useVaultSearch';
-import {
-  DEFAULT_LIST_QUERY,
-  useListVaultItemsInfiniteQuery,
-} from '../../store/vaultApi';
+import { DEFAULT_LIST_QUERY } from '../../store/vaultApi';
 import { SPACING } from '../../theme';
 import type { VaultItem } from '../../types/vault';
 import SearchField from '../forms/SearchField';
 import EmptyState from '../states/EmptyState';
 import StaleDataBanner from '../states/StaleDataBanner';
 import EmptyVault from './EmptyVault';
+import { useVaultList } from './useVaultList';
 import VaultItemList from './VaultItemList';
 import VaultItemRow from './VaultItemRow';
 
@@ -25,7 +23,7 @@ interface VaultItemPickerProps {
 const VaultItemPicker: FC<VaultItemPickerProps> = ({ header, onSelect }) => {
   const { t } = useTranslation();
   const search = useVaultSearch();
-  const query = useListVaultItemsInfiniteQuery({
+  const query = useVaultList({
     ...DEFAULT_LIST_QUERY,
     q: search.query,
   });

@@ -29,7 +29,7 @@ const CardSections: FC<SelectionProps> = selectionProps => {
         />
       )}
       {price && <MarketPanel price={price} />}
-      <OwnedCopies refId={card.entry.refId} />
+      <OwnedCopies card={card} />
       {card.entry.refType === 'card' && card.tiers.length > 0 && (
         <PriceLadder
           prices={card.tiers}

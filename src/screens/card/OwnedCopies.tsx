@@ -4,26 +4,39 @@ import Button from '../../components/Button';
 import RowGroup from '../../components/RowGroup';
 import Banner from '../../components/states/Banner';
 import VaultItemRow from '../../components/vault/VaultItemRow';
+import { queryItems } from '../../domain/vaultListQuery';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useVaultCopy } from '../../hooks/useVaultCopy';
 import { useListVaultItemsInfiniteQuery } from '../../store/vaultApi';
+import type { CardPrices } from '../../types/prices';
 import type { VaultItem } from '../../types/vault';
 
 interface OwnedCopiesProps {
-  refId: string;
+  card: CardPrices;
 }
 
-const OwnedCopies: FC<OwnedCopiesProps> = ({ refId }) => {
+const OwnedCopies: FC<OwnedCopiesProps> = ({ card: { entry, printings } }) => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const query = useListVaultItemsInfiniteQuery({ refId });
-  const items = query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const query = useListVaultItemsInfiniteQuery({ refId: entry.refId });
+  const hasFailed = query.isError && !query.currentData;
+  const copy = useVaultCopy(hasFailed);
+  const refIds = [entry, ...printings].map(printing => printing.refId);
+  const items =
+    query.currentData?.pages.flatMap(page => page.items) ??
+    queryItems(
+      copy.items?.filter(item => refIds.includes(item.refId)) ?? [],
+      {},
+    );
+  const isCopyComplete =
+    copy.download !== null && copy.download.partialCounts.owned === undefined;
 
   const handleItemPress = useCallback(
     (item: VaultItem) => navigation.navigate('EditItem', { itemId: item.id }),
     [navigation],
   );
 
-  if (query.isError && !query.currentData) {
+  if (hasFailed && !isCopyComplete && items.length === 0) {
     return (
       <Banner
         tone="warning"

@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import EmptyState from '../../components/states/EmptyState';
 import QueryView from '../../components/states/QueryView';
 import EmptyVault from '../../components/vault/EmptyVault';
+import { useVaultList } from '../../components/vault/useVaultList';
 import VaultItemList from '../../components/vault/VaultItemList';
 import VaultItemRow from '../../components/vault/VaultItemRow';
 import { isVaultEmpty } from '../../domain/vaultSummary';
@@ -15,10 +16,7 @@ import { isWriteToItem } from '../../domain/vaultWrites';
 import { useOutboxEntries } from '../../hooks/useOutboxEntries';
 import { useVaultRefresh } from '../../hooks/useVaultRefresh';
 import { useVaultSearch } from '../../hooks/useVaultSearch';
-import {
-  useGetVaultSummaryQuery,
-  useListVaultItemsInfiniteQuery,
-} from '../../store/vaultApi';
+import { useGetVaultSummaryQuery } from '../../store/vaultApi';
 import { SPACING } from '../../theme';
 import type { TabScreenProps } from '../../types/routes';
 import type { VaultItem } from '../../types/vault';
@@ -35,7 +33,7 @@ const VaultScreen: FC<TabScreenProps<'Vault'>> = ({ navigation, route }) => {
   const search = useVaultSearch();
   const outboxEntries = useOutboxEntries();
   const summaryQuery = useGetVaultSummaryQuery();
-  const listQuery = useListVaultItemsInfiniteQuery({
+  const listQuery = useVaultList({
     ...SORT_ORDERS[sortName],
     ...(filter && { [filter]: true }),
     setId,

@@ -4,6 +4,7 @@ import { applyWrite, isWriteToItem } from '../../domain/vaultWrites';
 import { useAppSelector } from '../../store/hooks';
 import { selectOutboxEntries } from '../../store/outboxSlice';
 import { selectListedItem, useGetVaultItemQuery } from '../../store/vaultApi';
+import { selectCopyItem } from '../../store/vaultCopyApi';
 import type { VaultItem } from '../../types/vault';
 
 interface VaultItemResult {
@@ -20,7 +21,10 @@ export function useVaultItem(itemId: string): VaultItemResult {
   });
   const entries = useAppSelector(selectOutboxEntries);
   const savedItem = useAppSelector(
-    state => query.currentData ?? selectListedItem(state, itemId),
+    state =>
+      query.currentData ??
+      selectListedItem(state, itemId) ??
+      selectCopyItem(state, itemId),
   );
   const item = useMemo(
     () =>
