@@ -21,6 +21,7 @@ import { ImportsModule } from './imports/imports.module';
 import { InsightsModule } from './insights/insights.module';
 import { JobsModule } from './jobs/jobs.module';
 import { MarketLoadModule } from './market-load/market-load.module';
+import { PlansHttpModule } from './plans/plans-http.module';
 import { PricesModule } from './prices/prices.module';
 import { ProfilesModule } from './profiles/profiles.module';
 import { RevisionsModule } from './revisions/revisions.module';
@@ -50,6 +51,7 @@ export interface ServerOptions {
     SearchModule,
     CardPricesModule,
     ScansModule,
+    PlansHttpModule,
     VaultModule,
     AlertsModule,
     InsightsModule,

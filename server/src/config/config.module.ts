@@ -1,10 +1,10 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { SETTINGS, type Settings } from './settings';
+import { type DatabaseSettings, SETTINGS } from './settings';
 
 @Module({})
 export class ConfigModule {
-  static forRoot(settings: Settings, clock: Clock): DynamicModule {
+  static forRoot(settings: DatabaseSettings, clock: Clock): DynamicModule {
     return {
       module: ConfigModule,
       global: true,

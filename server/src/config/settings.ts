@@ -45,6 +45,16 @@ const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+const databaseSettingsSchema = settingsSchema.pick({
+  DATABASE_URL: true,
+  DATABASE_POOL_SIZE: true,
+  JOB_CONCURRENCY: true,
+});
+
+/** The least that a process needs. An operator command sends no mail and signs no token. */
+export type DatabaseSettings = z.infer<typeof databaseSettingsSchema>;
+
 export type RateLimitName = Extract<
   keyof Settings,
   `RATE_LIMIT_${string}_PER_${string}`
@@ -86,9 +96,20 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
   );
 }
 
-export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
-  const schema = settingsSchema.pick({ DATABASE_URL: true });
-  return parseEnvironment(schema, environment).DATABASE_URL;
+export function parseDatabaseSettings(
+  environment: NodeJS.ProcessEnv,
+): DatabaseSettings {
+  return parseEnvironment(databaseSettingsSchema, environment);
+}
+
+export function parseLoadSettings(
+  environment: NodeJS.ProcessEnv,
+): DatabaseSettings & Pick<Settings, 'MEDIA_DIR'> {
+  const { MEDIA_DIR } = settingsSchema.shape;
+  return parseEnvironment(
+    databaseSettingsSchema.extend({ MEDIA_DIR }),
+    environment,
+  );
 }
 
 export function getRateLimit(settings: Settings, name: RateLimitName): number {

@@ -18,8 +18,6 @@ import { RevisionService } from '../revisions/revision.service';
 import { updateDerivedData } from './derived-data';
 import { listMarketFiles } from './files/market-files';
 import { loadImages } from './image-load';
-import { type DoubtfulLink, listDoubtfulLinks } from './linking/doubtful-links';
-import { queryLinkedCatalog } from './linking/linked-catalog';
 import { type LoadContext, MarketChanges } from './load-context';
 import type { LoadReport } from './load-report';
 import { reportPendingRows } from './pending-rows';
@@ -79,15 +77,6 @@ export class MarketLoadService {
       }
       return report;
     });
-  }
-
-  async listDoubtfulLinks(): Promise<DoubtfulLink[]> {
-    return listDoubtfulLinks(
-      await this.database.runInTransaction(
-        () => queryLinkedCatalog(this.database),
-        'REPEATABLE READ',
-      ),
-    );
   }
 
   /** Runs even if no file changed, so that a load completes the work of one that was killed. */

@@ -1,7 +1,8 @@
 import { stringify } from 'csv-stringify/sync';
 import { Command, CommandRunner } from 'nest-commander';
+import { Database } from '../database/database';
 import { LINK_COLUMNS } from '../market-load/formats/links-csv';
-import { MarketLoadService } from '../market-load/market-load.service';
+import { queryDoubtfulLinks } from '../market-load/linking/doubtful-links';
 import { printLine } from './output';
 
 /** For the operator to read. A load ignores them. */
@@ -19,12 +20,12 @@ const REVIEW_COLUMNS = [
     'List the finishes with no trusted Cardmarket product, as a links.csv with suggestions',
 })
 export class DoubtfulLinksCommand extends CommandRunner {
-  constructor(private readonly marketLoad: MarketLoadService) {
+  constructor(private readonly database: Database) {
     super();
   }
 
   async run(): Promise<void> {
-    const links = await this.marketLoad.listDoubtfulLinks();
+    const links = await queryDoubtfulLinks(this.database);
     const rows = links.map(link => [
       link.refId,
       link.finish,

@@ -1,8 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { CommandFactory } from 'nest-commander';
-import { SystemClock } from '../common/clock';
 import { exitWithError } from '../common/error-message';
-import { parseSettings } from '../config/settings';
 import { MigrateModule } from './migrate.module';
 import { OperatorModule } from './operator.module';
 
@@ -14,7 +12,7 @@ async function main(): Promise<void> {
   const rootModule =
     commandName === 'migrate'
       ? MigrateModule
-      : OperatorModule.forRoot(parseSettings(process.env), new SystemClock());
+      : OperatorModule.forCommand(commandName, process.env);
   await CommandFactory.run(rootModule, {
     cliName: 'operator',
     logger: ['warn', 'error'],

@@ -1,11 +1,8 @@
 import { Module } from '@nestjs/common';
 import { PlanService } from './plan.service';
-import { PlansController } from './plans.controller';
-import { ReceiptService } from './receipt.service';
 
 @Module({
-  controllers: [PlansController],
-  providers: [PlanService, ReceiptService],
+  providers: [PlanService],
   exports: [PlanService],
 })
 export class PlansModule {}

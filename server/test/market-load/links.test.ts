@@ -1,4 +1,4 @@
-import { MarketLoadService } from '../../src/market-load/market-load.service';
+import { queryDoubtfulLinks } from '../../src/market-load/linking/doubtful-links';
 import type { FixtureCard } from '../support/market-directory';
 import { loadMarket, tryLoadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
@@ -229,7 +229,7 @@ test('doubtful links suggest same-named products in the order of card numbers', 
     [FOX_PRODUCT, FOX_PRODUCT],
   );
 
-  const links = await server.app.get(MarketLoadService).listDoubtfulLinks();
+  const links = await queryDoubtfulLinks(server.database);
 
   expect(links).toMatchObject([
     { refId: 'en:tst-10', doubt: 'shared_product', suggestion: { id: 2 } },

@@ -1,10 +1,11 @@
 import { splitRefId } from '../../catalog/ref-id';
 import { groupBy } from '../../common/collections';
+import type { Database } from '../../database/database';
 import { listUnlinkedCards } from './cardmarket-linking';
 import type { CardmarketProduct } from './cardmarket-product.entity';
 import { acceptsCardProduct } from './finishes';
 import type { LinkCard, LinkDoubt } from './link-card';
-import type { LinkedCatalog } from './linked-catalog';
+import { type LinkedCatalog, queryLinkedCatalog } from './linked-catalog';
 
 export interface DoubtfulLink {
   refId: string;
@@ -50,7 +51,7 @@ function suggestProducts({
 }
 
 /** Lists each unlinked default finish, and each other finish whose catalog product was rejected. */
-export function listDoubtfulLinks(catalog: LinkedCatalog): DoubtfulLink[] {
+function listDoubtfulLinks(catalog: LinkedCatalog): DoubtfulLink[] {
   const suggestions = suggestProducts(catalog);
   return catalog.cards.flatMap(card =>
     card.links
@@ -75,5 +76,16 @@ export function listDoubtfulLinks(catalog: LinkedCatalog): DoubtfulLink[] {
           candidateIds: suggestion?.candidateIds ?? [],
         };
       }),
+  );
+}
+
+export async function queryDoubtfulLinks(
+  database: Database,
+): Promise<DoubtfulLink[]> {
+  return listDoubtfulLinks(
+    await database.runInTransaction(
+      () => queryLinkedCatalog(database),
+      'REPEATABLE READ',
+    ),
   );
 }
