@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { CatalogImage } from '../catalog/catalog-image.entity';
 import { getMarketKey, isCardLanguage } from '../catalog/ref-id';
 import { splitIntoBatches } from '../common/collections';
@@ -23,10 +23,28 @@ interface ImageFile {
   bytes: Buffer;
 }
 
+async function decodeImage<Result>(
+  bytes: Buffer,
+  readSource: (source: Sharp) => Promise<Result>,
+): Promise<Result> {
+  try {
+    // Scanners and editors write JPEGs that decode whole, but with a warning.
+    return await readSource(sharp(bytes, { failOn: 'error' }));
+  } catch (cause) {
+    // libvips has one error buffer, so its message may be about an image decoded in parallel.
+    throw new Error(
+      'The file is truncated, corrupt, too large or not an image.',
+      { cause },
+    );
+  }
+}
+
 /** Returns the image and its thumbnail. An image that is small enough is its own thumbnail. */
 async function readImage(file: MarketFile): Promise<[ImageFile, ImageFile]> {
   const bytes = await readFile(file.absolutePath);
-  const { format, width } = await sharp(bytes).metadata();
+  const { format, width } = await decodeImage(bytes, source =>
+    source.metadata(),
+  );
   if (!IMAGE_FORMATS.includes(format)) {
     throw new Error(`Expected ${IMAGE_FORMATS.join(', ')}; found ${format}.`);
   }
@@ -34,14 +52,12 @@ async function readImage(file: MarketFile): Promise<[ImageFile, ImageFile]> {
   const image = { fileName: `${hash}.${format}`, bytes };
   if (width <= THUMBNAIL_WIDTH) {
     // Only decoding reveals a truncated image.
-    await sharp(bytes).raw().toBuffer();
+    await decodeImage(bytes, source => source.raw().toBuffer());
     return [image, image];
   }
-  const thumbnailBytes = await sharp(bytes)
-    .autoOrient()
-    .resize(THUMBNAIL_WIDTH)
-    .webp()
-    .toBuffer();
+  const thumbnailBytes = await decodeImage(bytes, source =>
+    source.autoOrient().resize(THUMBNAIL_WIDTH).webp().toBuffer(),
+  );
   return [
     image,
     { fileName: `${hash}-${THUMBNAIL_WIDTH}.webp`, bytes: thumbnailBytes },
@@ -63,7 +79,10 @@ function groupFilesByRefId(
   report: FileReport,
 ): Map<string, MarketFile> {
   const filesByRefId = new Map<string, MarketFile>();
-  for (const file of files) {
+  // Of two formats of one image, the file modified last holds.
+  for (const file of files.toSorted(
+    (left, right) => left.modifiedAt.getTime() - right.modifiedAt.getTime(),
+  )) {
     const [, prefix = '', id] = IMAGE_NAME.exec(file.name) ?? [];
     if (prefix === 'sealed' || isCardLanguage(prefix)) {
       filesByRefId.set(`${prefix}:${id}`, file);

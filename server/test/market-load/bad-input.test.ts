@@ -234,3 +234,14 @@ test("the ECB's one-day file gives a rate", async () => {
 
   expect(await getValue(refId)).toBe('20.00');
 });
+
+test('rates that a German spreadsheet saved keep their values', async () => {
+  await loadFile(
+    'rates/eurofxref.csv',
+    'Date;USD;IDR\n21.08.2026;1,250;20.202,65\n',
+  );
+
+  expect(
+    await server.database.query('SELECT rates FROM exchange_rates'),
+  ).toEqual([{ rates: { USD: '1.25', IDR: '20202.65' } }]);
+});

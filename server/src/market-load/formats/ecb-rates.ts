@@ -1,3 +1,4 @@
+import { parseAmount } from '../../common/amount-parsing';
 import { parseDate } from '../../common/date-parsing';
 import { InputError, quoteValue } from '../../common/input-error';
 import { stageRows, upsertStagedRows } from '../../database/staged-rows';
@@ -18,10 +19,11 @@ const RATES_FORMAT: CsvFormat = {
   isFigureColumn: isCurrencyColumn,
 };
 
-/** A rate has no thousands separator, so either mark is the decimal separator. */
 function parseRate(text: string): string {
-  const rate = Number(text.replace(',', '.'));
-  if (!/^\d{1,8}([.,]\d{1,7})?$/.test(text) || rate === 0) {
+  // Rates often have three decimals, so a single mark is never a thousands separator.
+  const decimal = parseAmount(text, text.includes(',') ? ',' : '.');
+  const rate = Number(decimal);
+  if (!/^\d{1,8}(\.\d{1,7})?$/.test(decimal) || rate === 0) {
     throw new InputError(`${quoteValue(text)} is not a positive rate.`);
   }
   return String(rate);

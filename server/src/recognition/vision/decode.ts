@@ -17,12 +17,13 @@ export async function decodePhoto(
   return { data, width: info.width, height: info.height };
 }
 
-/** Decodes a reference image to grayscale pixels of exactly the given size. */
+/** Decodes a reference image to upright grayscale pixels of exactly the given size. */
 export async function decodeReference(
   source: string | Uint8Array,
   { width, height }: Size,
 ): Promise<Bitmap> {
-  const data = await sharp(source)
+  const data = await sharp(source, { failOn: 'error' })
+    .autoOrient()
     .resize(width, height, { fit: 'fill' })
     .flatten({ background: 'white' })
     .grayscale()
