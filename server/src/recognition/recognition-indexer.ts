@@ -5,11 +5,15 @@ import path from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import { CatalogService } from '../catalog/catalog.service';
 import { getMarketKey } from '../catalog/ref-id';
+import { splitIntoBatches } from '../common/collections';
 import { SETTINGS, type Settings } from '../config/settings';
 import { Database } from '../database/database';
+import { RevisionService } from '../revisions/revision.service';
 import type { ReferenceImage } from './artwork/artwork-index';
 import { buildCardIndex } from './cards/card-index';
 import { convertCatalog } from './cards/catalog-conversion';
+import type { IndexedCard } from './cards/indexed-card';
+import { addTranslations } from './cards/printings';
 import { readFingerprint, writeArrayFile } from './indexing/array-file';
 import {
   indexArtwork,
@@ -19,6 +23,8 @@ import { getIndexPaths, type IndexPaths } from './indexing/index-paths';
 import type * as IndexWorker from './indexing/index.worker';
 import { WorkerPoolFactory } from './worker-pool';
 
+/** The rows of the whole catalog at once would set a load's peak memory. */
+const CARD_BATCH_SIZE = 2000;
 const MAX_THREAD_COUNT = 8;
 /** Starting a thread takes about as long as indexing this many images. */
 const MIN_IMAGES_PER_THREAD = 50;
@@ -38,6 +44,7 @@ export class RecognitionIndexer {
   private readonly paths: IndexPaths;
 
   constructor(
+    private readonly revisions: RevisionService,
     private readonly catalog: CatalogService,
     private readonly database: Database,
     private readonly poolFactory: WorkerPoolFactory,
@@ -82,15 +89,24 @@ export class RecognitionIndexer {
   }
 
   private async updateCardFile(images: ReferenceImage[]): Promise<void> {
-    const revision = await this.catalog.getRevision();
+    const { catalogRevision: revision } = await this.revisions.getRevisions();
     const sets = await this.catalog.listSets();
     const fingerprint = computeFingerprint([revision, sets, images]);
     if (fingerprint !== (await readFingerprint(this.paths.cardFile))) {
-      const cards = convertCatalog(
-        await this.catalog.listCards(),
-        sets,
-        images,
-      );
+      const cards: IndexedCard[] = [];
+      for (const marketKeys of splitIntoBatches(
+        await this.catalog.listCardKeys(),
+        CARD_BATCH_SIZE,
+      )) {
+        cards.push(
+          ...convertCatalog(
+            await this.catalog.listCards(marketKeys),
+            sets,
+            images,
+          ),
+        );
+      }
+      addTranslations(cards);
       await writeArrayFile(
         this.paths.cardFile,
         fingerprint,

@@ -4,7 +4,6 @@ import {
   createSharedArray,
   readRecord,
   type RecordTable,
-  sortByKey,
 } from '../shared-arrays';
 import type { IndexedCard } from './indexed-card';
 import { listArtworkKeys, mayShareArtwork } from './shared-artwork';
@@ -29,27 +28,31 @@ function hashToBucket(text: string): number {
   return crc32(text) % HASH_BUCKET_COUNT;
 }
 
-/** Inverts `bucketsByValue`: each value, an index of that array, is listed in its buckets. */
-function createPostings(
-  bucketsByValue: number[][],
+/**
+ * Lists the index of each of `items` in its buckets. `listBuckets` runs twice for each item, since
+ * keeping its results would set a load's peak memory.
+ */
+function createPostings<Item>(
+  items: readonly Item[],
+  listBuckets: (item: Item) => number[],
   bucketCount: number,
 ): Postings {
-  // Typed arrays: flattening millions of numbers on the heap would set a load's peak memory.
-  const allBuckets = new Int32Array(
-    bucketsByValue.reduce((count, buckets) => count + buckets.length, 0),
-  );
-  const values = new Int32Array(allBuckets.length);
-  let start = 0;
-  bucketsByValue.forEach((buckets, value) => {
-    allBuckets.set(buckets, start);
-    values.fill(value, start, start + buckets.length);
-    start += buckets.length;
-  });
-  const { offsets, positions } = sortByKey(allBuckets, bucketCount);
-  const postings = createSharedArray(offsets.length + positions.length);
-  postings.set(offsets.map(offset => offsets.length + offset));
-  values.forEach((value, index) => {
-    postings[offsets.length + positions[index]] = value;
+  const offsets = new Int32Array(bucketCount + 1);
+  offsets[0] = offsets.length;
+  for (const item of items) {
+    for (const bucket of listBuckets(item)) {
+      offsets[bucket + 1]++;
+    }
+  }
+  for (let bucket = 0; bucket < bucketCount; bucket++) {
+    offsets[bucket + 1] += offsets[bucket];
+  }
+  const postings = createSharedArray(offsets[bucketCount]);
+  postings.set(offsets);
+  items.forEach((item, index) => {
+    for (const bucket of listBuckets(item)) {
+      postings[offsets[bucket]++] = index;
+    }
   });
   return postings;
 }
@@ -79,25 +82,34 @@ function listTerms(card: IndexedCard): string[] {
 }
 
 export function buildCardIndex(cards: IndexedCard[]): CardIndex {
-  const termsByCard = cards.map(listTerms);
-  const terms = [...new Set(termsByCard.flat())];
-  const termIds = new Map(terms.map((term, index) => [term, index]));
-  const trigramsByTerm = terms.map(listTrigrams);
-  const termTrigramCounts = createSharedArray(terms.length);
-  termTrigramCounts.set(trigramsByTerm.map(trigrams => trigrams.length));
+  const termIds = new Map<string, number>();
+  for (const card of cards) {
+    for (const term of listTerms(card)) {
+      termIds.set(term, termIds.get(term) ?? termIds.size);
+    }
+  }
+  const termsByTrigram = createPostings(
+    [...termIds.keys()],
+    listTrigrams,
+    HASH_BUCKET_COUNT,
+  );
+  const termTrigramCounts = createSharedArray(termIds.size);
+  for (const termId of termsByTrigram.subarray(termsByTrigram[0])) {
+    termTrigramCounts[termId]++;
+  }
   return {
     ...createRecordTable(cards),
     cardsByKey: createPostings(
-      cards.map(card =>
-        [card.marketKey, ...listArtworkKeys(card)].map(hashToBucket),
-      ),
+      cards,
+      card => [card.marketKey, ...listArtworkKeys(card)].map(hashToBucket),
       HASH_BUCKET_COUNT,
     ),
     cardsByTerm: createPostings(
-      termsByCard.map(cardTerms => cardTerms.map(term => termIds.get(term)!)),
-      terms.length,
+      cards,
+      card => listTerms(card).map(term => termIds.get(term)!),
+      termIds.size,
     ),
-    termsByTrigram: createPostings(trigramsByTerm, HASH_BUCKET_COUNT),
+    termsByTrigram,
     termTrigramCounts,
   };
 }

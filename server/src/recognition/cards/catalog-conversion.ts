@@ -40,7 +40,7 @@ function getPrintedSetCode(
     : null;
 }
 
-/** Merges the catalog's rows, one per language, into one IndexedCard per card. */
+/** Merges the catalog's rows, one per language, into one IndexedCard per card, before `addTranslations`. */
 export function convertCatalog(
   rows: CatalogCard[],
   sets: CardSet[],
@@ -54,13 +54,13 @@ export function convertCatalog(
   );
   const rowsByCard = [...groupBy(rows, row => row.marketKey).values()];
 
-  return listPrintings(rowsByCard).map((printings, index) => {
-    const row = getPrimaryRow(rowsByCard[index]);
+  return rowsByCard.map(cardRows => {
+    const row = getPrimaryRow(cardRows);
     const set = setsByKey.get(`${row.language}:${row.setId}`);
     const year = set?.releaseDate ? Number(set.releaseDate.slice(0, 4)) : null;
     return {
       marketKey: row.marketKey,
-      printings,
+      printings: listPrintings(cardRows),
       // The catalog calls the same card "Fire Energy" or "Basic Fire Energy".
       name: normalizeText(row.name.replace(/^Basic /, '')),
       shortNumber: normalizeText(row.number).replace(/^0+(?=\d)/, ''),

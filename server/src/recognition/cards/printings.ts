@@ -2,7 +2,7 @@ import type { CardLanguage } from '../../catalog/catalog-entry.dto';
 import type { CatalogCard } from '../../catalog/catalog.service';
 import { WESTERN_LANGUAGES } from '../../catalog/ref-id';
 import { normalizeText } from '../ocr/text-line';
-import type { IndexedPrinting } from './indexed-card';
+import type { IndexedCard, IndexedPrinting } from './indexed-card';
 
 const LANGUAGES_WITH_ENGLISH_SPECIES_NAMES = ['it', 'es', 'pt'];
 
@@ -22,7 +22,8 @@ export function getPrimaryRow(rows: CatalogCard[]): CatalogCard {
   return rows.find(row => row.language === 'en') ?? rows[0];
 }
 
-function listPrintingsOfCard(rows: CatalogCard[]): IndexedPrinting[] {
+/** Lists the printings of one card, given its catalog rows. */
+export function listPrintings(rows: CatalogCard[]): IndexedPrinting[] {
   const primary = getPrimaryRow(rows);
   const [primaryName, ...primaryMoves] = listPhrases(primary, primary);
   const unknownMoves = primaryMoves.map(() => null);
@@ -58,28 +59,31 @@ function listTranslationKeys(
   return english?.phrases.map(phrase => `${printing.language}:${phrase}`) ?? [];
 }
 
-/**
- * Lists the printings of each card, given its catalog rows. An unknown phrase is taken from
- * another card that has the same English phrase.
- */
-export function listPrintings(cards: CatalogCard[][]): IndexedPrinting[][] {
-  const printingsByCard = cards.map(listPrintingsOfCard);
-  const entries = printingsByCard.flatMap(printings =>
-    printings.map(printing => ({
-      phrases: printing.phrases,
-      keys: listTranslationKeys(printing, printings),
-    })),
-  );
+/** Fills each unknown phrase from another card that has the same English phrase. */
+export function addTranslations(cards: readonly IndexedCard[]): void {
+  function visitPhrases(
+    visit: (phrases: Phrases, index: number, key: string) => void,
+  ): void {
+    for (const { printings } of cards) {
+      for (const printing of printings) {
+        listTranslationKeys(printing, printings).forEach((key, index) =>
+          visit(printing.phrases, index, key),
+        );
+      }
+    }
+  }
   const translations = new Map<string, string | null>();
-  for (const { phrases, keys } of entries) {
-    keys.forEach((key, index) => {
-      translations.set(key, translations.get(key) ?? phrases[index]);
-    });
-  }
-  for (const { phrases, keys } of entries) {
-    keys.forEach((key, index) => {
-      phrases[index] ??= translations.get(key) ?? null;
-    });
-  }
-  return printingsByCard;
+  visitPhrases((phrases, index, key) => {
+    if (phrases[index] === null) {
+      translations.set(key, null);
+    }
+  });
+  visitPhrases((phrases, index, key) => {
+    if (translations.get(key) === null) {
+      translations.set(key, phrases[index]);
+    }
+  });
+  visitPhrases((phrases, index, key) => {
+    phrases[index] ??= translations.get(key) ?? null;
+  });
 }

@@ -2,6 +2,7 @@ import type { CardSet } from '../../../src/catalog/card-set.entity';
 import type { CatalogCard } from '../../../src/catalog/catalog.service';
 import { getMarketKey } from '../../../src/catalog/ref-id';
 import { convertCatalog } from '../../../src/recognition/cards/catalog-conversion';
+import { addTranslations } from '../../../src/recognition/cards/printings';
 
 export function createRow(refId: string, fields: Partial<CatalogCard> = {}) {
   const [language, setId, number] = refId.split(/[:-]/);
@@ -32,5 +33,7 @@ export function convertRows(
       ({ language, id: setId, abbreviation: setId, releaseDate }) as CardSet,
   );
   const images = imageRefIds.map(refId => ({ refId, path: refId }));
-  return convertCatalog(rows, sets, images);
+  const cards = convertCatalog(rows, sets, images);
+  addTranslations(cards);
+  return cards;
 }
