@@ -5,15 +5,27 @@ import type { Database } from './database';
 
 /** An object or array, other than a Buffer or Date, is written as JSON. */
 export type CopyValue = string | number | boolean | object | null;
-export type CopyRows = Iterable<CopyValue[]> | AsyncIterable<CopyValue[]>;
 
 const CHUNK_LENGTH = 65_536;
+const ESCAPED_CHARACTER = /[\\\t\n\r]/g;
 const ESCAPES: Record<string, string> = {
   '\\': '\\\\',
   '\t': '\\t',
   '\n': '\\n',
   '\r': '\\r',
 };
+
+/** All the rows of a file share one timestamp, and formatting it costs more than the rest of a row. */
+const timestampTexts = new WeakMap<Date, string>();
+
+function encodeTimestamp(time: Date): string {
+  let text = timestampTexts.get(time);
+  if (text === undefined) {
+    text = time.toISOString();
+    timestampTexts.set(time, text);
+  }
+  return text;
+}
 
 function encodeValue(value: CopyValue): string {
   if (value === null) {
@@ -26,10 +38,12 @@ function encodeValue(value: CopyValue): string {
     return `\\\\x${value.toString('hex')}`;
   }
   if (value instanceof Date) {
-    return value.toISOString();
+    return encodeTimestamp(value);
   }
   const text = typeof value === 'string' ? value : JSON.stringify(value);
-  return text.replace(/[\\\t\n\r]/g, character => ESCAPES[character]);
+  return text.search(ESCAPED_CHARACTER) < 0
+    ? text
+    : text.replace(ESCAPED_CHARACTER, character => ESCAPES[character]);
 }
 
 /** Encodes one line of COPY's text format. */
@@ -37,9 +51,9 @@ export function encodeCopyRow(row: CopyValue[]): string {
   return `${row.map(encodeValue).join('\t')}\n`;
 }
 
-async function* encodeChunks(rows: CopyRows): AsyncGenerator<string> {
+export function* encodeChunks(rows: Iterable<CopyValue[]>): Generator<string> {
   let chunk = '';
-  for await (const row of rows) {
+  for (const row of rows) {
     chunk += encodeCopyRow(row);
     if (chunk.length >= CHUNK_LENGTH) {
       yield chunk;
@@ -74,7 +88,7 @@ export function copyRows(
   database: Database,
   tableName: string,
   columnNames: readonly string[],
-  rows: CopyRows,
+  rows: Iterable<CopyValue[]>,
 ): Promise<void> {
   return copyEncodedRows(database, tableName, columnNames, encodeChunks(rows));
 }

@@ -1,8 +1,9 @@
-import type { EntityTarget, ObjectLiteral } from 'typeorm';
-import { copyRows, type CopyValue } from './copy';
+import type { EntityMetadata, EntityTarget, ObjectLiteral } from 'typeorm';
+import { copyEncodedRows, type CopyValue, encodeChunks } from './copy';
 import type { Database } from './database';
 
-type Rows<Row> = Iterable<Row> | AsyncIterable<Row>;
+/** An asynchronous source yields batches, since a promise for each row is slow. */
+type Rows<Row> = Iterable<Row> | AsyncIterable<Row[]>;
 
 /** Copies `rows` to the temporary table `staged_rows`, which has the columns of `entity`. */
 export async function stageRows<Row extends ObjectLiteral>(
@@ -12,45 +13,71 @@ export async function stageRows<Row extends ObjectLiteral>(
 ): Promise<void> {
   const { tableName, columns } =
     database.manager.getRepository(entity).metadata;
-  async function* listValues(): AsyncGenerator<CopyValue[]> {
-    for await (const row of rows) {
+  function* listValues(batch: Iterable<Row>): Generator<CopyValue[]> {
+    for (const row of batch) {
       yield columns.map(column => row[column.propertyName]);
+    }
+  }
+  async function* encodeRows(): AsyncGenerator<string> {
+    for await (const batch of Symbol.asyncIterator in rows ? rows : [rows]) {
+      yield* encodeChunks(listValues(batch));
     }
   }
   await database.query('DROP TABLE IF EXISTS pg_temp.staged_rows');
   await database.query(
     `CREATE TEMPORARY TABLE staged_rows (LIKE ${tableName}, row_index serial) ON COMMIT DROP`,
   );
-  await copyRows(
+  await copyEncodedRows(
     database,
     'staged_rows',
     columns.map(column => column.databaseName),
-    listValues(),
+    encodeRows(),
   );
   await database.query('ANALYZE staged_rows');
 }
 
+/** Selects the columns of `entity` from the staged rows. Of rows with one key, the last holds. */
+function createStagedRowsQuery({
+  columns,
+  primaryColumns,
+}: EntityMetadata): string {
+  const keyList = primaryColumns.map(column => column.databaseName).join(', ');
+  return `SELECT DISTINCT ON (${keyList}) ${columns.map(column => column.databaseName).join(', ')}
+    FROM staged_rows ORDER BY ${keyList}, row_index DESC`;
+}
+
+/** Faster than {@link upsertStagedRows}, for rows whose keys are all new. */
+export async function insertStagedRows(
+  database: Database,
+  entity: EntityTarget<ObjectLiteral>,
+): Promise<void> {
+  const { metadata } = database.manager.getRepository(entity);
+  const columnNames = metadata.columns.map(column => column.databaseName);
+  await database.query(
+    `INSERT INTO ${metadata.tableName} (${columnNames.join(', ')}) ${createStagedRowsQuery(metadata)}`,
+  );
+}
+
 /**
  * Inserts the staged rows into the table of `entity`, and returns the number of rows written.
- * Of staged rows with one key, the last holds. A stored row is replaced if it differs and
- * `replaceCondition`, an SQL expression over `stored` and `excluded`, is true.
+ * A stored row is replaced if it differs and `replaceCondition`, an SQL expression over `stored`
+ * and `excluded`, is true.
  */
 export async function upsertStagedRows(
   database: Database,
   entity: EntityTarget<ObjectLiteral>,
   replaceCondition: string = 'true',
 ): Promise<number> {
-  const { tableName, columns, primaryColumns } =
-    database.manager.getRepository(entity).metadata;
-  const keyList = primaryColumns.map(column => column.databaseName).join(', ');
+  const { metadata } = database.manager.getRepository(entity);
+  const { tableName, columns } = metadata;
   const listColumns = (prefix: string): string =>
     columns.map(column => `${prefix}${column.databaseName}`).join(', ');
   const [{ rowCount }] = await database.query<{ rowCount: number }>(
     `WITH written AS (
        INSERT INTO ${tableName} AS stored (${listColumns('')})
-       SELECT DISTINCT ON (${keyList}) ${listColumns('')} FROM staged_rows
-       ORDER BY ${keyList}, row_index DESC
-       ON CONFLICT (${keyList}) DO UPDATE SET (${listColumns('')}) = (${listColumns('excluded.')})
+       ${createStagedRowsQuery(metadata)}
+       ON CONFLICT ON CONSTRAINT ${tableName}_pkey
+       DO UPDATE SET (${listColumns('')}) = (${listColumns('excluded.')})
        WHERE (${listColumns('stored.')}) IS DISTINCT FROM (${listColumns('excluded.')})
          AND (${replaceCondition})
        RETURNING 1

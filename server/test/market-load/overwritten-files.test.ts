@@ -92,3 +92,26 @@ test('deleting the newer file does not restore the prices of its gzipped archive
 
   expect(await getValue(refId)).toBe('11.00');
 });
+
+test('days that are appended one by one are stored as a rebuild stores them', async () => {
+  const listSeries = () => server.database.query('SELECT * FROM csv_series');
+  const loadPrice = (day: number, trend: number) =>
+    updateDirectory({
+      prices: [{ refId, trend: { [`2026-08-${day}`]: trend } }],
+    });
+  for (const [day, trend] of [
+    [17, 5],
+    [18, 5],
+    [19, 6],
+    [21, 6],
+    [22, 6],
+  ]) {
+    await loadPrice(day, trend);
+  }
+  const appendedSeries = await listSeries();
+
+  await loadPrice(17, 4);
+  await loadPrice(17, 5);
+
+  expect(await listSeries()).toEqual(appendedSeries);
+});

@@ -110,3 +110,14 @@ test('a guide with no date in its name is refused', async () => {
 
   expect(report.files[0].error).toMatch('pricecharting_YYYY-MM-DD.csv');
 });
+
+test('a product that is linked later prices the card from its first guide on', async () => {
+  await loadGuide({ name: 'Mossbear' });
+
+  await loadMarket(server, {
+    cards: [{ refId, name: 'Emberfox' }],
+    sets: [{ id: 'tst', name: 'Ember Skies' }],
+  });
+
+  expect(await getValue(refId)).toBe('3.00');
+});

@@ -17,6 +17,8 @@ const MAX_HEADER_LINE = 20;
 /** The last row's shape is compared with this many rows at the end of the file. */
 const COMPARED_ROW_COUNT = 1000;
 
+const BATCH_SIZE = 500;
+
 export interface CsvFormat {
   requiredColumns: readonly string[];
   /** Returns true for a column of amounts, rates or counts. */
@@ -122,27 +124,33 @@ function assertLastRowComplete(
 }
 
 /**
- * Yields the records that `parseRow` returns for each row below the header. A row with the wrong
- * number of cells, or for which `parseRow` throws an InputError, is reported and skipped.
+ * Yields, in batches, the records that `parseRow` returns for each row below the header. A row with
+ * the wrong number of cells, or for which `parseRow` throws an InputError, is reported and skipped.
  */
 export async function* readCsvTable<Row>(
   text: string,
   format: CsvFormat,
   context: FileContext,
   parseRow: (row: TableRow) => Row[],
-): AsyncGenerator<Row> {
+): AsyncGenerator<Row[]> {
   // Spreadsheets that write decimal commas separate cells with something else.
   const decimalSeparator = findDelimiter(text) === ',' ? '.' : undefined;
   let columnNames: string[] = [];
   let missingColumns = format.requiredColumns;
   const lastRows: TableRow[] = [];
+  const batch: Row[] = [];
   for await (const { line, cells } of readCsvRows(text)) {
     if (missingColumns.length === 0) {
       const row = new TableRow(line, columnNames, cells, decimalSeparator);
       if (lastRows.push(row) > COMPARED_ROW_COUNT) {
         lastRows.shift();
       }
-      yield* context.report.readRow(line, () => parseRowCells(row, parseRow));
+      batch.push(
+        ...context.report.readRow(line, () => parseRowCells(row, parseRow)),
+      );
+      if (batch.length >= BATCH_SIZE) {
+        yield batch.splice(0);
+      }
     } else if (line <= MAX_HEADER_LINE) {
       const names = cells.map(normalizeColumnName);
       const missing = format.requiredColumns.filter(
@@ -162,4 +170,5 @@ export async function* readCsvTable<Row>(
     );
   }
   assertLastRowComplete(lastRows, getLastLine(text), format, context);
+  yield batch;
 }

@@ -17,7 +17,7 @@ function checkCurrencySymbol(amountText: string, currency: string): void {
   }
 }
 
-interface ConvertedAmounts {
+export interface ConvertedAmounts {
   /** One for each column. Null where the row gives no price. */
   cents: (Cents | null)[];
   originalAmounts: string;

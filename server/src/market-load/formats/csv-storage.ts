@@ -1,15 +1,19 @@
 import type { EntityTarget } from 'typeorm';
 import { toCalendarDate } from '../../common/calendar';
 import type { Database } from '../../database/database';
-import { stageRows, upsertStagedRows } from '../../database/staged-rows';
+import {
+  insertStagedRows,
+  stageRows,
+  upsertStagedRows,
+} from '../../database/staged-rows';
 import { refreshStatistics } from '../../database/statistics';
 import { MarketSale } from '../../prices/market-sale.entity';
 import { PricePoint } from '../../prices/price-point.entity';
 import type { FileContext } from '../load-context';
-import { deleteWithdrawnPrices } from '../versions/price-withdrawal';
-import type { MarketChange } from '../versions/previous-version';
-import { deleteCorrectedSales } from '../versions/sales-withdrawal';
 import { assertNoLostEnding } from '../versions/lost-ending';
+import type { MarketChange } from '../versions/previous-version';
+import { deleteWithdrawnPrices } from '../versions/price-withdrawal';
+import { deleteCorrectedSales } from '../versions/sales-withdrawal';
 import { assertNoPriceJump } from './price-jump';
 
 const JUMP_SAMPLE_SIZE = 10_000;
@@ -103,11 +107,18 @@ async function mergeRecords(
        AND ${target.getReplaceCondition('staged')} IS NOT FALSE AND changed.market_key IS NOT NULL
      GROUP BY changed.market_key`,
   );
-  await upsertStagedRows(
-    database,
-    target.entity,
-    target.getReplaceCondition('excluded'),
+  const [{ storedCount }] = await database.query<{ storedCount: number }>(
+    `SELECT count(*) AS "storedCount" FROM staged_rows AS staged JOIN ${tableName} AS stored ON ${keyCondition}`,
   );
+  if (storedCount === 0) {
+    await insertStagedRows(database, target.entity);
+  } else {
+    await upsertStagedRows(
+      database,
+      target.entity,
+      target.getReplaceCondition('excluded'),
+    );
+  }
   await refreshStatistics(database, [tableName]);
   return [...deletions, ...updates];
 }
@@ -124,7 +135,7 @@ function recordChanges(
 
 export async function storeSales(
   context: FileContext,
-  sales: AsyncIterable<MarketSale>,
+  sales: AsyncIterable<MarketSale[]>,
 ): Promise<void> {
   await stageRows(context.database, MarketSale, sales);
   recordChanges(context, await mergeRecords(context, SALES_TARGET));
@@ -132,7 +143,7 @@ export async function storeSales(
 
 export async function storePricePoints(
   context: FileContext,
-  points: AsyncIterable<PricePoint>,
+  points: AsyncIterable<PricePoint[]>,
 ): Promise<void> {
   await stageRows(context.database, PricePoint, points);
   await assertNoLostEnding(context);
@@ -143,7 +154,7 @@ export async function storePricePoints(
       `SELECT staged.date, coalesce(trend_cents, sold_average_cents) AS cents, reference_cents
        FROM (
          SELECT * FROM staged_rows WHERE date >= $1
-         ORDER BY md5(row_index::text) LIMIT ${JUMP_SAMPLE_SIZE}
+         ORDER BY hashint4(row_index) LIMIT ${JUMP_SAMPLE_SIZE}
        ) AS staged, LATERAL (
          SELECT coalesce(trend_cents, sold_average_cents) AS reference_cents FROM price_points
          WHERE date < staged.date AND (market_key, finish, language, tier, source)

@@ -15,7 +15,7 @@ import {
 } from '../files/csv-table';
 import { PricechartingProduct } from '../linking/pricecharting-product.entity';
 import type { FileContext } from '../load-context';
-import { createAmountReader } from './csv-amounts';
+import { type ConvertedAmounts, createAmountReader } from './csv-amounts';
 import {
   checkMarketDate,
   getCsvRecord,
@@ -36,6 +36,8 @@ const TIER_BY_COLUMN = {
   bgs_10_price: 'BGS_10',
   condition_17_price: 'CGC_10',
 };
+
+const PRICE_COLUMNS = Object.entries(TIER_BY_COLUMN);
 
 const GUIDE_FORMAT: CsvFormat = {
   requiredColumns: ['id', 'console-name', 'product-name', 'loose-price'],
@@ -77,6 +79,17 @@ export async function loadPricechartingGuide(
   const date = checkMarketDate(parseDate(dateMatch[1]), context);
   const readAmounts = await createAmountReader(context);
   const products: PricechartingProduct[] = [];
+  // The whole guide has one date and currency, so each distinct price is converted once.
+  const amountsByText = new Map<string, ConvertedAmounts>();
+
+  function readPrice(row: TableRow, columnName: string): ConvertedAmounts {
+    const priceText = row.getText(columnName);
+    const amounts =
+      amountsByText.get(priceText) ??
+      readAmounts(row, [columnName], { currency: 'USD', date });
+    amountsByText.set(priceText, amounts);
+    return amounts;
+  }
 
   function parsePoints(row: TableRow): PricePoint[] {
     const product: PricechartingProduct = {
@@ -86,28 +99,27 @@ export async function loadPricechartingGuide(
       tcgplayerId: row.parseCell('tcg_id', parseOptionalWholeNumber),
       date,
     };
-    const points = Object.entries(TIER_BY_COLUMN).map(
-      ([columnName, tier]): PricePoint => {
-        const { cents, originalAmounts } = readAmounts(row, [columnName], {
-          currency: 'USD',
-          date,
-        });
-        return {
-          marketKey: getPricechartingKey(product.id),
-          date,
-          finish: NO_FINISH,
-          language: ALL_LANGUAGES,
-          tier,
-          source: PRICECHARTING_SOURCE,
-          askLowCents: null,
-          trendCents: cents[0],
-          soldAverageCents: null,
-          salesCount: null,
-          originalAmounts,
-          ...getCsvRecord(row, context),
-        };
-      },
-    );
+    const marketKey = getPricechartingKey(product.id);
+    const { fileId, fileModifiedAt, line } = getCsvRecord(row, context);
+    const points = PRICE_COLUMNS.map(([columnName, tier]): PricePoint => {
+      const { cents, originalAmounts } = readPrice(row, columnName);
+      return {
+        marketKey,
+        date,
+        finish: NO_FINISH,
+        language: ALL_LANGUAGES,
+        tier,
+        source: PRICECHARTING_SOURCE,
+        askLowCents: null,
+        trendCents: cents[0],
+        soldAverageCents: null,
+        salesCount: null,
+        originalAmounts,
+        fileId,
+        fileModifiedAt,
+        line,
+      };
+    });
     products.push(product);
     return points.filter(point => point.trendCents !== null);
   }

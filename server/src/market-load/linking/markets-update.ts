@@ -7,6 +7,7 @@ import {
   upsertStagedRows,
 } from '../../database/staged-rows';
 import { GUIDE_FIELDS } from '../../prices/guide-series.entity';
+import { getPricechartingKey } from '../../prices/price-layer';
 import type { LoadContext } from '../load-context';
 import { createCardMarkets } from './card-markets';
 import type { LinkCard } from './link-card';
@@ -71,6 +72,15 @@ export async function updateMarkets({
      WHERE market_key IN (SELECT market_key FROM csv_series)`,
   );
   newDefaults.forEach(({ marketKey }) => changes.addMarketChange(marketKey, 0));
+
+  // A PriceCharting product's series is kept up to date only while it is linked.
+  const newLinks = await database.query<{ id: number }>(
+    `SELECT pricecharting_id AS id FROM staged_rows WHERE pricecharting_id IS NOT NULL
+     EXCEPT SELECT pricecharting_id FROM markets`,
+  );
+  newLinks.forEach(({ id }) =>
+    changes.addMarketChange(getPricechartingKey(id), 0),
+  );
 
   const deletedRows = await database.query(
     `DELETE FROM markets WHERE NOT EXISTS (

@@ -1,7 +1,9 @@
+import type { EpochDay } from '../../common/calendar';
 import { groupBy, splitIntoBatches } from '../../common/collections';
 import { copyRows, type CopyValue } from '../../database/copy';
 import type { Database } from '../../database/database';
 import {
+  getPricechartingKey,
   MIN_SALES_FOR_AVERAGE,
   PRICECHARTING_KEY_PREFIX,
   type PriceKind,
@@ -15,6 +17,11 @@ import {
   SEGMENT_DAYS,
 } from '../../prices/series-encoding';
 import type { LoadContext } from '../load-context';
+import {
+  APPEND_POINT_RUNS,
+  DELETE_SEGMENTS,
+  SELECT_OVERLAPPED_MARKETS,
+} from './csv-series-queries';
 
 const MARKET_BATCH_SIZE = 2000;
 const SERIES_COLUMNS = [
@@ -27,41 +34,6 @@ const SERIES_COLUMNS = [
   'segment',
   'runs',
 ];
-const LAYER_KEY = 'market_key, finish, language, tier, source, segment, kind';
-const STALE_MARKETS =
-  'unnest($1::text[], $2::integer[]) AS stale (market_key, first_segment)';
-
-// Consecutive days with one value have the same difference between day and row number.
-const INSERT_POINT_RUNS = `
-  WITH points AS (
-    SELECT stale.market_key, point.*, day / ${SEGMENT_DAYS} AS segment
-    FROM ${STALE_MARKETS}
-    LEFT JOIN markets ON markets.market_key = stale.market_key AND finish_index = 0,
-    LATERAL (
-      SELECT DISTINCT ON (1, 2, 3, 4, 5) date - DATE 'epoch' AS day,
-        coalesce(nullif(stored.finish, ''), markets.finish, '') AS finish, language, tier, source,
-        CASE WHEN uses_average THEN sold_average_cents ELSE trend_cents END AS cents,
-        CASE WHEN uses_average THEN 'csv_average'
-          WHEN starts_with(stored.market_key, '${PRICECHARTING_KEY_PREFIX}') THEN 'pricecharting'
-          ELSE 'csv_trend' END AS kind
-      FROM price_points AS stored, LATERAL (
-        SELECT sales_count >= ${MIN_SALES_FOR_AVERAGE} AND sold_average_cents IS NOT NULL AS uses_average
-      ) AS basis
-      WHERE stored.market_key = stale.market_key
-        AND date >= DATE 'epoch' + first_segment * ${SEGMENT_DAYS}
-      ORDER BY 1, 2, 3, 4, 5, file_modified_at DESC, stored.finish DESC
-    ) AS point
-  ), numbered_points AS (
-    SELECT *, day - row_number() OVER (PARTITION BY ${LAYER_KEY}, cents ORDER BY day) AS run_key
-    FROM points WHERE cents IS NOT NULL
-  ), runs AS (
-    SELECT ${LAYER_KEY}, cents, min(day) AS first_day, max(day) AS last_day
-    FROM numbered_points GROUP BY ${LAYER_KEY}, cents, run_key
-  )
-  INSERT INTO csv_series (${LAYER_KEY}, runs)
-  SELECT ${LAYER_KEY},
-    string_agg(int4send(first_day) || int4send(last_day) || int4send(cents), '' ORDER BY first_day)
-  FROM runs GROUP BY ${LAYER_KEY}`;
 
 function getSalesKind(point: SalesPoint): PriceKind {
   return point.saleCount >= MIN_SALES_FOR_AVERAGE
@@ -109,40 +81,53 @@ function createSalesRows(
   ]);
 }
 
-async function rebuildSeries(
+async function updateSeries(
   database: Database,
-  firstSegmentByKey: Map<string, number>,
+  firstDayByKey: Map<string, EpochDay>,
 ): Promise<void> {
-  const marketKeys = [...firstSegmentByKey.keys()];
-  const parameters = [marketKeys, [...firstSegmentByKey.values()]];
-  await database.query(
-    `DELETE FROM csv_series USING ${STALE_MARKETS}
-     WHERE csv_series.market_key = stale.market_key AND segment >= first_segment`,
-    parameters,
+  const marketKeys = [...firstDayByKey.keys()];
+  const getFirstSegment = (marketKey: string): number =>
+    getSegment(firstDayByKey.get(marketKey) ?? 0);
+  const getParameters = (keys: string[]): unknown[] => [
+    keys,
+    keys.map(key => firstDayByKey.get(key)),
+  ];
+
+  const overlappedMarkets = await database.query<{ marketKey: string }>(
+    SELECT_OVERLAPPED_MARKETS,
+    getParameters(marketKeys),
   );
-  await database.query(INSERT_POINT_RUNS, parameters);
+  const rebuiltKeys = overlappedMarkets.map(market => market.marketKey);
+  for (const key of rebuiltKeys) {
+    firstDayByKey.set(key, getFirstSegment(key) * SEGMENT_DAYS);
+  }
+  if (rebuiltKeys.length > 0) {
+    await database.query(DELETE_SEGMENTS, getParameters(rebuiltKeys));
+  }
+  await database.query(APPEND_POINT_RUNS, getParameters(marketKeys));
   const salesRows = (await querySales(database, marketKeys)).flatMap(
     tierSales =>
-      createSalesRows(
-        tierSales,
-        firstSegmentByKey.get(tierSales.marketKey) ?? 0,
-      ),
+      createSalesRows(tierSales, getFirstSegment(tierSales.marketKey)),
   );
   await copyRows(database, 'csv_series', SERIES_COLUMNS, salesRows);
 }
 
-/** Rebuilds csv_series for each changed market, from the segment of its first change on. */
+/** Appends each market's new days to csv_series, or rebuilds it from the segment of its first change. */
 export async function updateCsvSeries({
   database,
   changes,
 }: LoadContext): Promise<void> {
-  for (const batch of splitIntoBatches(
-    [...changes.firstDayByMarketKey],
-    MARKET_BATCH_SIZE,
-  )) {
-    await rebuildSeries(
-      database,
-      new Map(batch.map(([marketKey, day]) => [marketKey, getSegment(day)])),
-    );
+  const linkedProducts = await database.query<{ id: number }>(
+    'SELECT pricecharting_id AS id FROM markets WHERE pricecharting_id IS NOT NULL',
+  );
+  const linkedKeys = new Set(
+    linkedProducts.map(({ id }) => getPricechartingKey(id)),
+  );
+  // A PriceCharting product that prices no card gets its series once it is linked.
+  const staleMarkets = [...changes.firstDayByMarketKey].filter(
+    ([key]) => !key.startsWith(PRICECHARTING_KEY_PREFIX) || linkedKeys.has(key),
+  );
+  for (const batch of splitIntoBatches(staleMarkets, MARKET_BATCH_SIZE)) {
+    await updateSeries(database, new Map(batch));
   }
 }
