@@ -1,4 +1,5 @@
 import { toEpochDay } from '../../src/common/calendar';
+import { MarketActivityService } from '../../src/prices/market-activity.service';
 import { loadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
 
