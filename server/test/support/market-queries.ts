@@ -17,7 +17,7 @@ interface ItemOptions {
 const MARKET_TABLES =
   `card_sets cards sealed_products markets catalog_images exchange_rates
   price_guides guide_points guide_series price_points market_sales csv_series
-  loaded_files cardmarket_products pricecharting_products operator_links`.split(
+  loaded_files listed_sales cardmarket_products pricecharting_products operator_links`.split(
     /\s+/,
   );
 

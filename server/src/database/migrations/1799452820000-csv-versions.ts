@@ -7,14 +7,14 @@ export class CsvVersions1799452820000 implements MigrationInterface {
       ALTER TABLE market_sales ADD is_withdrawn boolean NOT NULL DEFAULT false;
 
       CREATE TABLE listed_sales (
-        file_id integer NOT NULL REFERENCES loaded_files ON DELETE CASCADE,
+        file_id integer NOT NULL,
         sale_key text COLLATE "C" NOT NULL,
         line integer NOT NULL,
         PRIMARY KEY (file_id, sale_key)
       );
       INSERT INTO listed_sales
       SELECT file_id, sale_key, line FROM market_sales
-      WHERE file_id IN (SELECT id FROM loaded_files) AND (file_id, file_modified_at) IN (
+      WHERE (file_id, file_modified_at) IN (
         SELECT file_id, max(file_modified_at) FROM market_sales GROUP BY file_id);
     `);
   }
