@@ -4,6 +4,7 @@ import {
   startIdentityProvider,
 } from '../../../dev/server/identity-provider';
 import { parseSettings } from '../../src/config/settings';
+import { submitLoginForm } from '../support/provider-login';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 // Never contacted: the tests send the redirect's path to the test server.
@@ -36,19 +37,11 @@ async function startFlow() {
 /** Acts as the system browser: submits `loginForm`, and follows redirects up to the deep link. */
 async function authorizeFlow(loginForm: Record<string, string>) {
   const { authorizationUrl, flowSecret } = await startFlow();
-  const { origin } = new URL(authorizationUrl);
-  const browser = supertest.agent(origin);
-  const toPath = (url: string) =>
-    url.replace(origin, '').replace(PUBLIC_URL, '');
-  const toLogin = await browser.get(toPath(authorizationUrl));
-  const toResume = await browser
-    .post(toPath(toLogin.headers.location))
-    .type('form')
-    .send(loginForm);
-  const toServer = await browser.get(toPath(toResume.headers.location));
-  const toApp = await server.anonymous
-    .get(toPath(toServer.headers.location))
-    .expect(303);
+  const { pathname, search } = await submitLoginForm(
+    authorizationUrl,
+    loginForm,
+  );
+  const toApp = await server.anonymous.get(pathname + search).expect(303);
   return { callbackUrl: toApp.headers.location, flowSecret };
 }
 
