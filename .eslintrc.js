@@ -65,7 +65,13 @@ module.exports = {
         message: 'Use @ApiController, which runs each write in a transaction.',
       },
     ],
-    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'no-restricted-imports': [
+      'error',
+      {
+        name: 'date-fns',
+        message: 'Import date-fns/<function>: the index loads 300 modules.',
+      },
+    ],
     'import/no-restricted-paths': [
       'error',
       {

@@ -37,4 +37,5 @@ module.exports = {
   },
   ignore: ['**/*.generated.ts'],
   ignoreExportsUsedInFile: true,
+  rules: { cycles: 'error' },
 };

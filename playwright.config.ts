@@ -2,6 +2,20 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/find-chromium';
 
+// This list replaces Playwright's own, so it repeats those that keep the browser off the network.
+const DISABLED_FEATURES = [
+  // Each page would also render these, for a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -18,7 +32,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+      ],
     },
   },
 });

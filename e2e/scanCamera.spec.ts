@@ -17,7 +17,7 @@ test.use({
   launchOptions: {
     ...config.use?.launchOptions,
     args: [
-      '--use-fake-device-for-media-stream',
+      ...config.use!.launchOptions!.args!,
       `--use-file-for-fake-video-capture=${FEED_PATH}`,
     ],
   },

@@ -20,6 +20,7 @@ export async function expectAccessible(page: Page) {
       ),
   );
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   const findings = violations

@@ -1,4 +1,6 @@
-import { addDays, differenceInCalendarDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** Returns the device-local calendar date of `date` as `YYYY-MM-DD`. `parseISO` is its inverse. */
