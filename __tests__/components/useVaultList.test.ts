@@ -41,7 +41,9 @@ async function renderList(itemCount: number) {
 
   function goOffline() {
     vault.isReachable = false;
-    act(() => void store.dispatch(api.internalActions.onOffline()));
+    act(() => {
+      store.dispatch(api.internalActions.onOffline());
+    });
   }
 
   return { vault, store, storage, searchList, goOffline };

@@ -1,4 +1,4 @@
-import { queryItems } from '../../src/domain/vaultListQuery';
+import { isWriteFound, queryItems } from '../../src/domain/vaultListQuery';
 
 function createItem(id, fields = {}, entry = {}) {
   return {
@@ -113,6 +113,18 @@ describe('searching', () => {
     ['binder', 'Emberfox'],
   ])('"%s" finds %s', (q, expectedId) => {
     expect(listIds(items, { q })).toEqual([expectedId]);
+  });
+
+  test.each([
+    ['ember', true],
+    ['jungle', false],
+  ])('"%s" finds an unsent addition of Emberfox: %s', (text, expected) => {
+    const write = {
+      type: 'add',
+      items: [{ entry: { name: 'Emberfox' }, fields: {} }],
+    };
+
+    expect(isWriteFound(write, text)).toBe(expected);
   });
 
   test('every word must match', () => {

@@ -1,4 +1,11 @@
-import type { VaultFlag, VaultItem, VaultListQuery } from '../types/vault';
+import type {
+  ItemLabel,
+  VaultFlag,
+  VaultItem,
+  VaultListQuery,
+  VaultWrite,
+} from '../types/vault';
+import { getWriteLabels } from './vaultWrites';
 
 // These functions answer a query of `GET /vault/items` from items on the device. They only compare
 // the server's figures.
@@ -16,7 +23,7 @@ const FLAGS = Object.keys(FLAG_PREDICATES) as VaultFlag[];
 const WORD_SEPARATOR = /[^0-9A-Z\u00c0-\u03ff\u3041-\u30fa\u30fc-\u9fff]+/;
 
 // Each keystroke searches thousands of items.
-const searchTexts = new WeakMap<VaultItem, string>();
+const searchTexts = new WeakMap<ItemLabel, string>();
 
 /** Splits `text` into words without case, accents or apostrophes. Upper case turns ß into SS. */
 function listSearchWords(text: string): string[] {
@@ -31,7 +38,7 @@ function listSearchWords(text: string): string[] {
     .split(WORD_SEPARATOR);
 }
 
-function getSearchText(item: VaultItem): string {
+function getSearchText(item: ItemLabel & Partial<VaultItem>): string {
   const { name, setName, setCode, printedNumber } = item.entry;
   const fields = [
     name,
@@ -46,6 +53,16 @@ function getSearchText(item: VaultItem): string {
     searchTexts.get(item) ?? listSearchWords(fields.join(' ')).join(' ');
   searchTexts.set(item, text);
   return text;
+}
+
+function hasEveryWord(item: ItemLabel, words: string[]): boolean {
+  return words.every(word => getSearchText(item).includes(word));
+}
+
+/** True if a search for `text` finds an item that `write` adds or changes. */
+export function isWriteFound(write: VaultWrite, text: string): boolean {
+  const words = listSearchWords(text);
+  return getWriteLabels(write).some(label => hasEveryWord(label, words));
 }
 
 /** Returns the item's `setId` as `GET /vault/sets` gives it. */
@@ -94,7 +111,7 @@ export function queryItems(
       (query.sold || item.state !== 'sold') &&
       flags.every(flag => FLAG_PREDICATES[flag](item)) &&
       (!query.setId || getSetId(item) === query.setId) &&
-      (!query.q || words.every(word => getSearchText(item).includes(word))),
+      (!query.q || hasEveryWord(item, words)),
   );
   return sortItems(matches, query);
 }

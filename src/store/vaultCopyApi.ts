@@ -8,16 +8,23 @@ import { loadItems } from './vaultCopyStorage';
 // The items take several megabytes of memory.
 const ITEM_RETENTION_SECONDS = 60;
 
+function isCurrentCopy(state: RootState, chunkKeys: string[]): boolean {
+  return selectVaultCopy(state).chunkKeys[0] === chunkKeys[0];
+}
+
 const vaultCopyApi = api.injectEndpoints({
   endpoints: build => ({
     /** Reads the offline copy from storage. */
     getCopyItems: build.query<VaultItem[], string[]>({
-      async queryFn(chunkKeys, { dispatch, extra }) {
+      async queryFn(chunkKeys, { dispatch, getState, extra }) {
         const { storage } = (extra as ThunkDependencies).services;
         try {
           return { data: await loadItems(storage, chunkKeys) };
         } catch (error) {
-          dispatch(copyDiscarded());
+          // A download that completed meanwhile deleted these chunks, and its own are intact.
+          if (isCurrentCopy(getState() as RootState, chunkKeys)) {
+            dispatch(copyDiscarded());
+          }
           return { error: toApiFailure(error) };
         }
       },

@@ -11,6 +11,7 @@ import EmptyVault from '../../components/vault/EmptyVault';
 import { useVaultList } from '../../components/vault/useVaultList';
 import VaultItemList from '../../components/vault/VaultItemList';
 import VaultItemRow from '../../components/vault/VaultItemRow';
+import { isWriteFound } from '../../domain/vaultListQuery';
 import { isVaultEmpty } from '../../domain/vaultSummary';
 import { isWriteToItem } from '../../domain/vaultWrites';
 import { useOutboxEntries } from '../../hooks/useOutboxEntries';
@@ -58,19 +59,29 @@ const VaultScreen: FC<TabScreenProps<'Vault'>> = ({ navigation, route }) => {
       ({ write, refusal }) => !refusal && isWriteToItem(write, item.id),
     );
 
-  const noMatches = (
-    <EmptyState
-      icon="filter-outline"
-      title={t('common.noMatches')}
-      message={t(search.query ? 'vault.list.noMatches' : 'vault.list.noItems')}
-    >
-      <Button
-        variant="secondary"
-        label={t('vault.list.showAll')}
-        onPress={handleClearFilters}
-      />
-    </EmptyState>
-  );
+  // A search also finds a card that was added offline.
+  const shownEntries = isSearching
+    ? outboxEntries.filter(
+        ({ write }) => search.query && isWriteFound(write, search.query),
+      )
+    : outboxEntries;
+
+  const noMatches =
+    isSearching && shownEntries.length > 0 ? null : (
+      <EmptyState
+        icon="filter-outline"
+        title={t('common.noMatches')}
+        message={t(
+          search.query ? 'vault.list.noMatches' : 'vault.list.noItems',
+        )}
+      >
+        <Button
+          variant="secondary"
+          label={t('vault.list.showAll')}
+          onPress={handleClearFilters}
+        />
+      </EmptyState>
+    );
   const emptyVault = outboxEntries.length === 0 ? <EmptyVault /> : null;
 
   return (
@@ -116,7 +127,7 @@ const VaultScreen: FC<TabScreenProps<'Vault'>> = ({ navigation, route }) => {
                       }
                     />
                   )}
-                  {!isSearching && <OutboxSection entries={outboxEntries} />}
+                  <OutboxSection entries={shownEntries} />
                   {!isVaultEmpty(summary) && (
                     <ListControls
                       sortName={sortName}
