@@ -159,6 +159,6 @@ test('the text summary names the first, last, lowest and highest value', () => {
   const points = createPoints([null, '5.00', '9.00', '2.00', '6.00']);
 
   expect(describeChart(createI18n(['en']).t, formatter, 'Price', points)).toBe(
-    'Price: from €5.00 on 2 Aug 2026 to €6.00 on 5 Aug 2026. Low €2.00, high €9.00.',
+    'Price: from €5.00 on 2\u00a0Aug\u00a02026 to €6.00 on 5\u00a0Aug\u00a02026. Low €2.00, high €9.00.',
   );
 });

@@ -17,7 +17,9 @@ test.each([
 });
 
 test('a date of another year includes the year', () => {
-  expect(new Formatter('en-GB').formatDate('2020-08-15')).toBe('15 Aug 2020');
+  expect(new Formatter('en-GB').formatDate('2020-08-15')).toBe(
+    '15\u00a0Aug\u00a02020',
+  );
 });
 
 test('an amount for editing has the local decimal mark and no grouping', () => {

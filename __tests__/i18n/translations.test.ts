@@ -22,6 +22,18 @@ test.each(['de', 'fr', 'it', 'es'])(
   },
 );
 
+test('no line can break at the space beside a French punctuation mark', () => {
+  const texts = createI18n(['fr']).getResourceBundle('fr', 'translation');
+
+  expect(JSON.stringify(texts).match(/\S+ [?!:;»%]|« \S+/g)).toBeNull();
+});
+
+test("a count has the digit grouping of the device's locale", () => {
+  expect(createI18n(['de-DE']).t('vault.unpriced', { count: 1355 })).toBe(
+    '1.355 noch ohne Preis',
+  );
+});
+
 test('the first supported device language is used', () => {
   expect(createI18n(['nl-BE', 'fr-BE', 'de-DE']).t('common.back')).toBe(
     'Retour',

@@ -88,7 +88,7 @@ test('a notification states the move and links to the finish and tier', async ()
   expect(push.show).toHaveBeenCalledWith({
     id: 'alert-1',
     title: 'Emberfox (PSA 10) is down 12.0%',
-    body: '€100.00 → ≈\u00a0€88.00\nCardmarket, 22 Aug 2020\nEmber Grove · EN',
+    body: '€100.00 → ≈\u00a0€88.00\nCardmarket, 22\u00a0Aug\u00a02020\nEmber Grove · EN',
     path: '/card/en%3Atst-1?tier=PSA_10&finish=holo',
   });
 });

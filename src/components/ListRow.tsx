@@ -55,12 +55,16 @@ const ListRow: FC<ListRowProps> = ({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  // A wide trailing element moves to a line of its own.
+  texts: { flexGrow: 1, flexBasis: '35%' },
 });
 
 export default ListRow;

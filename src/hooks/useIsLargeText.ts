@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_LARGE_FONT_SCALE = 1.4;
+// In points at a font scale of 1.
+const MIN_MULTI_COLUMN_WIDTH = 310;
 
-/** True if the system's font scale needs a single column in place of several. */
+/** True if the system's font scale needs a single column in place of several on this screen. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_MULTI_COLUMN_WIDTH;
 }

@@ -13,6 +13,10 @@ function getSign(value: Decimal): string {
   return Number(value) > 0 ? '+' : MINUS_SIGN;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Writes amounts and dates in the conventions of one locale. */
 export class Formatter {
   private readonly euroFormat: Intl.NumberFormat;
@@ -87,11 +91,12 @@ export class Formatter {
   formatDate(isoDate: string): string {
     const date = parseISO(isoDate);
     const isCurrentYear = date.getFullYear() === new Date().getFullYear();
-    return (isCurrentYear ? this.dayFormat : this.fullDateFormat).format(date);
+    const dateFormat = isCurrentYear ? this.dayFormat : this.fullDateFormat;
+    return preventLineBreaks(dateFormat.format(date));
   }
 
   formatFullDate(isoDate: string): string {
-    return this.fullDateFormat.format(parseISO(isoDate));
+    return preventLineBreaks(this.fullDateFormat.format(parseISO(isoDate)));
   }
 
   formatTime(time: Date): string {

@@ -44,8 +44,7 @@ export function formatPriceSource(
   price: PriceQuote,
 ): string {
   const source = t(`price.bases.${price.basis}`, { source: price.source });
-  // A line may break before the date, but not inside it.
-  const date = formatter.formatDate(price.date).replace(/ /g, '\u00a0');
+  const date = formatter.formatDate(price.date);
   return [
     price.isSharedAcrossLanguages
       ? t('price.allLanguages', { source })

@@ -42,7 +42,7 @@ const CatalogRow: FC<CatalogRowProps> = ({
       <CatalogImage entry={entry} width={THUMBNAIL_WIDTH} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <AppText variant="bodyStrong" style={styles.name}>
             {entry.name}
           </AppText>
           {quantity > 1 && (

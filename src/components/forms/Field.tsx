@@ -55,6 +55,7 @@ export const useFieldStyles = createThemedStyles(colors => ({
     boxShadow: `0 0 0 1px ${colors.primary}`,
   },
   invalidBox: { borderColor: colors.loss },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.loss}` },
   // The surrounding box shows the focus.
   input: {
     flex: 1,

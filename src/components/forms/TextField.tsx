@@ -36,7 +36,8 @@ const TextField: FC<TextFieldProps> = ({
         style={[
           fieldStyles.box,
           Boolean(error) && fieldStyles.invalidBox,
-          isFocused && fieldStyles.focusedBox,
+          isFocused &&
+            (error ? fieldStyles.focusedInvalidBox : fieldStyles.focusedBox),
         ]}
       >
         {leading}

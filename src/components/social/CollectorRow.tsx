@@ -1,5 +1,6 @@
 import type { FC, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { SPACING } from '../../theme';
 import type { Collector } from '../../types/social';
@@ -20,6 +21,7 @@ const CollectorRow: FC<CollectorRowProps> = ({
   children,
 }) => {
   const navigation = useStackNavigation();
+  const isLargeText = useIsLargeText();
   const { handle } = collector;
 
   const handlePress = (): void =>
@@ -29,18 +31,21 @@ const CollectorRow: FC<CollectorRowProps> = ({
 
   return (
     <View style={styles.row}>
-      <Touchable onPress={handlePress} style={styles.identity}>
+      <Touchable
+        onPress={handlePress}
+        style={[styles.identity, isLargeText && styles.wideIdentity]}
+      >
         <Avatar url={collector.avatarUrl} size={40} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {collector.displayName}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary">
             {detail ? `${detail} · @${handle}` : `@${handle}`}
           </AppText>
         </View>
       </Touchable>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 };
@@ -48,17 +53,23 @@ const CollectorRow: FC<CollectorRowProps> = ({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
   identity: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
+  // Anything wider than one icon moves to a line of its own.
+  wideIdentity: { flexBasis: '75%' },
   texts: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
 
 export default CollectorRow;

@@ -11,6 +11,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { type ColorName, RADIUS, SPACING, useColors } from '../../theme';
 import AppText from '../AppText';
 import Icon, { type IconName } from '../Icon';
+import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 
 const STYLES_BY_TONE = {
@@ -40,7 +41,8 @@ interface BannerProps {
   /** With no message, nothing is rendered. */
   message: string | undefined;
   icon?: IconName;
-  action?: { label: string; onPress(): void };
+  /** With large text, `icon` replaces the label and saves its line. */
+  action?: { label: string; icon?: IconName; onPress(): void };
   style?: StyleProp<ViewStyle>;
 }
 
@@ -75,7 +77,7 @@ const Banner: FC<BannerProps> = ({
       <AppText
         variant="captionStrong"
         color={foreground}
-        align="right"
+        align={isLargeText ? 'left' : 'right'}
         style={styles.actionLabel}
       >
         {action.label}
@@ -99,9 +101,12 @@ const Banner: FC<BannerProps> = ({
         <AppText variant="caption" color={foreground}>
           {message}
         </AppText>
-        {isLargeText && actionButton}
+        {isLargeText && !action?.icon && actionButton}
       </View>
       {!isLargeText && actionButton}
+      {isLargeText && action?.icon && (
+        <IconButton {...action} icon={action.icon} color={foreground} />
+      )}
     </View>
   );
 };

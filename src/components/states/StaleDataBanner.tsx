@@ -36,6 +36,7 @@ const StaleDataBanner: FC<StaleDataBannerProps> = ({ queries }) => {
       })}
       action={{
         label: t('common.retry'),
+        icon: 'refresh',
         onPress: () => queries.forEach(query => query.refetch()),
       }}
       style={styles.banner}

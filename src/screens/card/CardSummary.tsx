@@ -2,6 +2,7 @@ import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import LongName from '../../components/catalog/LongName';
 import ChangeText from '../../components/ChangeText';
 import Surface from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -14,9 +15,6 @@ import ZoomableImage from './ZoomableImage';
 
 /** A longer amount does not fit beside the image in the display size on a small phone. */
 const MAX_DISPLAY_AMOUNT_LENGTH = 10;
-
-/** The header cuts off a longer name on a small phone. */
-const MAX_HEADER_NAME_LENGTH = 22;
 
 interface CardSummaryProps extends PropsWithChildren {
   entry: CatalogEntry;
@@ -36,9 +34,7 @@ const CardSummary: FC<CardSummaryProps> = ({ entry, price, children }) => {
   ];
   return (
     <Surface style={styles.surface}>
-      {entry.name.length > MAX_HEADER_NAME_LENGTH && (
-        <AppText variant="bodyStrong">{entry.name}</AppText>
-      )}
+      <LongName name={entry.name} headerButtonCount={3} />
       <View style={isLargeText ? styles.column : styles.columns}>
         <ZoomableImage entry={entry} />
         <View style={!isLargeText && styles.details}>

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { parseTier } from '../../domain/grading';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTier } from '../../i18n/catalogLabels';
 import { formatPriceAmount, formatPriceSource } from '../../i18n/priceLabels';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
@@ -27,7 +28,9 @@ const PriceLadderRow: FC<PriceLadderRowProps> = ({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { condition } = parseTier(price.tier);
+  const bar = <View style={[styles.bar, { width: `${barRatio * 100}%` }]} />;
   return (
     <Touchable
       role="radio"
@@ -45,13 +48,12 @@ const PriceLadderRow: FC<PriceLadderRowProps> = ({
             ? t('card.rawTier', { condition })
             : formatTier(t, price.tier)}
         </AppText>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${barRatio * 100}%` }]} />
-        </View>
+        <View style={styles.track}>{!isLargeText && bar}</View>
         <AppText variant="bodyStrong" align="right" style={styles.amount}>
           {formatPriceAmount(formatter, price)}
         </AppText>
       </View>
+      {isLargeText && bar}
       <View style={styles.line}>
         <AppText variant="footnote" color="textSecondary" style={styles.source}>
           {formatPriceSource(t, formatter, price)}
@@ -78,16 +80,18 @@ const useStyles = createThemedStyles(colors => ({
   },
   selectedRow: { backgroundColor: colors.primaryMuted },
   line: { flexDirection: 'row', gap: SPACING.sm },
-  tier: { minWidth: 72 },
+  // Equal columns give every row's bar the same scale.
+  tier: { minWidth: '24%' },
   track: { flex: 1, justifyContent: 'center' },
   bar: {
     height: 6,
+    marginVertical: SPACING.xs,
     minWidth: 6,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.chart,
     opacity: 0.6,
   },
-  amount: { minWidth: 88 },
+  amount: { minWidth: '33%' },
   source: { flex: 1 },
 }));
 

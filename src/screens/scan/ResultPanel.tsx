@@ -1,6 +1,5 @@
 import { type FC, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import type { StackEntry } from '../../types/scan';
 import EntryActions from './EntryActions';
@@ -9,6 +8,9 @@ import EntryResult from './EntryResult';
 import StackStrip from './StackStrip';
 import { useResultAnnouncement } from './useResultAnnouncement';
 
+// In less window height, at a font scale of 1, fixed buttons would leave no room for the price.
+const MIN_FIXED_ACTIONS_HEIGHT = 480;
+
 interface ResultPanelProps {
   entries: StackEntry[];
 }
@@ -16,7 +18,8 @@ interface ResultPanelProps {
 /** Shows the newest scan, or the one that was tapped in the strip since then. */
 const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const { height, fontScale } = useWindowDimensions();
+  const hasFixedActions = height / fontScale >= MIN_FIXED_ACTIONS_HEIGHT;
   const newestEntry = entries[entries.length - 1];
   const [selection, setSelection] = useState({
     entryId: '',
@@ -39,10 +42,9 @@ const ResultPanel: FC<ResultPanelProps> = ({ entries }) => {
         contentContainerStyle={styles.result}
       >
         <EntryResult entry={entry} />
-        {/* Fixed buttons with large text would leave no height for the price. */}
-        {isLargeText && <EntryActions entry={entry} />}
+        {!hasFixedActions && <EntryActions entry={entry} />}
       </ScrollView>
-      {!isLargeText && <EntryActions entry={entry} />}
+      {hasFixedActions && <EntryActions entry={entry} />}
       <StackStrip
         entries={entries}
         selectedId={entry.id}

@@ -18,6 +18,13 @@ import {
 } from '../../theme';
 import type { StackEntry } from '../../types/scan';
 
+// A second line would move the guide and the shutter between two scans.
+const PILL_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.15,
+};
+
 interface ScanTopBarProps {
   entries: StackEntry[];
   remainingScans: number | null;
@@ -42,7 +49,9 @@ const ScanTopBar: FC<ScanTopBarProps> = ({ entries, remainingScans }) => {
     <View style={[styles.bar, { marginTop: insets.top + SPACING.sm }]}>
       {statusText ? (
         <View style={styles.pill}>
-          <AppText variant="caption">{statusText}</AppText>
+          <AppText {...PILL_TEXT_PROPS} variant="caption">
+            {statusText}
+          </AppText>
         </View>
       ) : null}
       {cardCount > 0 && (
@@ -51,7 +60,11 @@ const ScanTopBar: FC<ScanTopBarProps> = ({ entries, remainingScans }) => {
           style={styles.total}
         >
           <View style={[styles.pill, styles.totalPill]}>
-            <AppText variant="captionStrong" color="onPrimary">
+            <AppText
+              {...PILL_TEXT_PROPS}
+              variant="captionStrong"
+              color="onPrimary"
+            >
               {`${t('scan.cardCount', { count: cardCount })} · ${formatPriceAmount(formatter, total)}`}
             </AppText>
           </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import CatalogImage from '../../components/catalog/CatalogImage';
+import LongName from '../../components/catalog/LongName';
 import TierBadge from '../../components/catalog/TierBadge';
 import { getChangeColor } from '../../components/ChangeText';
 import Stat from '../../components/Stat';
@@ -39,6 +40,7 @@ const ItemOverview: FC<ItemOverviewProps> = ({ item }) => {
     : formatItemStatus(t, formatter, item);
   return (
     <Surface style={styles.overview}>
+      <LongName name={entry.name} headerButtonCount={1} />
       <View style={styles.top}>
         <CatalogImage entry={entry} width={IMAGE_WIDTH} />
         <View style={styles.texts}>
