@@ -1,6 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import DataLoader from 'dataloader';
 import type { PoolClient } from 'pg';
 import {
   DataSource,
@@ -10,6 +9,7 @@ import {
   type QueryRunner,
   QueryRunnerAlreadyReleasedError,
 } from 'typeorm';
+import { createBatchLoader } from './batch-loader';
 import { getStatementName } from './prepared-statements';
 
 type IsolationLevel = 'READ COMMITTED' | 'REPEATABLE READ';
@@ -45,26 +45,11 @@ export class Database implements OnApplicationShutdown {
     }
   }
 
-  /**
-   * Returns a reader whose concurrent calls share one `readValues` call. That call starts after all
-   * of them, so none gets an older value than a query of its own would. It also starts after the
-   * previous one ends, so batches grow with the load.
-   */
+  /** Returns a reader whose concurrent calls outside a transaction share one `readValues` call. */
   createBatchedReader<Key, Value>(
     readValues: (keys: readonly Key[]) => Promise<Value[]>,
   ): (key: Key) => Promise<Value> {
-    let previousRead: Promise<Value[]> | undefined;
-    function readBatch(keys: readonly Key[]): Promise<Value[]> {
-      previousRead = readValues(keys);
-      return previousRead;
-    }
-    const loader = new DataLoader(readBatch, {
-      cache: false,
-      batchScheduleFn: async dispatchBatch => {
-        await Promise.allSettled([previousRead]);
-        setImmediate(dispatchBatch);
-      },
-    });
+    const loader = createBatchLoader(readValues);
     return async key =>
       this.transactionRunner ? (await readValues([key]))[0] : loader.load(key);
   }

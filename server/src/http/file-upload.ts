@@ -64,7 +64,7 @@ function toUploadError(
       );
 }
 
-/** Global, unlike Nest's FileInterceptor, so that a slow upload ends before its transaction begins. */
+/** Runs before WriteTransactionInterceptor, so that a slow upload holds no connection. */
 @Injectable()
 export class FileUploadInterceptor implements NestInterceptor {
   constructor(private readonly reflector: Reflector) {}

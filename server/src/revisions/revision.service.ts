@@ -6,7 +6,7 @@ import { Database } from '../database/database';
 export interface Revisions {
   /** Increases with any change to the catalog, its images included. */
   catalogRevision: number;
-  /** Increases with any change to a series, a link or a card. */
+  /** Increases with any change to the price series of an existing card or product. */
   priceRevision: number;
   newestMarketDay: EpochDay | null;
 }
