@@ -29,7 +29,7 @@ export class RecognitionService implements OnApplicationShutdown {
   /** Loads the models and the index now. Otherwise the first scan does. */
   async startWorkers(): Promise<void> {
     await Promise.all([
-      this.indexLoader.loadIndex(),
+      this.indexLoader.runWithIndex(async () => {}),
       ...Array.from({ length: this.settings.SCAN_WORKER_COUNT }, () =>
         this.pool.runTask('waitUntilReady', undefined),
       ),
@@ -47,12 +47,13 @@ export class RecognitionService implements OnApplicationShutdown {
   async recognizeImage(image: Buffer): Promise<Recognition> {
     this.pendingScanCount++;
     try {
-      const index = await this.indexLoader.loadIndex();
-      if (!index) {
-        return { candidates: [], slab: null };
-      }
-      const signal = AbortSignal.timeout(SCAN_TIMEOUT_MS);
-      return await this.pool.runTask('runScan', { image, index }, signal);
+      return await this.indexLoader.runWithIndex(async index => {
+        if (!index) {
+          return { candidates: [], slab: null };
+        }
+        const signal = AbortSignal.timeout(SCAN_TIMEOUT_MS);
+        return this.pool.runTask('runScan', { image, index }, signal);
+      });
     } finally {
       this.pendingScanCount--;
     }

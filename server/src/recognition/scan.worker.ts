@@ -1,3 +1,4 @@
+import { GarbageCollector } from './garbage-collector';
 import type { RecognitionIndex } from './indexing/index-loader';
 import { createOcrEngine } from './ocr/ocr-engine';
 import { scanPhoto } from './photo-scan';
@@ -5,7 +6,10 @@ import { selectCandidates } from './ranking/outcomes';
 import type { Recognition } from './recognition';
 import { waitForOpenCv } from './vision/opencv';
 
-const initialization = waitForOpenCv().then(createOcrEngine);
+const initialization = waitForOpenCv().then(async () => ({
+  engine: await createOcrEngine(),
+  garbageCollector: new GarbageCollector(),
+}));
 
 /** The index is in shared memory, so sending it with each task copies nothing. */
 interface ScanTask {
@@ -21,6 +25,8 @@ export async function runScan({
   image,
   index,
 }: ScanTask): Promise<Recognition> {
-  const { ranking, slab } = await scanPhoto(image, index, await initialization);
+  const { engine, garbageCollector } = await initialization;
+  const { ranking, slab } = await scanPhoto(image, index, engine);
+  garbageCollector.scheduleCollectionIfNeeded();
   return { candidates: selectCandidates(ranking), slab };
 }

@@ -31,8 +31,9 @@ export function countRecords(table: RecordTable): number {
 
 export function readRecord<Value>(table: RecordTable, index: number): Value {
   const [start, end] = table.recordOffsets.subarray(index, index + 2);
-  const bytes = Buffer.from(table.recordData.buffer);
-  return JSON.parse(bytes.toString('utf8', start, end));
+  const { buffer, byteOffset } = table.recordData;
+  const bytes = Buffer.from(buffer, byteOffset + start, end - start);
+  return JSON.parse(bytes.toString());
 }
 
 /**

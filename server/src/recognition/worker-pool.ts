@@ -4,6 +4,9 @@ import { Piscina } from 'piscina';
 /** Injection token of the Node options for worker threads. Without it they inherit the process's. */
 export const WORKER_EXEC_ARGV = Symbol('WORKER_EXEC_ARGV');
 
+/** A task needs a quarter of this. Under a higher limit, V8 lets more garbage accumulate. */
+const MAX_HEAP_MEGABYTES = 256;
+
 type WorkerModule<Exports> = Record<keyof Exports, (input: never) => unknown>;
 
 /**
@@ -44,6 +47,7 @@ export class WorkerPool<Exports extends WorkerModule<Exports>> {
       // An idle thread must keep running its event loop to free native memory.
       atomics: 'disabled',
       execArgv: this.execArgv,
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
     });
     piscina.on('error', error => Logger.error(error, WorkerPool.name));
     return piscina;

@@ -1,5 +1,4 @@
 import { type FileHandle, open, rename, writeFile } from 'node:fs/promises';
-import { createSharedArray } from '../shared-arrays';
 
 /** The file starts with a JSON header, padded to this many bytes. The arrays follow in order. */
 const HEADER_SIZE = 1024;
@@ -33,6 +32,13 @@ export async function writeArrayFile(
   await rename(temporaryPath, filePath);
 }
 
+function countArrayBytes({ lengths }: Header): number {
+  return Object.values(lengths).reduce(
+    (sum, length) => sum + length * Int32Array.BYTES_PER_ELEMENT,
+    0,
+  );
+}
+
 /** Returns null if the file is shorter than its header says, as after an interrupted copy. */
 async function readHeader(file: FileHandle): Promise<Header | null> {
   const { size } = await file.stat();
@@ -41,11 +47,7 @@ async function readHeader(file: FileHandle): Promise<Header | null> {
   }
   const { buffer } = await file.read(Buffer.alloc(HEADER_SIZE));
   const header: Header = JSON.parse(buffer.toString());
-  const expectedSize = Object.values(header.lengths).reduce(
-    (sum, length) => sum + length * Int32Array.BYTES_PER_ELEMENT,
-    HEADER_SIZE,
-  );
-  return size === expectedSize ? header : null;
+  return size === HEADER_SIZE + countArrayBytes(header) ? header : null;
 }
 
 /** Returns null if the file is absent or truncated. */
@@ -73,15 +75,19 @@ export function readFingerprint(filePath: string): Promise<string | null> {
   return openArrayFile(filePath, async header => header.fingerprint);
 }
 
-/** Reads the arrays straight into shared memory. */
+/** Reads the arrays straight into shared memory: a buffer of at least `byteCount` bytes. */
 export function readArrayFile<Arrays extends NamedArrays>(
   filePath: string,
+  getBuffer = (byteCount: number) => new SharedArrayBuffer(byteCount),
 ): Promise<Arrays | null> {
   return openArrayFile(filePath, async (header, file) => {
+    const buffer = getBuffer(countArrayBytes(header));
     const arrays: NamedArrays = {};
+    let byteOffset = 0;
     for (const [name, length] of Object.entries(header.lengths)) {
-      arrays[name] = createSharedArray(length);
-      await file.read(Buffer.from(arrays[name].buffer));
+      arrays[name] = new Int32Array(buffer, byteOffset, length);
+      await file.read(Buffer.from(buffer, byteOffset, arrays[name].byteLength));
+      byteOffset += arrays[name].byteLength;
     }
     return arrays as Arrays;
   });

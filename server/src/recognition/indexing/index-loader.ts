@@ -21,12 +21,15 @@ export class IndexLoader {
     this.artworkFile = new IndexFileCache(paths.artworkFile);
   }
 
-  /** Returns the newest stored index, or null before the first load. */
-  async loadIndex(): Promise<RecognitionIndex | null> {
-    const [cards, artwork] = await Promise.all([
-      this.cardFile.getContent(),
-      this.artworkFile.getContent(),
-    ]);
-    return cards && { cards, artwork, mediaDirectory: this.mediaDirectory };
+  /** `index` is the newest stored one, or null before the first load. Do not keep it afterwards. */
+  runWithIndex<Result>(
+    operation: (index: RecognitionIndex | null) => Promise<Result>,
+  ): Promise<Result> {
+    const { cardFile, artworkFile, mediaDirectory } = this;
+    return cardFile.runWithContent(cards =>
+      artworkFile.runWithContent(artwork =>
+        operation(cards && { cards, artwork, mediaDirectory }),
+      ),
+    );
   }
 }

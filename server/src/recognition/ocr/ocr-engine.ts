@@ -57,15 +57,13 @@ export async function createOcrEngine(): Promise<OcrEngine> {
     intraOpNumThreads: THREAD_COUNT,
     // Input sizes vary, so cached allocation patterns would only accumulate.
     enableMemPattern: false,
+    // Without an arena, tensors fragment the C heap: twice the memory, and many page faults.
+    enableCpuMemArena: true,
     // A spinning thread would take a core from the other workers.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   };
   const [detector, reader, dictionary] = await Promise.all([
-    // An arena would keep the memory of the largest bitmap ever detected.
-    InferenceSession.create(models.detectionPath, {
-      ...options,
-      enableCpuMemArena: false,
-    }),
+    InferenceSession.create(models.detectionPath, options),
     InferenceSession.create(models.recognitionPath, options),
     readFile(models.dictionaryPath, 'utf8'),
   ]);

@@ -52,6 +52,10 @@ export function createScaling(scaleX: number, scaleY: number): Transform {
   return [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
 }
 
+export function createTranslation(x: number, y: number): Transform {
+  return [1, 0, x, 0, 1, y, 0, 0, 1];
+}
+
 /** Returns the part of `region` that a rectangle in the region's unit coordinates covers. */
 export function cropRegion(
   region: Transform,

@@ -1,37 +1,59 @@
+import { cropToMat, halveBitmap } from './bitmap';
 import {
   composeTransforms,
   createScaling,
+  createTranslation,
+  getRegionCorners,
   measureRegion,
   type Point,
+  type Rectangle,
   type Size,
   type Transform,
 } from './geometry';
-import {
-  type Bitmap,
-  copyToBitmap,
-  createMat,
-  cv,
-  type Mat,
-  runWithCleanup,
-} from './opencv';
+import { type Bitmap, copyToBitmap, cv, runWithCleanup } from './opencv';
 
 // Regions address pixel corners, and OpenCV addresses pixel centers.
-const CENTER_TO_CORNER: Transform = [1, 0, 0.5, 0, 1, 0.5, 0, 0, 1];
-const CORNER_TO_CENTER: Transform = [1, 0, -0.5, 0, 1, -0.5, 0, 0, 1];
+const CENTER_TO_CORNER = createTranslation(0.5, 0.5);
+const CORNER_TO_CENTER = createTranslation(-0.5, -0.5);
 
-/** A decoded RGB photo from which any region can be extracted as an upright bitmap. */
+/** Returns the non-empty range of pixels, within `length`, that interpolation may read. */
+function getPixelRange(coordinates: number[], length: number): number[] {
+  const clampToPixel = (value: number): number =>
+    Math.min(length - 1, Math.max(0, Math.floor(value)));
+  return [
+    clampToPixel(Math.min(...coordinates) - 1),
+    clampToPixel(Math.max(...coordinates) + 1) + 1,
+  ];
+}
+
+function getPixelBounds(region: Transform, { width, height }: Size): Rectangle {
+  const corners = getRegionCorners(region);
+  const [left, right] = getPixelRange(
+    corners.map(({ x }) => x),
+    width,
+  );
+  const [top, bottom] = getPixelRange(
+    corners.map(({ y }) => y),
+    height,
+  );
+  return { left, top, right, bottom };
+}
+
+/**
+ * A decoded RGB photo from which any region can be extracted as an upright bitmap. OpenCV gets
+ * only the pixels of that region, because its WebAssembly heap never shrinks.
+ */
 export class Photo {
   readonly size: Size;
   /** The region that covers the whole photo. */
   readonly region: Transform;
   /** Level `n` is 2ⁿ times smaller. Sampling from the nearest level avoids aliasing. */
-  private readonly levels: Mat[];
-  private readonly grayscaleByLevel = new Map<Mat, Mat>();
+  private readonly levels: Bitmap[];
 
   constructor(bitmap: Bitmap) {
     this.size = { width: bitmap.width, height: bitmap.height };
     this.region = createScaling(bitmap.width, bitmap.height);
-    this.levels = [createMat(bitmap)];
+    this.levels = [bitmap];
   }
 
   containsPoint({ x, y }: Point): boolean {
@@ -39,38 +61,35 @@ export class Photo {
   }
 
   extractColor(region: Transform, size: Size): Bitmap {
-    return this.warpRegion(this.selectLevel(region, size), region, size);
+    return this.warpRegion(region, size);
   }
 
   extractGrayscale(region: Transform, size: Size): Bitmap {
-    const level = this.selectLevel(region, size);
-    let grayscale = this.grayscaleByLevel.get(level);
-    if (!grayscale) {
-      grayscale = new cv.Mat();
-      this.grayscaleByLevel.set(level, grayscale);
-      cv.cvtColor(level, grayscale, cv.COLOR_RGB2GRAY);
-    }
-    return this.warpRegion(grayscale, region, size);
+    return this.warpRegion(region, size, cv.COLOR_RGB2GRAY);
   }
 
-  releaseMemory(): void {
-    [...this.levels, ...this.grayscaleByLevel.values()].forEach(mat =>
-      mat.delete(),
-    );
-  }
-
-  private warpRegion(source: Mat, region: Transform, size: Size): Bitmap {
+  private warpRegion(
+    region: Transform,
+    size: Size,
+    colorConversion?: number,
+  ): Bitmap {
+    const levelIndex = this.selectLevelIndex(region, size);
+    const level = this.getLevel(levelIndex);
+    const scale = 1 / 2 ** levelIndex;
+    const levelRegion = composeTransforms(createScaling(scale, scale), region);
+    const bounds = getPixelBounds(levelRegion, level);
     const outputToSource = [
       CORNER_TO_CENTER,
-      createScaling(
-        source.cols / this.size.width,
-        source.rows / this.size.height,
-      ),
-      region,
+      createTranslation(-bounds.left, -bounds.top),
+      levelRegion,
       createScaling(1 / size.width, 1 / size.height),
       CENTER_TO_CORNER,
     ].reduce(composeTransforms);
     return runWithCleanup(track => {
+      const source = track(cropToMat(level, bounds));
+      if (colorConversion !== undefined) {
+        cv.cvtColor(source, source, colorConversion);
+      }
       const output = track(new cv.Mat());
       cv.warpPerspective(
         source,
@@ -84,21 +103,20 @@ export class Photo {
     });
   }
 
-  /** Returns the smallest level in which `region` still has at least `size` pixels. */
-  private selectLevel(region: Transform, size: Size): Mat {
+  /** Selects the smallest level in which `region` still has at least `size` pixels. */
+  private selectLevelIndex(region: Transform, size: Size): number {
     const { width, height } = measureRegion(region);
-    const reduction = Math.min(width / size.width, height / size.height);
-    const levelIndex = Math.max(0, Math.floor(Math.log2(reduction)));
-    while (this.levels.length <= levelIndex) {
-      const larger = this.levels[this.levels.length - 1];
-      const smaller = new cv.Mat();
-      this.levels.push(smaller);
-      const halfSize = new cv.Size(
-        Math.ceil(larger.cols / 2),
-        Math.ceil(larger.rows / 2),
-      );
-      cv.resize(larger, smaller, halfSize);
-    }
+    const reduction = Math.min(
+      width / size.width,
+      height / size.height,
+      this.size.width,
+      this.size.height,
+    );
+    return Math.max(0, Math.floor(Math.log2(reduction)));
+  }
+
+  private getLevel(levelIndex: number): Bitmap {
+    this.levels[levelIndex] ??= halveBitmap(this.getLevel(levelIndex - 1));
     return this.levels[levelIndex];
   }
 }

@@ -36,7 +36,6 @@ beforeAll(async () => {
     .toBuffer();
   photo = new Photo(await decodePhoto(dimImage, 1000));
 });
-afterAll(() => photo.releaseMemory());
 
 async function alignToCard(refId: string) {
   const pixels = await decodeReference(

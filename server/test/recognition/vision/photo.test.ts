@@ -44,7 +44,6 @@ describe('Photo', () => {
     );
     photo = new Photo({ data, width: 2, height: 2 });
   });
-  afterAll(() => photo.releaseMemory());
 
   test('extracts a cropped region', () => {
     const region = cropRegion(photo.region, {
@@ -63,6 +62,31 @@ describe('Photo', () => {
     expect([...photo.extractGrayscale(region, photo.size).data]).toEqual([
       40, 30, 20, 10,
     ]);
+  });
+
+  test('repeats the nearest pixel for a region outside the photo', () => {
+    const region = cropRegion(photo.region, {
+      left: 5,
+      top: 5,
+      right: 6,
+      bottom: 6,
+    });
+    expect([...photo.extractGrayscale(region, photo.size).data]).toEqual([
+      40, 40, 40, 40,
+    ]);
+  });
+
+  test('reduces every row of a tall photo', () => {
+    const rowValues = Array.from({ length: 200 }, (_, row) => row);
+    const data = Uint8Array.from(
+      rowValues.flatMap(value => Array(2 * 2 * 3).fill(value)),
+    );
+    const tallPhoto = new Photo({ data, width: 2, height: 400 });
+    const reduced = tallPhoto.extractGrayscale(tallPhoto.region, {
+      width: 1,
+      height: 200,
+    });
+    expect([...reduced.data]).toEqual(rowValues);
   });
 
   test('averages pixels when it reduces a region', () => {
