@@ -1,13 +1,12 @@
 import { ArtworkMatcher } from './artwork/artwork-matcher';
-import { locatesCardPrecisely } from './artwork/comparison';
 import {
   CENTER_VIEW,
   createCardView,
   createView,
   FINE_VIEW,
-  getRegionAroundText,
   STANDARD_VIEW,
   STRETCHED_VIEWS,
+  TEXT_SURROUNDINGS_VIEW,
   type ViewOptions,
 } from './artwork/views';
 import type { RecognitionIndex } from './indexing/index-loader';
@@ -31,7 +30,11 @@ import { Photo } from './vision/photo';
 const MAX_PHOTO_SIDE = 4096;
 /** Relative to the leading card. */
 const MIN_VERIFIED_ODDS = 0.01;
+/** Below this, a candidate comes from a chance match in text that is not a card's. */
+const MIN_VERIFIED_PROBABILITY = 1e-4;
 const MAX_VERIFIED_IMAGE_COUNT = 4;
+/** A comparison is cheap once the frame is located, and a name alone leaves many candidates. */
+const MAX_IMAGE_COUNT_FOR_FRAME = 16;
 
 export interface ScanResult {
   ranking: Outcome[];
@@ -79,7 +82,7 @@ class PhotoScan {
   /** Once the frame is located precisely, another search could find nothing new. */
   private isSearchComplete(): boolean {
     return (
-      this.matcher.listComparisons().some(locatesCardPrecisely) ||
+      this.matcher.isCardLocatedPrecisely() ||
       isCardLikely(this.ranker.rankOutcomes())
     );
   }
@@ -107,7 +110,10 @@ class PhotoScan {
     }
     const lines: LocatedLine[] = [];
     let hasLabel = false;
-    for await (const locatedLine of readTextArea(this.reader, area)) {
+    for await (const locatedLine of readTextArea(
+      this.reader,
+      area.textRegion,
+    )) {
       lines.push(locatedLine);
       hasLabel ||= isLabelText(locatedLine.line.rawText);
       this.ranker.addLine(locatedLine.line, 'card');
@@ -121,11 +127,15 @@ class PhotoScan {
     if (isSettled(this.ranker.rankOutcomes()) && !hasLabel) {
       return;
     }
+    if (area.surroundings && !this.isSearchComplete()) {
+      await this.searchArtwork(area.surroundings, TEXT_SURROUNDINGS_VIEW);
+    }
+    if (this.matcher.isCardLocatedPrecisely()) {
+      return;
+    }
     await this.verifyLikelyImages();
     if (this.matcher.hasArtworkMatch()) {
       await this.readCard();
-    } else if (!this.isSearchComplete()) {
-      await this.searchArtwork(getRegionAroundText(area), STANDARD_VIEW);
     }
   }
 
@@ -145,8 +155,10 @@ class PhotoScan {
   /** Compares the photo with the images of leading candidates that the search did not match. */
   private async verifyLikelyImages(): Promise<void> {
     const outcomes = this.ranker.rankOutcomes().filter(({ card }) => card);
-    const minProbability =
-      (outcomes.at(0)?.probability ?? 0) * MIN_VERIFIED_ODDS;
+    const minProbability = Math.max(
+      MIN_VERIFIED_PROBABILITY,
+      (outcomes.at(0)?.probability ?? 0) * MIN_VERIFIED_ODDS,
+    );
     const images = new Set(
       outcomes
         .filter(({ probability }) => probability >= minProbability)
@@ -154,6 +166,14 @@ class PhotoScan {
     );
     for (const image of [...images].slice(0, MAX_VERIFIED_IMAGE_COUNT)) {
       await this.matcher.verifyImage(image);
+    }
+    for (const image of [...images].slice(
+      MAX_VERIFIED_IMAGE_COUNT,
+      MAX_IMAGE_COUNT_FOR_FRAME,
+    )) {
+      if (!this.matcher.hasArtworkMatch()) {
+        await this.matcher.compareWithLocatedCard(image);
+      }
     }
     this.ranker.setComparisons(this.matcher.listComparisons());
   }
@@ -166,9 +186,5 @@ export async function scanPhoto(
   engine: OcrEngine,
 ): Promise<ScanResult> {
   const photo = new Photo(await decodePhoto(image, MAX_PHOTO_SIDE));
-  try {
-    return await new PhotoScan(photo, index, engine).runStages();
-  } finally {
-    photo.releaseMemory();
-  }
+  return new PhotoScan(photo, index, engine).runStages();
 }

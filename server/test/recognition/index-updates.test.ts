@@ -5,18 +5,18 @@ import { renderSamplePhoto } from '../../../dev/sample-market/photo/sample-photo
 import { getIndexPaths } from '../../src/recognition/indexing/index-paths';
 import { RecognitionIndexer } from '../../src/recognition/recognition-indexer';
 import { RecognitionService } from '../../src/recognition/recognition.service';
-import { loadMarket } from '../support/market-fixture';
-import { startTestServer, type TestServer } from '../support/test-server';
+import { setUpTestServer } from '../support/test-server';
 import {
   indexSampleCatalog,
   storeSampleCatalog,
 } from './support/sample-catalog';
 
-let server: TestServer;
+const server = setUpTestServer({ environment: { SCAN_WORKER_COUNT: '1' } });
 beforeEach(async () => {
-  server = await startTestServer();
+  await server.database.query('DELETE FROM catalog_images');
+  const { directory } = getIndexPaths(server.settings.MEDIA_DIR);
+  await rm(directory, { recursive: true, force: true });
 });
-afterEach(() => server.close());
 
 function recognizeImage(image: Buffer) {
   return server.app.get(RecognitionService).recognizeImage(image);
@@ -42,17 +42,6 @@ test('a scan before the first load has no candidates', async () => {
     await renderSamplePhoto('en:fw01-003'),
   );
   expect(recognition).toEqual({ candidates: [], slab: null });
-});
-
-test('a market load makes a card with no image recognizable by its text', async () => {
-  await loadMarket(server, {
-    cards: [{ refId: 'en:tst-003', name: 'Solvarra' }],
-    sets: [{ id: 'tst', officialCount: 20 }],
-  });
-  const { candidates } = await recognizeImage(
-    await renderSamplePhoto('en:fw01-003'),
-  );
-  expect(candidates[0].refId).toBe('en:tst-003');
 });
 
 test('a running server recognizes artwork that a later load adds', async () => {

@@ -7,7 +7,7 @@ import { setUpTestServer } from '../support/test-server';
 import { indexSampleCatalog } from './support/sample-catalog';
 import { LABELS, renderSlabPhoto } from './support/slab-photos';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ environment: { SCAN_WORKER_COUNT: '1' } });
 beforeAll(() =>
   indexSampleCatalog(server, [
     'fw01-003',

@@ -39,7 +39,8 @@ const TRACKED_POINTS: Point[] = Array.from({ length: 54 }, (_, index) => ({
 export interface Alignment {
   /** The card's region in the photo. */
   region: Transform;
-  /** The photo's detail in that region. */
+  /** The photo's grayscale pixels in that region, and their detail. */
+  pixels: Bitmap;
   detail: Bitmap;
   similarity: Similarity;
 }
@@ -114,7 +115,12 @@ export function alignToReference(
   const compareRegion = (region: Transform): Alignment => {
     const pixels = photo.extractGrayscale(region, COMPARISON_SIZE);
     const detail = extractDetail(pixels);
-    return { region, detail, similarity: compareDetail(detail, reference) };
+    return {
+      region,
+      pixels,
+      detail,
+      similarity: compareDetail(detail, reference),
+    };
   };
 
   let best = compareRegion(initialRegion);

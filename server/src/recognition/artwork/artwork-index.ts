@@ -4,7 +4,12 @@ import {
   type RecordTable,
   sortByKey,
 } from '../shared-arrays';
-import { copyDescriptor, DESCRIPTOR_LENGTH, type Features } from './features';
+import {
+  copyDescriptor,
+  DESCRIPTOR_LENGTH,
+  type Features,
+  selectFeatures,
+} from './features';
 import { trainVocabularyTree } from './vocabulary-training';
 import { countWords, type VocabularyTree } from './vocabulary-tree';
 
@@ -87,10 +92,5 @@ export function getImageFeatures(
     index.imageOffsets[imageIndex],
     index.imageOffsets[imageIndex + 1],
   );
-  const descriptors = new Int32Array(positions.length * DESCRIPTOR_LENGTH);
-  positions.forEach((position, featureIndex) =>
-    copyDescriptor(index.descriptors, position, descriptors, featureIndex),
-  );
-  const keypoints = positions.map(position => index.keypoints[position]);
-  return { keypoints, descriptors };
+  return selectFeatures(index, positions);
 }

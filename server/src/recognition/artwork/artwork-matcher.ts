@@ -12,12 +12,14 @@ import {
   type Comparison,
   isSameArtwork,
   locatesCard,
+  locatesCardPrecisely,
   sumSimilarity,
 } from './comparison';
 import { extractReferenceFeatures } from './feature-extraction';
 import { COMPARISON_SIZE, extractDetail } from './pixel-comparison';
 import { type Hypothesis, ViewSearch } from './view-search';
 import type { View } from './views';
+import { compareWording } from './wording-comparison';
 
 /** An image with this share of the confirmed image's artwork votes may be a reprint of it. */
 const MIN_RIVAL_VOTE_SHARE = 0.2;
@@ -51,6 +53,10 @@ export class ArtworkMatcher {
 
   hasArtworkMatch(): boolean {
     return this.listComparisons().some(isSameArtwork);
+  }
+
+  isCardLocatedPrecisely(): boolean {
+    return this.listComparisons().some(locatesCardPrecisely);
   }
 
   /** Returns the card's region, if its artwork or at least its frame has been found. */
@@ -89,11 +95,8 @@ export class ArtworkMatcher {
     if (previous && isSameArtwork(previous)) {
       return;
     }
-    const cardRegion = this.findCardRegion();
-    if (cardRegion) {
-      this.storeComparison(await this.compareImage(image, cardRegion));
-    }
-    if (this.hasArtworkMatch()) {
+    await this.compareWithLocatedCard(image);
+    if (this.isCardLocatedPrecisely()) {
       return;
     }
     const features = await extractReferenceFeatures(this.getPath(image));
@@ -106,18 +109,26 @@ export class ArtworkMatcher {
     }
   }
 
+  /** Does nothing unless the card has been located. */
+  async compareWithLocatedCard(image: ReferenceImage): Promise<void> {
+    const cardRegion = this.findCardRegion();
+    if (cardRegion) {
+      this.storeComparison(await this.compareImage(image, cardRegion));
+    }
+  }
+
   /** Returns whether the image could be located, and so was compared. */
   private async testHypothesis(
     search: ViewSearch,
-    { image, features }: Hypothesis,
+    hypothesis: Hypothesis,
   ): Promise<boolean> {
-    const region = search.locateReference(features);
+    const region = search.locateHypothesis(hypothesis);
     const match = this.listComparisons().find(isSameArtwork);
     // In a photo of several cards, the first one matched is the subject.
     if (!region || (match && !isSameCardRegion(match.region, region))) {
       return false;
     }
-    await this.testRegion(image, region);
+    await this.testRegion(hypothesis.image, region);
     return true;
   }
 
@@ -136,13 +147,17 @@ export class ArtworkMatcher {
     image: ReferenceImage,
     initialRegion: Transform,
   ): Promise<Comparison> {
-    const pixels = await decodeReference(this.getPath(image), COMPARISON_SIZE);
-    const { region, similarity } = alignToReference(
+    const reference = await decodeReference(
+      this.getPath(image),
+      COMPARISON_SIZE,
+    );
+    const { region, pixels, similarity } = alignToReference(
       this.photo,
       initialRegion,
-      extractDetail(pixels),
+      extractDetail(reference),
     );
-    return { image, region, similarity };
+    const wordingSimilarity = compareWording(pixels, reference);
+    return { image, region, similarity, wordingSimilarity };
   }
 
   private storeComparison(comparison: Comparison): void {

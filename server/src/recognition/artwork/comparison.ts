@@ -20,6 +20,8 @@ export interface Comparison {
   image: ReferenceImage;
   region: Transform;
   similarity: Similarity;
+  /** The same wording mostly correlates above 0.45, and a translation below 0.3. */
+  wordingSimilarity: number | null;
 }
 
 export function sumSimilarity({ artwork, layout }: Similarity): number {

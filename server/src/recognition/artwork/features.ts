@@ -49,3 +49,15 @@ export function copyDescriptor(
       source[sourceIndex * DESCRIPTOR_LENGTH + offset];
   }
 }
+
+export function selectFeatures(
+  features: Features,
+  indexes: Int32Array,
+): Features {
+  const descriptors = new Int32Array(indexes.length * DESCRIPTOR_LENGTH);
+  indexes.forEach((sourceIndex, targetIndex) =>
+    copyDescriptor(features.descriptors, sourceIndex, descriptors, targetIndex),
+  );
+  const keypoints = indexes.map(index => features.keypoints[index]);
+  return { keypoints, descriptors };
+}

@@ -6,6 +6,7 @@ import {
   cv,
   runWithCleanup,
 } from '../vision/opencv';
+import { correlateCell, splitIntoCells } from './cell-correlation';
 import type { Similarity } from './comparison';
 
 export const COMPARISON_SIZE: Size = { width: 120, height: 168 };
@@ -19,20 +20,6 @@ const DETAIL_GAIN = 40;
 const MID_GRAY = 128;
 /** The remaining cells may be hidden by glare, a stamp or a finger. */
 const COUNTED_CELL_SHARE = 0.8;
-
-function splitIntoCells(
-  { left, top, right, bottom }: Rectangle,
-  columnCount: number,
-  rowCount: number,
-): Rectangle[] {
-  const width = (right - left) / columnCount;
-  const height = (bottom - top) / rowCount;
-  return Array.from({ length: columnCount * rowCount }, (_, index) => {
-    const x = left + (index % columnCount) * width;
-    const y = top + Math.floor(index / columnCount) * height;
-    return { left: x, top: y, right: x + width, bottom: y + height };
-  });
-}
 
 // In pixels of COMPARISON_SIZE.
 const ARTWORK_CELLS = splitIntoCells(
@@ -65,27 +52,17 @@ export function extractDetail(bitmap: Bitmap): Bitmap {
   });
 }
 
-function correlateCell(first: Bitmap, second: Bitmap, cell: Rectangle): number {
-  let product = 0;
-  let firstEnergy = 1;
-  let secondEnergy = 1;
-  for (let y = cell.top; y < cell.bottom; y++) {
-    for (let x = cell.left; x < cell.right; x++) {
-      const firstValue = first.data[y * first.width + x] - MID_GRAY;
-      const secondValue = second.data[y * first.width + x] - MID_GRAY;
-      product += firstValue * secondValue;
-      firstEnergy += firstValue * firstValue;
-      secondEnergy += secondValue * secondValue;
-    }
-  }
-  return product / Math.sqrt(firstEnergy * secondEnergy);
+function measureDetail(data: Uint8Array, offset: number): number {
+  return data[offset] - MID_GRAY;
 }
 
 /** Compares two aligned results of `extractDetail`, both of COMPARISON_SIZE. */
 export function compareDetail(first: Bitmap, second: Bitmap): Similarity {
   const averageBestCells = (cells: Rectangle[]): number => {
     const correlations = cells
-      .map(cell => correlateCell(first, second, cell))
+      .map(
+        cell => correlateCell(first, second, cell, measureDetail).correlation,
+      )
       .sort((lower, higher) => higher - lower)
       .slice(0, Math.round(cells.length * COUNTED_CELL_SHARE));
     const total = correlations.reduce((sum, value) => sum + value, 0);

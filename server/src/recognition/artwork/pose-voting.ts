@@ -1,6 +1,6 @@
-import { getAngleDifference } from '../vision/geometry';
+import { getAngleDifference, type Point } from '../vision/geometry';
 import type { FeatureMatch } from './feature-search';
-import { OCTAVE_SCALE } from './features';
+import { OCTAVE_SCALE, REFERENCE_SIZE } from './features';
 
 const MAX_SEED_COUNT = 40;
 const MAX_ROTATION_DIFFERENCE = Math.PI / 6;
@@ -10,6 +10,8 @@ const POSITION_TOLERANCE = 8;
 const POSITION_TOLERANCE_PER_PIXEL = 0.35;
 /** One corner is often detected in several octaves. Matches in a cell of this size vote once. */
 const VOTING_CELL_SIZE = 10;
+/** Added to each vote, so that several weak matches that agree outweigh one strong one. */
+const AGREEMENT_WEIGHT = 6;
 /** The illustration's rows, in reference pixels. */
 const ARTWORK_TOP = 55;
 const ARTWORK_BOTTOM = 165;
@@ -59,6 +61,19 @@ function findAgreeingMatches(
   });
 }
 
+/** Tells whether a point of the query is near enough to `match` to lie on the same card. */
+export function mayLieOnCard(point: Point, match: FeatureMatch): boolean {
+  const { query, reference } = match;
+  const farthestCornerDistance = Math.hypot(
+    Math.max(reference.x, REFERENCE_SIZE.width - reference.x),
+    Math.max(reference.y, REFERENCE_SIZE.height - reference.y),
+  );
+  return (
+    Math.hypot(point.x - query.x, point.y - query.y) <
+    farthestCornerDistance * OCTAVE_SCALE ** getOctaveShift(match)
+  );
+}
+
 function sumVotes(matches: FeatureMatch[]): number {
   const weightsByCell = new Map<number, number>();
   for (const { reference, weight } of matches) {
@@ -67,7 +82,10 @@ function sumVotes(matches: FeatureMatch[]): number {
     const cell = (row << 16) | column;
     weightsByCell.set(cell, Math.max(weight, weightsByCell.get(cell) ?? 0));
   }
-  return [...weightsByCell.values()].reduce((sum, weight) => sum + weight, 0);
+  return [...weightsByCell.values()].reduce(
+    (sum, weight) => sum + weight + AGREEMENT_WEIGHT,
+    0,
+  );
 }
 
 /** Finds the largest group of one image's matches that agree on where the card is. */

@@ -21,8 +21,13 @@ import {
 } from './artwork-index';
 import { extractFeatures } from './feature-extraction';
 import { matchFeaturesDirectly, searchFeatures } from './feature-search';
-import { type Features, REFERENCE_SIZE } from './features';
-import { type PoseVote, voteOnPose } from './pose-voting';
+import {
+  type Features,
+  REFERENCE_SIZE,
+  selectFeatures,
+  unpackKeypoint,
+} from './features';
+import { mayLieOnCard, type PoseVote, voteOnPose } from './pose-voting';
 import type { View } from './views';
 
 const CORNER_THRESHOLD = 18;
@@ -82,9 +87,23 @@ export class ViewSearch {
 
   /** Returns the approximate region of a reference image in the photo, or null. */
   locateReference(reference: Features): Transform | null {
-    const { matches } = voteOnPose(
-      matchFeaturesDirectly(this.features, reference),
+    return this.fitRegion(this.features, reference);
+  }
+
+  /** Like `locateReference`, but ignores the clutter far from the hypothesis's matches. */
+  locateHypothesis({ features, matches }: Hypothesis): Transform | null {
+    const { keypoints } = this.features;
+    const nearbyIndexes = Int32Array.from(keypoints.keys()).filter(index =>
+      mayLieOnCard(unpackKeypoint(keypoints[index]), matches[0]),
     );
+    return this.fitRegion(
+      selectFeatures(this.features, nearbyIndexes),
+      features,
+    );
+  }
+
+  private fitRegion(query: Features, reference: Features): Transform | null {
+    const { matches } = voteOnPose(matchFeaturesDirectly(query, reference));
     if (matches.length < MIN_AGREEING_MATCH_COUNT) {
       return null;
     }

@@ -8,8 +8,6 @@ import {
 const MIN_VIEW_SIDE = 64;
 /** Packed keypoints have 11 bits per coordinate. */
 const MAX_VIEW_SIDE = 2047;
-/** In widths of the text area, from its middle to the artwork's far edge. */
-const TEXT_TO_ARTWORK_DISTANCE = 0.9;
 
 interface SearchEffort {
   featureCount: number;
@@ -58,6 +56,13 @@ export const CENTER_VIEW: ViewOptions = {
   hypothesisCount: 16,
 };
 
+/** Finds a card that lies above or below the middle of the region. */
+export const TEXT_SURROUNDINGS_VIEW: ViewOptions = {
+  ...CENTER_VIEW,
+  margin: 0,
+  gridWeights: [1, 1, 1, 1, 1, 1],
+};
+
 /** Finds a small card anywhere in the region. */
 export const FINE_VIEW: ViewOptions = {
   ...CENTER_VIEW,
@@ -66,6 +71,7 @@ export const FINE_VIEW: ViewOptions = {
   featureCount: 4000,
   octaveCount: 4,
   gridWeights: [1, 2, 2, 2, 2, 2, 2, 2, 2, 1],
+  beamWidths: STANDARD_VIEW.beamWidths,
 };
 
 /** Find a card that is steeply tilted, or in a photo resized to another aspect ratio. */
@@ -106,16 +112,4 @@ export function createCardView(cardRegion: Transform): View {
     octaveCount: 4,
     hypothesisCount: 3,
   };
-}
-
-/** Returns the region that holds the artwork if `textArea` is a card's text or a slab's label. */
-export function getRegionAroundText(textArea: Transform): Transform {
-  const { width, height } = measureRegion(textArea);
-  const reach = (TEXT_TO_ARTWORK_DISTANCE * width) / height;
-  return cropRegion(textArea, {
-    left: 0,
-    top: 0.5 - reach,
-    right: 1,
-    bottom: 0.5 + reach,
-  });
 }

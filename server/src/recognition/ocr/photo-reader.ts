@@ -1,3 +1,4 @@
+import { sharpenBitmap } from '../vision/bitmap';
 import {
   composeTransforms,
   createScaling,
@@ -43,10 +44,15 @@ export class PhotoReader {
   ) {}
 
   /** Detects the lines in `region`, which is resampled to about `size` pixels. */
-  async detectBoxes(region: Transform, size: Size): Promise<TextBox[]> {
+  async detectBoxes(
+    region: Transform,
+    size: Size,
+    isSharpened = false,
+  ): Promise<TextBox[]> {
     const width = roundToStride(size.width);
     const height = roundToStride(size.height);
-    const bitmap = this.photo.extractColor(region, { width, height });
+    const pixels = this.photo.extractColor(region, { width, height });
+    const bitmap = isSharpened ? sharpenBitmap(pixels) : pixels;
     return (await this.engine.detectLines(bitmap)).map(pixelBox => {
       const unitBox = composeTransforms(
         createScaling(1 / width, 1 / height),

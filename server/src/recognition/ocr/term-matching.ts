@@ -2,8 +2,14 @@ import { BLANK, type TextLine } from './text-line';
 
 /** A term with this share of wrong characters no longer matches at all. */
 const MAX_ERROR_SHARE = 0.42;
-/** Keeps "4/102" from matching "14/102" exactly. */
-const ADJACENT_DIGIT_COST = 0.7;
+/** The cost of beginning or ending a term in the middle of a longer number or text. */
+const BOUNDARY_COST = 0.7;
+// Collector numbers and set sizes are below 300. Beside any other number, a digit is a misread symbol.
+const SHORT_LEADING_NUMBER = /^\d{1,2}(?!\d)|^\d+$/;
+const SHORT_TRAILING_NUMBER = /(?<!\d)[0-2]?\d$|^\d+$/;
+const SHORT_WORD = /^[a-z]{1,4}$/;
+/** A name, move or set code begins its line, except for symbols that were read as characters. */
+const MAX_PREFIX_LENGTH = 2;
 
 function isDigit(symbol: string): boolean {
   return symbol >= '0' && symbol <= '9';
@@ -13,10 +19,30 @@ function isDigit(symbol: string): boolean {
 function getNumberStartCosts(frameSymbols: string[]): number[] {
   let previousSymbol = BLANK;
   return frameSymbols.map(symbol => {
-    const cost = isDigit(previousSymbol) ? ADJACENT_DIGIT_COST : 0;
+    const cost = isDigit(previousSymbol) ? BOUNDARY_COST : 0;
     previousSymbol = symbol === BLANK ? previousSymbol : symbol;
     return cost;
   });
+}
+
+/** For each frame, the cost of beginning a word there: nonzero after the start of the line. */
+function getWordStartCosts(frameSymbols: string[]): number[] {
+  let characterCount = 0;
+  return frameSymbols.map((symbol, frame) => {
+    const cost = characterCount > MAX_PREFIX_LENGTH ? BOUNDARY_COST : 0;
+    if (symbol !== BLANK && symbol !== frameSymbols[frame - 1]) {
+      characterCount++;
+    }
+    return cost;
+  });
+}
+
+/** Keeps "4/102" from matching "14/102" exactly, and the set code "par" from matching "leopard". */
+function getStartCosts(frameSymbols: string[], term: string): number[] {
+  if (SHORT_LEADING_NUMBER.test(term)) {
+    return getNumberStartCosts(frameSymbols);
+  }
+  return SHORT_WORD.test(term) ? getWordStartCosts(frameSymbols) : [];
 }
 
 /**
@@ -27,8 +53,8 @@ function countErrors(line: TextLine, term: string): number {
   const { frameSymbols, costsBySymbol } = line;
   const frameCount = frameSymbols.length;
   const blankCosts = costsBySymbol.get(BLANK);
-  const startCosts = isDigit(term[0]) ? getNumberStartCosts(frameSymbols) : [];
-  const endCosts = isDigit(term[term.length - 1])
+  const startCosts = getStartCosts(frameSymbols, term);
+  const endCosts = SHORT_TRAILING_NUMBER.test(term)
     ? getNumberStartCosts(frameSymbols.toReversed()).reverse()
     : [];
 

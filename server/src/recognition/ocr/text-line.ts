@@ -50,6 +50,17 @@ export function createAlphabet(dictionary: string[]): Alphabet {
   return { characters, symbols: characters.map(normalizeText) };
 }
 
+/** Runs over thousands of classes for each frame, so it does nothing else. */
+function listLikelyClasses(probabilities: Float32Array): number[] {
+  const classes: number[] = [];
+  for (let index = 0; index < probabilities.length; index++) {
+    if (probabilities[index] >= MIN_PROBABILITY) {
+      classes.push(index);
+    }
+  }
+  return classes;
+}
+
 function decodeFrame(
   probabilities: Float32Array,
   { symbols }: Alphabet,
@@ -59,15 +70,13 @@ function decodeFrame(
     totals.set(symbol, (totals.get(symbol) ?? 0) + probability);
   };
   let bestClass = 0;
-  for (let index = 0; index < probabilities.length; index++) {
+  for (const index of listLikelyClasses(probabilities)) {
     const probability = probabilities[index];
-    if (probability >= MIN_PROBABILITY) {
-      addProbability(symbols[index], probability);
-      Object.entries(LOOKALIKES[symbols[index]] ?? {}).forEach(
-        ([symbol, ratio]) => addProbability(symbol, probability * ratio),
-      );
-      bestClass = probability > probabilities[bestClass] ? index : bestClass;
-    }
+    addProbability(symbols[index], probability);
+    Object.entries(LOOKALIKES[symbols[index]] ?? {}).forEach(
+      ([symbol, ratio]) => addProbability(symbol, probability * ratio),
+    );
+    bestClass = probability > probabilities[bestClass] ? index : bestClass;
   }
   const maxTotal = Math.max(...totals.values());
   const costs = new Map<string, number>();

@@ -10,16 +10,15 @@ import { type Evidence, scaleToRange } from './evidence';
 
 /** Artwork evidence rises from 0 to 1 between these correlations. */
 const ARTWORK_RANGE = [0.35, 0.8];
-/** The layout correlates this well only if the text is the same too. */
-const TEXT_SHAPE_RANGE = [0.8, 0.95];
+/** Evidence for and against an image's language rises from 0 to 1 between these correlations. */
+const SAME_WORDING_RANGE = [0.35, 0.65];
+const OTHER_WORDING_RANGE = [0.45, 0.15];
 /** The chance that any of the cards related to a matched one really has its artwork. */
 const RELATED_ARTWORK_PROBABILITY = 0.5;
 
 export interface ArtworkCandidate {
   card: IndexedCard;
   evidence: Evidence;
-  /** Applies only to the language of the compared image. */
-  textShape?: { language: string; score: number };
 }
 
 function getImageLanguage({ image }: Comparison): string {
@@ -49,7 +48,25 @@ function describeComparison(
       artwork,
       layoutDeficit: Math.max(layout, ...rivalLayouts) - layout,
     },
-    textShape: { language, score: scaleToRange(layout, TEXT_SHAPE_RANGE) },
+  };
+}
+
+/** Evidence from the shape of the text on the matched images that are in `language`. */
+export function collectTextShapeEvidence(
+  comparisons: Comparison[],
+  language: string,
+): Evidence {
+  const similarities = comparisons
+    .filter(isSameArtwork)
+    .filter(comparison => getImageLanguage(comparison) === language)
+    .flatMap(comparison => comparison.wordingSimilarity ?? []);
+  if (similarities.length === 0) {
+    return {};
+  }
+  const similarity = Math.max(...similarities);
+  return {
+    textShape: scaleToRange(similarity, SAME_WORDING_RANGE),
+    textShapeConflict: scaleToRange(similarity, OTHER_WORDING_RANGE),
   };
 }
 

@@ -43,7 +43,9 @@ export const OBSERVATION_WEIGHTS = {
   /** Japanese characters were read, and the candidate is western. */
   japaneseScript: -3.1,
   /** The text has the same shape as on the reference image, which is in this language. */
-  textShape: 2.9,
+  textShape: 5.5,
+  /** The text has another shape than on the reference image, which is in this language. */
+  textShapeConflict: -2.4,
 };
 
 export const WEIGHTS = { ...PRIOR_WEIGHTS, ...OBSERVATION_WEIGHTS };

@@ -2,7 +2,9 @@ import {
   CARD_LANGUAGES,
   type CardLanguage,
 } from '../../catalog/catalog-entry.dto';
+import type { Comparison } from '../artwork/comparison';
 import { normalizeText } from '../ocr/text-line';
+import { collectTextShapeEvidence } from './artwork-evidence';
 import { type Evidence, sumValues } from './evidence';
 import { WORDS_BY_LANGUAGE } from './language-words';
 import type { Transcript } from './transcript';
@@ -72,6 +74,7 @@ function scoreLabelLanguage(
 export function collectLanguageEvidence(
   cardText: Transcript,
   labelText: Transcript,
+  comparisons: Comparison[],
 ): Map<CardLanguage, Evidence> {
   const wordScores = CARD_LANGUAGES.map(language =>
     scoreStockWords(cardText, language),
@@ -81,6 +84,7 @@ export function collectLanguageEvidence(
     CARD_LANGUAGES.map((language, index) => [
       language,
       {
+        ...collectTextShapeEvidence(comparisons, language),
         isNotEnglish: Number(language !== 'en'),
         stockWordDeficit: Math.min(
           MAX_WORD_DEFICIT,

@@ -11,6 +11,7 @@ const SETTLED_CARD_PROBABILITY = 0.995;
 const SETTLED_LANGUAGE_PROBABILITY = 0.98;
 const MIN_READ_NUMBER_SCORE = 0.25;
 const MIN_REPRINT_PROBABILITY = 0.05;
+const MAX_NUMBER_CONFLICT = 0.6;
 const UNRESOLVED_REPRINT_CONFIDENCE = 0.55;
 
 /** One explanation of a photo. With no card, it is a card that the catalog lacks, or none. */
@@ -37,13 +38,22 @@ function getAgreement(
   return sumValues(agreeing.map(outcome => outcome.probability));
 }
 
+/** A clearly read number that is one digit off may be that of a variant that the catalog lacks. */
+function hasOtherNumber({ evidence }: Outcome): boolean {
+  const { numberConflict = 0, labelNumber = 0 } = evidence;
+  return numberConflict > MAX_NUMBER_CONFLICT && labelNumber <= 0;
+}
+
 export function isCardLikely(ranking: Outcome[]): boolean {
   return getAgreement(ranking, 'card') >= LIKELY_CARD_PROBABILITY;
 }
 
 /** Tells whether more reading is unlikely to change the card. */
 export function isCardSettled(ranking: Outcome[]): boolean {
-  return getAgreement(ranking, 'card') >= SETTLED_CARD_PROBABILITY;
+  return (
+    getAgreement(ranking, 'card') >= SETTLED_CARD_PROBABILITY &&
+    !hasOtherNumber(ranking[0])
+  );
 }
 
 export function isLanguageSettled(ranking: Outcome[]): boolean {
@@ -77,9 +87,10 @@ export function selectCandidates(ranking: Outcome[]): RecognizedCandidate[] {
     )
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(outcome => {
-      const maxConfidence = hasUnresolvedReprint(outcome, ranking)
-        ? UNRESOLVED_REPRINT_CONFIDENCE
-        : 1;
+      const maxConfidence =
+        hasUnresolvedReprint(outcome, ranking) || hasOtherNumber(outcome)
+          ? UNRESOLVED_REPRINT_CONFIDENCE
+          : 1;
       const confidence = Math.min(outcome.probability, maxConfidence);
       return {
         refId: getOutcomeRefId(outcome)!,

@@ -11,13 +11,13 @@ import {
   type ArtworkCandidate,
   listArtworkCandidates,
 } from './artwork-evidence';
-import { applySoftmax, type Evidence, scoreEvidence } from './evidence';
+import { applySoftmax, scoreEvidence } from './evidence';
+import { collectLabelEvidence } from './label-evidence';
 import { collectLanguageEvidence } from './language-evidence';
 import type { Outcome } from './outcomes';
 import {
   collectDesignEvidence,
   collectEditionEvidence,
-  collectLabelEvidence,
   measureWordingDeficit,
 } from './text-evidence';
 import { Transcript } from './transcript';
@@ -32,6 +32,7 @@ export class Ranker {
   private readonly cardText = new Transcript();
   private readonly labelText = new Transcript();
   private readonly textSearch: TextSearch;
+  private comparisons: Comparison[] = [];
   private artworkCandidates: ArtworkCandidate[] = [];
   private ranking: Outcome[] | null = null;
 
@@ -41,6 +42,7 @@ export class Ranker {
 
   /** `comparisons` must be sorted, most similar first. */
   setComparisons(comparisons: Comparison[]): void {
+    this.comparisons = comparisons;
     this.artworkCandidates = listArtworkCandidates(this.index, comparisons);
     this.ranking = null;
   }
@@ -62,6 +64,7 @@ export class Ranker {
     const languageEvidence = collectLanguageEvidence(
       this.cardText,
       this.labelText,
+      this.comparisons,
     );
     const outcomes: UnscoredOutcome[] = [
       ...candidates.flatMap(candidate => this.listPrintings(candidate)),
@@ -103,8 +106,10 @@ export class Ranker {
     }));
   }
 
-  private listPrintings(candidate: ArtworkCandidate): UnscoredOutcome[] {
-    const { card, evidence } = candidate;
+  private listPrintings({
+    card,
+    evidence,
+  }: ArtworkCandidate): UnscoredOutcome[] {
     const edition = {
       ...collectEditionEvidence(card, this.cardText),
       ...collectLabelEvidence(card, this.labelText),
@@ -115,7 +120,7 @@ export class Ranker {
       evidence: {
         ...evidence,
         ...edition,
-        ...this.collectWordingEvidence(candidate, language),
+        wordingDeficit: measureWordingDeficit(card, language, this.cardText),
         isDerived: Number(isDerived),
       },
     }));
@@ -136,7 +141,13 @@ export class Ranker {
       evidence: {
         ...best.evidence,
         ...(hasScriptOf(best.card, language)
-          ? this.collectWordingEvidence(best, language)
+          ? {
+              wordingDeficit: measureWordingDeficit(
+                best.card,
+                language,
+                this.cardText,
+              ),
+            }
           : { name: 0, moves: 0, missingWords: 0 }),
         labelText: collectLabelEvidence(best.card, this.labelText).labelText,
         isArtworkAbsent: 0,
@@ -144,16 +155,6 @@ export class Ranker {
         [language === 'ja' ? 'isUnlistedJapanese' : 'isUnlistedWestern']: 1,
       },
     }));
-  }
-
-  private collectWordingEvidence(
-    { card, textShape }: ArtworkCandidate,
-    language: CardLanguage,
-  ): Evidence {
-    return {
-      wordingDeficit: measureWordingDeficit(card, language, this.cardText),
-      textShape: textShape?.language === language ? textShape.score : 0,
-    };
   }
 }
 

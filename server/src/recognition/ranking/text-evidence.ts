@@ -2,13 +2,17 @@ import { type IndexedCard, isJapaneseCard } from '../cards/indexed-card';
 import { type Evidence, scaleToRange, sumValues } from './evidence';
 import type { Transcript } from './transcript';
 
-/** Such as 4/102, TG12/TG30 or a promo's SWSH294. */
+/** Such as 4/102, TG12/TG30, a promo's SWSH294, or 121/131 with its slash lost. */
 const COLLECTOR_NUMBER =
-  /\d\/[a-z]{0,2}\d\d|swsh\d{3}|^(sm|xy|bw|dp|hgss)\d{2,3}$/;
+  /\d\/[a-z]{0,2}\d\d|swsh\d{3}|^(sm|xy|bw|dp|hgss)\d{2,3}$|[0-2]\d\d[0-2]\d[1-9]\D?$/;
+/** With fewer digits, a number that lost its slash could be a year. */
+const MIN_UNSLASHED_LENGTH = 5;
 const MIN_WORD_SCORE = 0.15;
-const LABEL_NUMBER = /[#=]\s*0*([a-z]*\d+)/i;
+const MIN_NAME_PART_LENGTH = 5;
 /** A number becomes evidence against other cards as its line's confidence rises over this range. */
-const NUMBER_CONFIDENCE_RANGE = [0.65, 0.9];
+const SIMILAR_NUMBER_CONFIDENCE_RANGE = [0.65, 0.9];
+/** Even an unclear reading seldom gets most digits wrong. */
+const OTHER_NUMBER_CONFIDENCE_RANGE = [0.4, 0.8];
 
 /** Scores the name and each move in whichever of the card's languages matches best. */
 function scorePhrases(card: IndexedCard, cardText: Transcript): number[] {
@@ -21,23 +25,33 @@ function scorePhrases(card: IndexedCard, cardText: Transcript): number[] {
   );
 }
 
+/** A name's prefix or suffix, such as "Hisuian", is printed smaller and may be illegible. */
+function hasNamePart(card: IndexedCard, { lines }: Transcript): boolean {
+  return lines.some(
+    ({ text }) =>
+      text.length >= MIN_NAME_PART_LENGTH &&
+      card.printings.some(({ phrases }) => phrases[0]?.includes(text)),
+  );
+}
+
 /** Evidence from the text that a card shares with its reprints. */
 export function collectDesignEvidence(
   card: IndexedCard,
   cardText: Transcript,
 ): Evidence {
   const [name, ...moves] = scorePhrases(card, cardText);
-  const statistics = new Set([card.hp?.toString() ?? null, ...card.damages]);
+  // The catalog gives some Trainer cards 0 hit points.
+  const hitPoints = card.hp ? String(card.hp) : null;
+  const statistics = new Set([hitPoints, ...card.damages]);
+  const hasWords =
+    Math.max(name, ...moves) >= MIN_WORD_SCORE || hasNamePart(card, cardText);
   const legibility = Math.max(
-    cardText.matchTerm(card.hp?.toString() ?? null),
+    cardText.matchTerm(hitPoints),
     cardText.weighTerm(card.printedNumbers[0]),
   );
   return {
     name,
-    missingWords:
-      isJapaneseCard(card) || Math.max(name, ...moves) >= MIN_WORD_SCORE
-        ? 0
-        : legibility,
+    missingWords: isJapaneseCard(card) || hasWords ? 0 : legibility,
     moves: sumValues(moves),
     illustrator: cardText.weighTerm(card.illustrator),
     statistics: sumValues(
@@ -46,42 +60,23 @@ export function collectDesignEvidence(
   };
 }
 
-/** Scores from 0 to 1 how clearly any collector number was read. */
-function scoreNumberLegibility(cardText: Transcript): number {
+/** Scores from 0 to 1 how surely a collector number was read that is not the card's. */
+function scoreNumberConflict(
+  cardText: Transcript,
+  numberMatch: number,
+): number {
   const confidences = cardText.lines
     .filter(line => COLLECTOR_NUMBER.test(line.text))
     .map(line => line.confidence);
-  return scaleToRange(Math.max(0, ...confidences), NUMBER_CONFIDENCE_RANGE);
-}
-
-/** Returns 1 if the label has the card's number, -1 if it has another one, and otherwise 0. */
-function compareLabelNumber(card: IndexedCard, labelText: Transcript): number {
-  const numbers = labelText.lines.flatMap(
-    ({ rawText }) => LABEL_NUMBER.exec(rawText)?.[1].toLowerCase() ?? [],
-  );
-  // A small number sign is often read as a letter.
-  const hasMisreadSign = labelText.lines.some(
-    ({ text }) => /^[ef]/.test(text) && text.slice(1) === card.shortNumber,
-  );
-  if (hasMisreadSign || numbers.includes(card.shortNumber)) {
-    return 1;
+  const confidence = Math.max(0, ...confidences);
+  if (numberMatch === 0) {
+    return scaleToRange(confidence, OTHER_NUMBER_CONFIDENCE_RANGE);
   }
-  // Labels drop a promo's prefix, and give old Japanese cards their Pokédex number.
-  const isCompatible =
-    isJapaneseCard(card) ||
-    numbers.every(number => card.shortNumber.endsWith(number));
-  return isCompatible ? 0 : -1;
-}
-
-export function collectLabelEvidence(
-  card: IndexedCard,
-  labelText: Transcript,
-): Evidence {
-  const terms = [card.name, card.setName, card.year?.toString() ?? null];
-  return {
-    labelNumber: compareLabelNumber(card, labelText),
-    labelText: sumValues(terms.map(term => labelText.weighTerm(term))),
-  };
+  // The cube makes one clearly different digit count almost as much as seven.
+  return (
+    scaleToRange(confidence, SIMILAR_NUMBER_CONFIDENCE_RANGE) *
+    (1 - numberMatch ** 3)
+  );
 }
 
 /** Promos and basic Energy print no total: their number follows the set code, as in "SVP EN 085". */
@@ -100,9 +95,15 @@ export function collectEditionEvidence(
 ): Evidence {
   const { printedNumbers, setCode, year } = card;
   const codedNumber = scoreCodedNumber(card, cardText);
+  // The slash is the thinnest character, and the first that blur erases.
+  const unslashedNumbers = printedNumbers
+    .map(term => term.replace('/', ''))
+    .filter(term => term.length >= MIN_UNSLASHED_LENGTH);
   const numberMatch = Math.max(
     codedNumber,
-    ...printedNumbers.map(term => cardText.matchTerm(term)),
+    ...[...printedNumbers, ...unslashedNumbers].map(term =>
+      cardText.matchTerm(term),
+    ),
   );
   const setSize = /\/.+/.exec(printedNumbers[0])?.[0] ?? null;
   const setTerms = [setSize, setCode, year?.toString() ?? null];
@@ -112,10 +113,10 @@ export function collectEditionEvidence(
       codedNumber,
       ...printedNumbers
         .filter(term => /\D/.test(term))
+        .concat(unslashedNumbers)
         .map(term => cardText.weighTerm(term)),
     ),
-    // The cube makes one clearly different digit count almost as much as seven.
-    numberConflict: scoreNumberLegibility(cardText) * (1 - numberMatch ** 3),
+    numberConflict: scoreNumberConflict(cardText, numberMatch),
     set: sumValues(setTerms.map(term => cardText.weighTerm(term))),
   };
 }

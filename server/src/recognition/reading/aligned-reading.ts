@@ -7,12 +7,8 @@ import {
   type Outcome,
 } from '../ranking/outcomes';
 import type { Ranker } from '../ranking/ranker';
-import {
-  CARD_ASPECT_RATIO,
-  cropRegion,
-  type Transform,
-} from '../vision/geometry';
-import { type Band, detectBand } from './card-bands';
+import type { Transform } from '../vision/geometry';
+import { type Band, detectBand, readStrip } from './card-bands';
 import { listNumberStrips } from './number-strips';
 
 /** The collector number moved from the right corner to the left one in this year. */
@@ -74,6 +70,9 @@ const BODY: ReadingStep = {
   getPriority: prioritizeLargeWords,
   isDone: isWordingSettled,
 };
+const FADED_BODY: ReadingStep = { ...BODY, isSharpened: true };
+/** Where most cards have their name. The reader copes with more blur than the detector does. */
+const NAME_STRIP = { left: 0.17, top: 0.032, right: 0.68, bottom: 0.095 };
 const LEFT_CORNER = createCornerStep(0, 0.44);
 const RIGHT_CORNER = createCornerStep(0.61, 1);
 
@@ -100,14 +99,7 @@ async function readNumberStrips(
     if (isCardSettled(ranker.rankOutcomes())) {
       return;
     }
-    const region = cropRegion(cardRegion, strip);
-    const aspectRatio =
-      (CARD_ASPECT_RATIO * (strip.right - strip.left)) /
-      (strip.bottom - strip.top);
-    ranker.addLine(
-      await reader.readBox({ region, aspectRatio }, MAX_ASPECT_RATIO),
-      'card',
-    );
+    ranker.addLine(await readStrip(reader, cardRegion, strip), 'card');
   }
 }
 
@@ -142,6 +134,10 @@ export async function readAlignedCard(
     await readNumberStrips(reader, ranker, cardRegion);
   }
   await runStep(BODY);
+  await runStep(FADED_BODY);
+  if (!isWordingSettled(ranker.rankOutcomes())) {
+    ranker.addLine(await readStrip(reader, cardRegion, NAME_STRIP), 'card');
+  }
   const corners = listLikelyYears(ranker.rankOutcomes()).map(year =>
     year >= FIRST_YEAR_WITH_LEFT_NUMBER ? LEFT_CORNER : RIGHT_CORNER,
   );

@@ -5,26 +5,24 @@ import type { LocatedLine } from '../slabs/label-reading';
 import {
   cropRegion,
   getAngleDifference,
-  getRegionCorners,
   measureRegion,
   rotateRegionHalfTurn,
   type Size,
   type Transform,
 } from '../vision/geometry';
+import { createTextArea, type TextArea } from './text-area';
 
 const SURVEY_PIXEL_COUNT = 300_000;
+const CENTER_BOUNDS = { left: 0.18, top: 0.18, right: 0.82, bottom: 0.82 };
 const DETAIL_PIXEL_COUNT = 380_000;
 const FOOTER_PIXEL_COUNT = 200_000;
 const FOOTER_ASPECT_RATIO = 5.5;
 const MIN_LINE_ASPECT_RATIO = 2.2;
 const MAX_ANGLE_DIFFERENCE = Math.PI / 12;
-const MIN_LINE_COUNT = 2;
 const ORIENTATION_SAMPLE_COUNT = 3;
 const ORIENTATION_ASPECT_RATIO = 5;
 const UPRIGHT_LEGIBILITY_LEAD = 2;
 const DECISIVE_LEGIBILITY_LEAD = 4;
-/** Small print that the survey missed lies within this share of the text area's longer side. */
-const AREA_MARGIN = 0.14;
 const MAX_ASPECT_RATIO = 10;
 const LARGE_LINE_COUNT = 5;
 const FOOTER_LINE_COUNT = 7;
@@ -92,33 +90,22 @@ async function findTextAngle(
   return sumValues(leads) >= 0 ? angle : angle + Math.PI;
 }
 
-/** Returns the rectangle at `angle` that encloses `lines`, with a margin. */
-function encloseLines(lines: TextBox[], angle: number): Transform {
-  const corners = lines.flatMap(line => getRegionCorners(line.region));
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const xValues = corners.map(({ x, y }) => cos * x + sin * y);
-  const yValues = corners.map(({ x, y }) => cos * y - sin * x);
-  const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
-  const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
-  const margin = Math.max(right - left, bottom - top) * AREA_MARGIN;
-  return cropRegion([cos, -sin, 0, sin, cos, 0, 0, 0, 1], {
-    left: left - margin / 2,
-    top: top - margin / 2,
-    right: right + margin,
-    bottom: bottom + margin,
-  });
-}
-
-/** Returns the upright region that holds a photo's text, or null if it has hardly any. */
+/** Returns null if the photo has no text. */
 export async function findTextArea(
   reader: PhotoReader,
-): Promise<Transform | null> {
-  const lines = findParallelLines(
-    await detectInRegion(reader, reader.photo.region, SURVEY_PIXEL_COUNT),
-  );
-  return lines.length < MIN_LINE_COUNT
-    ? null
-    : encloseLines(lines, await findTextAngle(reader, lines));
+): Promise<TextArea | null> {
+  const { region } = reader.photo;
+  // The print of a small card shows only in the closer survey.
+  for (const surveyedRegion of [region, cropRegion(region, CENTER_BOUNDS)]) {
+    const lines = findParallelLines(
+      await detectInRegion(reader, surveyedRegion, SURVEY_PIXEL_COUNT),
+    );
+    if (lines.length > 0) {
+      const angle = await findTextAngle(reader, lines);
+      return createTextArea(lines, angle, reader.photo.size);
+    }
+  }
+  return null;
 }
 
 /** Names and moves are the largest words on a card, and shorter than its rule text. */

@@ -19,13 +19,16 @@ const GRADE_NUMBER = /^(10|[1-9]([.,]?5)?)$/;
 const LABEL_TITLE =
   /^(19|20)\d\d.{0,2}(P[O0.]|[A-Z]{3})|^POK.MON.{0,2}(19|20)\d\d/;
 
-/** The first match counts. A short word must fill its line, since card names end in EX too. */
+/**
+ * The first match counts. A short word must fill its line, since card names end in EX too.
+ * A blurred M reads as N.
+ */
 const GRADE_WORDS: [pattern: RegExp, grade: number][] = [
-  [/PRISTINE|PERFECT|GEM-?M(IN)?T/, 10],
-  [/NM.?M(IN)?T/, 8],
+  [/PRISTINE|PERFECT|GE[MN]-?M(IN)?T/, 10],
+  [/NM.?M(IN)?T|^[NM]{1,2}-MT/, 8],
   [/EX.?(MT|NM)\W*\d?$/, 6],
   [/NEARMINT|^NM\W*\d?$/, 7],
-  [/M[I1L]NT\W*\d?$/, 9],
+  [/(M|^N)[I1L]NT\W*\d?$/, 9],
   [/VG.?EX/, 4],
   [/EXCELLENT|^EX\W*\d?$/, 5],
   [/VERYGOOD|^VG\W*\d?$/, 3],
@@ -56,7 +59,12 @@ function hasGradeWord(text: string): boolean {
 
 export function isLabelText(rawText: string): boolean {
   const text = compactText(rawText);
-  const patterns = [CGC_MARKS, BGS_MARKS, PSA_CARD_NUMBER, /\d{7}|^POK.MON$/];
+  const patterns = [
+    CGC_MARKS,
+    BGS_MARKS,
+    PSA_CARD_NUMBER,
+    /\d{7}|^POK.MON$|^\d\.5$/,
+  ];
   return (
     isLabelTitle(text) ||
     hasGradeWord(text) ||
@@ -106,7 +114,7 @@ function findWordGrade(texts: string[], grader: Grader): number | undefined {
       // Gem Mint is 9.5 at BGS, and on CGC's older blue label.
       const isOlderScale =
         grader === 'BGS' || texts.some(other => other.includes('UNIVERSAL'));
-      if (text.includes('GEM') && isOlderScale) {
+      if (/GE[MN]/.test(text) && isOlderScale) {
         return 9.5;
       }
       return text.includes('+') ? grade + 0.5 : grade;

@@ -12,7 +12,10 @@ import {
   unpackKeypoint,
 } from '../../../src/recognition/artwork/features';
 import { NearestList } from '../../../src/recognition/artwork/nearest-list';
-import { voteOnPose } from '../../../src/recognition/artwork/pose-voting';
+import {
+  mayLieOnCard,
+  voteOnPose,
+} from '../../../src/recognition/artwork/pose-voting';
 import {
   countWords,
   quantizeDescriptors,
@@ -117,10 +120,27 @@ describe('voteOnPose', () => {
   });
 
   test('counts one corner once', () => {
-    expect(voteOnPose([...matches, createMatch(41, 81)]).score).toBe(30);
+    expect(voteOnPose([...matches, createMatch(41, 81)]).score).toBe(
+      voteOnPose(matches).score,
+    );
   });
 
   test('scores the matches inside the illustration separately', () => {
-    expect(voteOnPose(matches).artworkScore).toBe(20);
+    expect(voteOnPose(matches).artworkScore).toBe(
+      voteOnPose(matches.slice(0, 2)).score,
+    );
+  });
+
+  test('prefers three weak matches that agree to one of their total weight', () => {
+    expect(voteOnPose(matches).score).toBeGreaterThan(
+      voteOnPose([{ ...matches[0], weight: 30 }]).score,
+    );
+  });
+
+  test.each([
+    ['the far corner', true, createMatch(250, 350)],
+    ['a point beyond it', false, createMatch(350, 450)],
+  ])('mayLieOnCard of %s is %s', (_, expected, { query }) => {
+    expect(mayLieOnCard(query, matches[0])).toBe(expected);
   });
 });

@@ -47,8 +47,21 @@ describe('matchTerm', () => {
     expect(matchTerm(createTextLine('4/1O2'), '4/102')).toBeGreaterThan(0.9);
   });
 
-  test.each(['14/102', '4/1023'])('4/102 is no exact match for %s', text => {
-    expect(matchTerm(createTextLine(text), '4/102')).toBeLessThan(0.5);
+  test.each([
+    ['4/102', '14/102'],
+    ['4/12', '4/123'],
+    ['par', 'Leopard'],
+  ])('%s is no exact match inside %s', (term, text) => {
+    expect(matchTerm(createTextLine(text), term)).toBeLessThan(0.5);
+  });
+
+  test.each([
+    ['104/102', '0104/102'],
+    ['4/102', '4/1023'],
+    ['4/64', '4/640'],
+    ['par', 'G PAR EN'],
+  ])('%s matches exactly beside a symbol in %s', (term, text) => {
+    expect(matchTerm(createTextLine(text), term)).toBe(1);
   });
 
   test('one wide digit does not match a doubled one', () => {

@@ -39,11 +39,13 @@ const index = buildCardIndex(
 );
 const FOX_ARTWORK = { 'en:aaa-14': 0.95, 'en:bbb-77': 0.92 };
 const OTTER_ARTWORK = { 'en:aaa-55': 0.95 };
+const INCONCLUSIVE_WORDING_SIMILARITY = 0.38;
 
 function rankCandidates(
   similarities: Record<string, number>,
   cardLines: string[],
   labelLines: string[] = [],
+  wordingSimilarity = INCONCLUSIVE_WORDING_SIMILARITY,
 ) {
   const ranker = new Ranker(index);
   ranker.setComparisons(
@@ -51,6 +53,7 @@ function rankCandidates(
       image: { refId, path: refId },
       region: createScaling(630, 880),
       similarity: { artwork, layout: 0.75 },
+      wordingSimilarity,
     })),
   );
   cardLines.forEach(text => ranker.addLine(createTextLine(text), 'card'));
@@ -78,17 +81,23 @@ describe('reprints of one artwork', () => {
     expect(first.confidence).toBeLessThan(SURE_CONFIDENCE);
   });
 
-  test('are told apart by the number', () => {
-    expect(
-      findSureRefId(FOX_ARTWORK, ['Emberfox', 'weakness', '077/130']),
-    ).toBe('en:bbb-77');
-  });
+  test.each(['077/130', '077130'])(
+    'are told apart by the number %s',
+    number => {
+      expect(findSureRefId(FOX_ARTWORK, ['Emberfox', 'weakness', number])).toBe(
+        'en:bbb-77',
+      );
+    },
+  );
 
-  test('are told apart by the number on a slab label', () => {
-    expect(findSureRefId(FOX_ARTWORK, ['Emberfox', 'weakness'], ['#77'])).toBe(
-      'en:bbb-77',
-    );
-  });
+  test.each(['#77', '77', '77 EMBERFOX'])(
+    'are told apart by "%s" on a slab label',
+    line => {
+      expect(findSureRefId(FOX_ARTWORK, ['Emberfox', 'weakness'], [line])).toBe(
+        'en:bbb-77',
+      );
+    },
+  );
 });
 
 describe('the language', () => {
@@ -117,6 +126,14 @@ describe('the language', () => {
     );
   });
 
+  test('is that of the reference image if the text has its shape', () => {
+    expect(findSureRefId(OTTER_ARTWORK, [], [], 0.7)).toBe('en:aaa-55');
+  });
+
+  test('is not sure if the text has another shape', () => {
+    expect(findSureRefId(OTTER_ARTWORK, ['Tidalotter'], [], 0)).toBeUndefined();
+  });
+
   test('shows on a slab label', () => {
     expect(
       findSureRefId(OTTER_ARTWORK, ['Tidalotter'], ['2024 TEST SET SPANISH']),
@@ -137,11 +154,14 @@ describe('a card with no reference image', () => {
 });
 
 describe('a card that the catalog lacks is not sure', () => {
-  test('when it is a reprint with another number', () => {
-    expect(
-      findSureRefId(OTTER_ARTWORK, ['Tidalotter', 'Riptide', '183/264']),
-    ).toBeUndefined();
-  });
+  test.each(['183/264', '183264', '056/102'])(
+    'when it is a reprint with the number %s',
+    number => {
+      expect(
+        findSureRefId(OTTER_ARTWORK, ['Tidalotter', 'Riptide', number]),
+      ).toBeUndefined();
+    },
+  );
 
   test('when it is a promo of a listed card', () => {
     expect(
@@ -160,6 +180,12 @@ describe('a card that the catalog lacks is not sure', () => {
       findSureRefId({}, ['Tidalotter', 'Bubble Burst', 'weakness']),
     ).toBeUndefined();
   });
+});
+
+test('a card is sure when only a part of its name is legible', () => {
+  expect(findSureRefId(OTTER_ARTWORK, ['Tidal', '90', 'weakness'])).toBe(
+    'en:aaa-55',
+  );
 });
 
 test('text of another game gives no candidate', () => {

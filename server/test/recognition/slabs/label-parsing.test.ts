@@ -11,7 +11,10 @@ function createLines(texts: string[], largeText?: string) {
 
 test.each([
   [['GEM MT', '10'], 10],
+  [['GEN MT'], 10],
   [['MINT'], 9],
+  [['NINT'], 9],
+  [['NN-MT'], 8],
   [['NM-MT', '3'], 8],
   [['NM-MT', '8.5'], 8.5],
   [['NM-MT+'], 8.5],
