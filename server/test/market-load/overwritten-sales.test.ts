@@ -12,7 +12,7 @@ const { getFilePath, updateDirectory } = setUpReusedDirectory(server);
 const REF_IDS = ['en:tst-A', 'en:tst-B'];
 
 /** `rows` separates sales with commas. A sale is its card, day of August, price and optional id. */
-function loadSales(rows: string, fileName = 'latest', isWithdrawn = false) {
+function loadSales(rows: string, fileName = 'latest', isWithdrawn?: boolean) {
   const sales = rows.split(', ').map(row => {
     const [card, day, price, saleId] = row.split(' ');
     return {
@@ -150,12 +150,43 @@ test.each([
     'A 20 1, A 21 9 x, A 21 2, B 21 3',
     'A 20 1, A 21 2, B 21 3',
   ],
-])('a corrected file mends %s', async (_, firstRows, secondRows) => {
+])('an edited file corrects %s', async (_, firstRows, secondRows) => {
   await loadSales(firstRows);
 
   await loadSales(secondRows);
 
   expect(await listPrices()).toEqual([1, 2, 3]);
+});
+
+test('a batch whose only new row is invalid keeps every earlier sale', async () => {
+  await loadSales('B 10 1 a, A 20 2 b, A 21 3 c');
+
+  await loadSales('B 10 1 a, A 21 3 c, A 22 4x d');
+
+  expect(await listPrices()).toEqual([1, 2, 3]);
+});
+
+test('a withdrawal outlasts an export that overwrites its file', async () => {
+  await loadSales('A 21 900 a', 'latest', true);
+
+  await updateDirectory({
+    files: {
+      'sales/latest.csv': `card_id,finish,tier,date,currency,price,source,sale_id
+en:tst-A,,raw_NM,2026-08-21,EUR,900,Shop,a
+en:tst-A,,raw_NM,2026-08-22,EUR,1,Shop,b
+`,
+    },
+  });
+
+  expect(await listPrices()).toEqual([1]);
+});
+
+test('a withdrawal is undone by false in the same file', async () => {
+  await loadSales('A 21 1 a', 'latest', true);
+
+  await loadSales('A 21 1 a', 'latest', false);
+
+  expect(await listPrices()).toEqual([1]);
 });
 
 test('a correction still applies after an attempt with a typing error', async () => {
@@ -184,7 +215,7 @@ describe.each([
   async function loadBothFiles(
     rows: string,
     otherRows: string,
-    isWithdrawn = false,
+    isWithdrawn?: boolean,
   ) {
     for (const fileName of fileNames) {
       await (fileName === 'other'

@@ -23,6 +23,11 @@ const LAYOUTS = {
     `${PRICE_HEADER},trend,source`,
     'en:tst-#,,raw_NM,2026-08-21,EUR,,,,5,',
   ],
+  sales_count_7d: [
+    'prices/a.csv',
+    `trend,source,${PRICE_HEADER}`,
+    '5,Shop,en:tst-#,,raw_NM,2026-08-21,EUR,,,',
+  ],
   price: [
     'sales/a.csv',
     `${SALES_HEADER},price`,
@@ -54,12 +59,13 @@ async function loadFile(name: string, content: string, options?: LoadOptions) {
 function loadLastColumn(
   columnName: keyof typeof LAYOUTS,
   cells: readonly string[],
+  options?: LoadOptions,
 ) {
   const [name, header, row] = LAYOUTS[columnName];
   const rows = cells.map(
     (cell, index) => row.replace('#', String(index + 1)) + cell,
   );
-  return loadFile(name, [header, ...rows].join('\r\n'));
+  return loadFile(name, [header, ...rows].join('\r\n'), options);
 }
 
 /** Each of `rows` is a card number, a day of August and an optional tier. */
@@ -90,6 +96,7 @@ describe('a file with no final line break', () => {
     ['trend', ['12']],
     ['trend', ['7', '1234.5']],
     ['trend', ['7.00', '']],
+    ['trend', ['700', '12']],
     ['trend', ['"7,50"', '1.23']],
     ['price', ['64.00', '12']],
     ['loose_price', ['$6.00', '$12']],
@@ -112,6 +119,8 @@ describe('a file with no final line break', () => {
 
   test.each([
     ['trend', ['7', '1234.50']],
+    ['trend', ['7', '12']],
+    ['sales_count_7d', ['4', '3']],
     ['trend', ['7.00', '"12"']],
     ['trend', ['7 €', '12 €']],
     ['trend', ['7.00', '', '']],
@@ -154,6 +163,20 @@ describe('a file with no final line break', () => {
     expect(report.status).toBe('failed');
   });
 
+  test('loads if its previous version had one, and other rows have the same last cell', async () => {
+    await loadLastColumn('sale_id', ['lot-1\n']);
+
+    const report = await loadLastColumn('sale_id', ['', 'lot-10', '']);
+
+    expect(report.status).toBe('loaded');
+  });
+
+  test('loads with a doubtful last cell when forced', async () => {
+    const report = await loadLastColumn('trend', ['12'], { isForced: true });
+
+    expect(report.status).toBe('loaded');
+  });
+
   test('loads if it ends in the last line of its previous version', async () => {
     await loadLastColumn('trend', ['7', '12\n']);
 
@@ -183,7 +206,7 @@ describe('a price file that is cut off at a line break', () => {
     ).toHaveLength(6);
   });
 
-  test('is told from one whose last row got another tier', async () => {
+  test('is distinguished from one whose last row got another tier', async () => {
     await loadPrices(['1 20', '2 20 PSA_9']);
 
     await loadPrices(['1 20', '2 20 PSA_10']);
@@ -201,6 +224,14 @@ describe('a price file that is cut off at a line break', () => {
     );
   });
 
+  test('is distinguished from one that drops a small share of its cards', async () => {
+    await loadPrices(createRows(300, ' 20'));
+
+    const report = await loadPrices(createRows(280, ' 21'));
+
+    expect(report.status).toBe('loaded');
+  });
+
   test('loads when forced', async () => {
     await loadPrices(createRows(50, ' 20'));
 
@@ -209,7 +240,7 @@ describe('a price file that is cut off at a line break', () => {
     expect(await countPrices()).toBe(75);
   });
 
-  test('is told from one that holds only the changed prices', async () => {
+  test('is distinguished from one that holds only the changed prices', async () => {
     await loadPrices(createRows(100, ' 20'));
 
     const report = await loadPrices(
@@ -231,6 +262,14 @@ describe('a price file that is cut off at a line break', () => {
 
     expect(report.error).toMatch('may be truncated');
   });
+});
+
+test("an export of each card's latest prices keeps the oldest if the newest is invalid", async () => {
+  await loadPrices(['1 19', '1 20', '2 19']);
+
+  await loadPrices(['1 20', '1 99', '2 19']);
+
+  expect(await countPrices()).toBe(3);
 });
 
 test('a file that grows during the load is refused', async () => {

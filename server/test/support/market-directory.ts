@@ -267,7 +267,9 @@ export function createMarketFiles(market: FixtureMarket) {
         ...createMarketCells(sale, sale.date),
         price: sale.price,
         sale_id: sale.saleId,
-        ...(sale.isWithdrawn && { withdrawn: 'true' }),
+        ...(sale.isWithdrawn !== undefined && {
+          withdrawn: String(sale.isWithdrawn),
+        }),
       })),
     ),
   };

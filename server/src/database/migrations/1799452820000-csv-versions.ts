@@ -16,6 +16,8 @@ export class CsvVersions1799452820000 implements MigrationInterface {
       SELECT file_id, sale_key, line FROM market_sales
       WHERE (file_id, file_modified_at) IN (
         SELECT file_id, max(file_modified_at) FROM market_sales GROUP BY file_id);
+      -- A sale that two files hold is listed for only one of them, until both are read again.
+      UPDATE loaded_files SET version = NULL WHERE id IN (SELECT file_id FROM listed_sales);
     `);
   }
 

@@ -21,7 +21,7 @@ const BATCH_SIZE = 500;
 
 export interface CsvFormat {
   requiredColumns: readonly string[];
-  /** Returns true for a column of amounts, rates or counts. */
+  /** Returns true for a column of amounts or rates. */
   isFigureColumn?: (columnName: string) => boolean;
 }
 
@@ -90,7 +90,7 @@ function assertLastRowComplete(
   rows: readonly TableRow[],
   lastLine: string,
   { isFigureColumn }: CsvFormat,
-  { previousLastLine }: FileContext,
+  { previousLastLine, isForced }: FileContext,
 ): void {
   const lastRow = rows.at(-1);
   if (!lastRow || lastLine.endsWith('\n')) {
@@ -103,7 +103,7 @@ function assertLastRowComplete(
   if (cells.length < columnNames.length) {
     throw new InputError(`The file is truncated: it ends inside line ${line}.`);
   }
-  if (hasTrailingDelimiter(lastRow)) {
+  if (isForced || hasTrailingDelimiter(lastRow)) {
     return;
   }
   const columnIndex = columnNames.length - 1;
@@ -118,7 +118,7 @@ function assertLastRowComplete(
   };
   if (lacksTrailingDelimiter || !isLastCellComplete(lastCell)) {
     throw new InputError(
-      `The file may be truncated: it ends with no line break after ${quoteValue(lastCell.text)} in column ${columnNames[columnIndex]} of line ${line}. If that value is complete, add a line break after it.`,
+      `The file may be truncated: it ends with no line break after ${quoteValue(lastCell.text)} in column ${columnNames[columnIndex]} of line ${line}. If that value is complete, add a line break after it or load with --force.`,
     );
   }
 }

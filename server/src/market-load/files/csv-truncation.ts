@@ -9,7 +9,7 @@ const MAX_DECIMAL_COUNT = 4;
 /** The last cell of a file that has no final line break. */
 export interface LastCell {
   text: string;
-  /** True for an amount, a rate or a count. */
+  /** True for an amount or a rate. */
   isFigure: boolean;
   /** The same column in the rows above. */
   otherTexts: readonly string[];
@@ -66,7 +66,18 @@ function hasCompleteShape({
   );
   const isUsualShape = otherTexts.some(other => getShape(other) === shape);
   const hasLostLineBreak = previousLastLine?.endsWith('\n') ?? false;
-  return !hasLongerForm || (isUsualShape && !hasLostLineBreak);
+  return (
+    !hasLongerForm ||
+    otherTexts.includes(text) ||
+    (isUsualShape && !hasLostLineBreak)
+  );
+}
+
+function isIntegerColumn({ text, otherTexts }: LastCell): boolean {
+  return (
+    otherTexts.some(Boolean) &&
+    [text, ...otherTexts].every(figure => /^\d*$/.test(figure))
+  );
 }
 
 export function isLastCellComplete(cell: LastCell): boolean {
@@ -78,7 +89,7 @@ export function isLastCellComplete(cell: LastCell): boolean {
   if (isStrictPrefix(cell.lastLine, previousLine)) {
     return false;
   }
-  return cell.isFigure && /\d/.test(cell.text)
+  return cell.isFigure && /\d/.test(cell.text) && !isIntegerColumn(cell)
     ? hasAllDecimals(cell)
     : hasCompleteShape(cell);
 }

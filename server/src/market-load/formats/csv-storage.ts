@@ -133,11 +133,17 @@ function recordChanges(
   }
 }
 
-export async function storeSales(
+export async function storeStagedSales(
   context: FileContext,
-  sales: AsyncIterable<MarketSale[]>,
+  hasWithdrawnColumn: boolean,
 ): Promise<void> {
-  await stageRows(context.database, MarketSale, sales);
+  if (!hasWithdrawnColumn) {
+    // An export that overwrites the file does not undo the withdrawals that were marked in it.
+    await context.database.query(
+      `UPDATE staged_rows AS staged SET is_withdrawn = true FROM market_sales AS stored
+       WHERE ${createJoinCondition(['sale_key', 'file_id'])} AND stored.is_withdrawn`,
+    );
+  }
   recordChanges(context, await mergeRecords(context, SALES_TARGET));
 }
 

@@ -15,10 +15,9 @@ import {
 import { storePricePoints } from './csv-storage';
 
 const AMOUNT_COLUMNS = ['ask_low', 'trend', 'sold_avg'];
-const FIGURE_COLUMNS = [...AMOUNT_COLUMNS, 'sales_count_7d'];
 const PRICE_FORMAT: CsvFormat = {
-  requiredColumns: [...MARKET_COLUMNS, ...FIGURE_COLUMNS],
-  isFigureColumn: name => FIGURE_COLUMNS.includes(name),
+  requiredColumns: [...MARKET_COLUMNS, ...AMOUNT_COLUMNS, 'sales_count_7d'],
+  isFigureColumn: name => AMOUNT_COLUMNS.includes(name),
 };
 
 export async function loadPriceCsv(

@@ -1,5 +1,6 @@
 import { InputError } from '../../common/input-error';
-import type { MarketSale } from '../../prices/market-sale.entity';
+import { stageRows } from '../../database/staged-rows';
+import { MarketSale } from '../../prices/market-sale.entity';
 import {
   type CsvFormat,
   readCsvTable,
@@ -15,7 +16,7 @@ import {
   parseMarketFields,
   parseRequiredText,
 } from './csv-fields';
-import { storeSales } from './csv-storage';
+import { storeStagedSales } from './csv-storage';
 
 const SALES_FORMAT: CsvFormat = {
   requiredColumns: [...MARKET_COLUMNS, 'price'],
@@ -27,8 +28,10 @@ export async function loadSalesCsv(
   context: FileContext,
 ): Promise<void> {
   const readAmounts = await createAmountReader(context);
+  let hasWithdrawnColumn = false;
 
   function parseSale(row: TableRow): MarketSale[] {
+    hasWithdrawnColumn = row.columnNames.includes('withdrawn');
     const fields = parseMarketFields(row, context);
     const { cents, originalAmounts } = readAmounts(row, ['price'], fields);
     const [priceCents] = cents;
@@ -50,8 +53,10 @@ export async function loadSalesCsv(
     ];
   }
 
-  await storeSales(
-    context,
+  await stageRows(
+    context.database,
+    MarketSale,
     readCsvTable(text, SALES_FORMAT, context, parseSale),
   );
+  await storeStagedSales(context, hasWithdrawnColumn);
 }

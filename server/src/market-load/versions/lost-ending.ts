@@ -7,6 +7,8 @@ import { PREVIOUS_PRICES } from './previous-version';
 const MIN_CARD_COUNT = 20;
 /** A file that lacks more of its earlier cards is another selection, not a shorter copy. */
 const MIN_REMAINING_SHARE = 0.9;
+/** A smaller loss is more likely a few cards that the source dropped. */
+const MIN_LOST_SHARE = 0.1;
 const SAMPLED_ROW_COUNT = 100;
 
 /** Each PriceCharting guide has a name of its own, so the guide before it is its previous version. */
@@ -46,6 +48,7 @@ export async function assertNoLostEnding(context: FileContext): Promise<void> {
      FROM cards
      HAVING NOT bool_or(is_after_end AND is_remaining)
        AND least(count(*) FILTER (WHERE is_after_end), count(*) FILTER (WHERE is_remaining)) >= ${MIN_CARD_COUNT}
+       AND avg(is_after_end::integer) >= ${MIN_LOST_SHARE}
        AND avg(is_remaining::integer) FILTER (WHERE NOT is_after_end) >= ${MIN_REMAINING_SHARE}`,
     [await findPreviousFileId(context)],
   );

@@ -29,11 +29,11 @@ const REMOVED_ROWS = `
     AND date IN (SELECT date FROM staged_rows)
     AND EXISTS (
       SELECT FROM compared_rows JOIN staged_rows USING (market_key) WHERE previous_line IS NOT NULL)
-    -- An export of each card's latest prices drops its oldest rows as it gains new ones.
+    -- An export of each card's latest prices drops its oldest rows as it gains new, maybe invalid, ones.
     AND (
       EXISTS (
         SELECT FROM compared_rows WHERE ${SAME_SERIES} AND date < missing.date AND new_line IS NOT NULL)
-      OR NOT EXISTS (
+      OR cardinality($1::integer[]) = 0 AND NOT EXISTS (
         SELECT FROM compared_rows WHERE ${SAME_SERIES} AND date > missing.date AND previous_line IS NULL))`;
 
 const SHARED_ROWS =

@@ -32,6 +32,8 @@ export interface SalesDifference {
   missingSales: readonly UnsharedSale[];
   /** Only in the new version, in line order. */
   addedSales: readonly UnsharedSale[];
+  /** The new version has an invalid row that may be a new sale. */
+  hasSkippedNewRow: boolean;
   sharedCount: number;
   firstSharedDate: CalendarDate | null;
   /** The latest date in the previous version. */
@@ -92,7 +94,8 @@ export function isCorrection(difference: SalesDifference): boolean {
   const { missingSales, addedSales, sharedCount, firstSharedDate } = difference;
   const editedSales = new Set(listEditedSales(difference));
   const removedSales = missingSales.filter(sale => !editedSales.has(sale));
-  const hasNewSales = addedSales.length > editedSales.size;
+  const hasNewSales =
+    difference.hasSkippedNewRow || addedSales.length > editedSales.size;
   if (firstSharedDate === null) {
     // Two batches of one day can match row for row, but batches that span days cannot.
     const mayBeSameDayBatch =

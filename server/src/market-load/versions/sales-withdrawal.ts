@@ -39,9 +39,13 @@ function queryUnsharedSales(
 async function querySalesDifference(
   context: FileContext,
   missingSales: readonly UnsharedSale[],
+  hasSkippedNewRow: boolean,
 ): Promise<SalesDifference> {
   const [summary] = await context.database.query<
-    Omit<SalesDifference, 'missingSales' | 'addedSales'>
+    Pick<
+      SalesDifference,
+      'sharedCount' | 'firstSharedDate' | 'previousLastDate'
+    >
   >(
     `${WITH_VERSIONS}
      SELECT count(*) FILTER (WHERE is_shared) AS "sharedCount",
@@ -56,7 +60,7 @@ async function querySalesDifference(
     'new_sales',
     'previous_sales',
   );
-  return { ...summary, missingSales, addedSales };
+  return { ...summary, missingSales, addedSales, hasSkippedNewRow };
 }
 
 /** Replaces the file's listing with its staged rows and the listed sales of `keptKeys`. */
@@ -104,9 +108,12 @@ export async function deleteCorrectedSales(
   const missingSales = unsharedSales.filter(
     ({ line }) => !skippedLines.has(line),
   );
+  const hasSkippedNewRow = skippedLines.size > mistypedSales.length;
   const isNewBatch =
     missingSales.length > 0 &&
-    !isCorrection(await querySalesDifference(context, missingSales));
+    !isCorrection(
+      await querySalesDifference(context, missingSales, hasSkippedNewRow),
+    );
   if (isNewBatch) {
     report.notices.push(
       `Sales kept from the previous version: ${missingSales.length}. To withdraw a sale, repeat its row with true in a column named withdrawn.`,
