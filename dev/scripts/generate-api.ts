@@ -2,6 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { OpenAPIObject } from '@nestjs/swagger';
 import { format, resolveConfig } from 'prettier';
 import { AppModule } from '../../server/src/app.module';
@@ -30,7 +31,7 @@ async function buildDocument(): Promise<OpenAPIObject> {
     settings: {} as Settings,
     clock: new SystemClock(),
   });
-  const app = await NestFactory.create(rootModule, {
+  const app = await NestFactory.create(rootModule, new FastifyAdapter(), {
     preview: true,
     abortOnError: false,
     logger: false,

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Body, Controller, Global, Module, Post } from '@nestjs/common';
+import { Body, Global, Module, Post } from '@nestjs/common';
 import { addMonths } from 'date-fns/addMonths';
 import { Public } from '../../server/src/auth/auth.guard';
 import { Clock } from '../../server/src/common/clock';
+import { ApiController } from '../../server/src/http/api-controller';
 import {
   ReceiptVerifier,
   type VerifiedPurchase,
@@ -27,7 +28,7 @@ class LocalReceiptVerifier extends ReceiptVerifier {
 }
 
 /** Acts as the store. It runs on the server so that an expiry follows the dev clock. */
-@Controller('dev/purchases')
+@ApiController('dev/purchases')
 class LocalStoreController {
   constructor(private readonly clock: Clock) {}
 

@@ -1,25 +1,17 @@
-import {
-  type MiddlewareConsumer,
-  Module,
-  type NestModule,
-} from '@nestjs/common';
-import type { NextFunction, Request, Response } from 'express';
-
-function removeOpenerPolicy(
-  _request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  response.removeHeader('Cross-Origin-Opener-Policy');
-  next();
-}
+import { Module } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import type { FastifyInstance } from 'fastify';
 
 /** In a browser, social sign-in runs in a popup, which must keep its opener across the redirect. */
 @Module({})
-export class SignInPopupModule implements NestModule {
-  configure(consumer: MiddlewareConsumer): void {
-    consumer
-      .apply(removeOpenerPolicy)
-      .forRoutes('auth/social/:providerId/callback');
+export class SignInPopupModule {
+  constructor({ httpAdapter }: HttpAdapterHost) {
+    httpAdapter
+      .getInstance<FastifyInstance>()
+      .addHook('preHandler', async (request, reply) => {
+        if (request.routeOptions.url === '/auth/social/:providerId/callback') {
+          reply.raw.removeHeader('Cross-Origin-Opener-Policy');
+        }
+      });
   }
 }

@@ -1,37 +1,15 @@
 import { access, constants, mkdir } from 'node:fs/promises';
-import type { Server } from 'node:http';
 import { NestFactory } from '@nestjs/core';
-import type { NestExpressApplication } from '@nestjs/platform-express';
-import type { NextFunction, Request, Response } from 'express';
-import helmet from 'helmet';
-import { Logger } from 'nestjs-pino';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { Logger, PinoLogger } from 'nestjs-pino';
 import { DataSource } from 'typeorm';
 import { AppModule, type ServerOptions } from './app.module';
 import { getErrorMessage } from './common/error-message';
+import { createHttpAdapter } from './http/http-adapter';
+import { logResponses } from './http/logging';
 import { JobRunner } from './jobs/job-runner';
 import { RecognitionService } from './recognition/recognition.service';
 import { SearchIndexService } from './search/search-index.service';
-
-/** Keeps private responses out of HTTP caches. A route with cacheable content overrides it. */
-function disableCaching(
-  _request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  response.set('Cache-Control', 'no-store');
-  next();
-}
-
-/** `Server.close` spares busy keep-alive connections, which could then serve requests forever. */
-function closeConnectionsOnShutdown(httpServer: Server): void {
-  httpServer.on('request', (_request, response) =>
-    response.once('close', () => {
-      if (!httpServer.listening) {
-        httpServer.closeIdleConnections();
-      }
-    }),
-  );
-}
 
 async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
   try {
@@ -47,21 +25,15 @@ async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
 /** Creates the HTTP application. It neither listens nor runs jobs yet. */
 export async function createServer(
   options: ServerOptions,
-): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(
+): Promise<NestFastifyApplication> {
+  const adapter = createHttpAdapter(options.settings);
+  const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.forRoot(options),
-    {
-      logger: false,
-      abortOnError: false,
-      // IdempotencyService hashes the bytes of a request.
-      rawBody: true,
-    },
+    adapter,
+    { logger: false, abortOnError: false, bodyParser: false },
   );
   app.useLogger(app.get(Logger));
-  app.set('trust proxy', options.settings.TRUSTED_PROXY_COUNT);
-  app.set('etag', false);
-  app.use(helmet(), disableCaching);
-  closeConnectionsOnShutdown(app.getHttpServer());
+  logResponses(adapter.getInstance(), await app.resolve(PinoLogger));
   if (await app.get(DataSource).showMigrations()) {
     await app.close();
     throw new Error(
@@ -73,7 +45,7 @@ export async function createServer(
 
 export async function startServer(
   options: ServerOptions,
-): Promise<NestExpressApplication> {
+): Promise<NestFastifyApplication> {
   await prepareMediaDirectory(options.settings.MEDIA_DIR);
   const app = await createServer(options);
   await app.init();

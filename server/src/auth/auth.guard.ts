@@ -30,9 +30,8 @@ export class AuthGuard implements CanActivate {
       return true;
     }
     const request = getRequest(context);
-    const accessToken = request
-      .header('Authorization')
-      ?.match(/^Bearer (\S+)$/i)?.[1];
+    const accessToken =
+      request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const sessionId =
       accessToken && (await this.tokens.verifyAccessToken(accessToken));
     const profile =

@@ -25,32 +25,29 @@ export class CardPricesService {
     refId: string,
     requestedFinish?: string,
   ): Promise<CardPricesDto> {
-    return this.revisions.readConsistently(
-      async ({ newestMarketDay: marketDay }) => {
-        const entry = await this.catalog.findEntry(refId);
-        if (!entry) {
-          throw new NotFoundError('Card or product', refId);
-        }
-        const finish = resolveFinish(entry, requestedFinish);
-        const [printings, tiers] = await Promise.all([
-          this.catalog.listPrintings(refId),
-          marketDay === null
-            ? []
-            : this.listTierPrices(entry, finish, marketDay),
-        ]);
-        return {
-          entry,
-          finish,
-          printings: printings.map(printing => ({
-            refId: printing.refId,
-            language: printing.language,
-          })),
-          marketDate: marketDay === null ? null : toCalendarDate(marketDay),
-          tiers,
-          fallbacks: TIER_FALLBACKS,
-        };
-      },
-    );
+    return this.revisions.readConsistently(async revisions => {
+      const marketDay = revisions.newestMarketDay;
+      const entry = await this.catalog.findEntry(refId, revisions);
+      if (!entry) {
+        throw new NotFoundError('Card or product', refId);
+      }
+      const finish = resolveFinish(entry, requestedFinish);
+      const [printings, tiers] = await Promise.all([
+        this.catalog.listPrintings(refId),
+        marketDay === null ? [] : this.listTierPrices(entry, finish, marketDay),
+      ]);
+      return {
+        entry,
+        finish,
+        printings: printings.map(printing => ({
+          refId: printing.refId,
+          language: printing.language,
+        })),
+        marketDate: marketDay === null ? null : toCalendarDate(marketDay),
+        tiers,
+        fallbacks: TIER_FALLBACKS,
+      };
+    });
   }
 
   private async listTierPrices(

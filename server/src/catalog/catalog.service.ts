@@ -4,7 +4,7 @@ import { SETTINGS, type Settings } from '../config/settings';
 import { Database } from '../database/database';
 import { formatKeyArray } from '../database/prepared-statements';
 import { RevisionLruCache } from '../revisions/revision-lru-cache';
-import { RevisionService } from '../revisions/revision.service';
+import { type Revisions, RevisionService } from '../revisions/revision.service';
 import { CardSet } from './card-set.entity';
 import type { Card } from './card.entity';
 import { type CatalogEntryRow, toCatalogEntry } from './catalog-entry';
@@ -82,11 +82,13 @@ export class CatalogService {
   /** Returns entries by refId, derived western printings included. Unknown refIds are absent. */
   async getEntries(
     refIds: readonly string[],
+    knownRevisions?: Revisions,
   ): Promise<Map<string, CatalogEntry>> {
     if (refIds.length === 0) {
       return new Map();
     }
-    const { catalogRevision } = await this.revisions.getRevisions();
+    const { catalogRevision } =
+      knownRevisions ?? (await this.revisions.getRevisions());
     const entries = await this.entries.getValues(
       [...new Set(refIds)],
       catalogRevision,
@@ -98,8 +100,11 @@ export class CatalogService {
     );
   }
 
-  async findEntry(refId: string): Promise<CatalogEntry | undefined> {
-    return (await this.getEntries([refId])).get(refId);
+  async findEntry(
+    refId: string,
+    knownRevisions?: Revisions,
+  ): Promise<CatalogEntry | undefined> {
+    return (await this.getEntries([refId], knownRevisions)).get(refId);
   }
 
   /** Lists the languages in which the card `refId` can be shown and owned. */

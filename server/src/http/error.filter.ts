@@ -3,9 +3,10 @@ import {
   Catch,
   type ExceptionFilter,
   HttpException,
+  HttpStatus,
   Logger,
 } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { ZodValidationException } from 'nestjs-zod';
 import type { ZodError } from 'zod';
 import { ApiError } from '../common/api-error';
@@ -13,6 +14,8 @@ import { getErrorMessage } from '../common/error-message';
 import type { ErrorDto } from './error.dto';
 
 const MAX_REPORTED_ISSUE_COUNT = 10;
+
+const logger = new Logger('ErrorFilter');
 
 const CODE_BY_STATUS: Record<number, string> = {
   404: 'not_found',
@@ -24,9 +27,8 @@ function getStatusCode(error: unknown): number {
   if (error instanceof HttpException) {
     return error.getStatus();
   }
-  // Express middleware marks the errors that are safe to show with `expose`.
-  const { expose, statusCode } = Object(error);
-  return expose === true ? statusCode : 500;
+  // Fastify sets `statusCode` on its errors, and on that of a request that the client aborted.
+  return Object(error).statusCode ?? 500;
 }
 
 function toErrorDto(error: unknown): ErrorDto {
@@ -57,24 +59,29 @@ function toErrorDto(error: unknown): ErrorDto {
 }
 
 /** Gives every failure the shape of {@link ErrorDto}. */
+export function sendError(error: unknown, reply: FastifyReply): void {
+  const body = toErrorDto(error);
+  if (body.statusCode >= 500) {
+    logger.error({ err: error, req: reply.request }, 'Request failed');
+  }
+  if (reply.raw.headersSent) {
+    reply.raw.destroy();
+    return;
+  }
+  if (body.statusCode === HttpStatus.PAYLOAD_TOO_LARGE) {
+    // Fastify would close the connection, and a client that is still sending would miss the error.
+    reply.removeHeader('Connection');
+  }
+  reply
+    .status(body.statusCode)
+    .header('Cache-Control', 'no-store')
+    .type('application/json')
+    .send(body);
+}
+
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
-  private readonly logger = new Logger(ErrorFilter.name);
-
   catch(error: unknown, host: ArgumentsHost): void {
-    const body = toErrorDto(error);
-    if (body.statusCode >= 500) {
-      this.logger.error({ err: error }, 'Request failed');
-    }
-    const response = host.switchToHttp().getResponse<Response>();
-    if (response.headersSent) {
-      response.destroy();
-      return;
-    }
-    response
-      .status(body.statusCode)
-      .set('Cache-Control', 'no-store')
-      .type('json')
-      .json(body);
+    sendError(error, host.switchToHttp().getResponse());
   }
 }

@@ -95,14 +95,17 @@ export class FileUploadInterceptor implements NestInterceptor {
         fieldNestingDepth: 0,
       },
     }).single(options.fieldName);
+    // Multer needs only Node's own request, although its types name that of Express.
+    const rawRequest = request.raw as Parameters<typeof parseMultipart>[0];
     try {
       await promisify(parseMultipart)(
-        request,
-        context.switchToHttp().getResponse(),
+        rawRequest,
+        context.switchToHttp().getResponse().raw,
       );
     } catch (error) {
       throw toUploadError(error, options);
     }
+    request.file = rawRequest.file;
     if (!request.file?.size) {
       throw new ApiError(
         400,

@@ -1,22 +1,21 @@
 import { createHash } from 'node:crypto';
-import { Injectable, type RawBodyRequest } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
-import type { Request } from 'express';
 import { LessThan } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { IdempotencyRecord } from './idempotency-record.entity';
-import { getIdempotencyKey } from './request-context';
+import { type ApiRequest, getIdempotencyKey } from './request-context';
 
 // Longer than a session lasts unused, so an offline phone's retry always finds its key.
 const RETENTION_DAYS = 100;
 
 /** Hashes bytes, because the parsed body is not validated yet and can be nested to any depth. */
-function hashRequest(request: RawBodyRequest<Request>): string {
+function hashRequest(request: ApiRequest): string {
   return createHash('sha256')
-    .update(JSON.stringify([request.method, request.originalUrl]))
+    .update(JSON.stringify([request.method, request.url]))
     .update(request.file?.buffer ?? request.rawBody ?? '')
     .digest('base64url');
 }
@@ -34,7 +33,7 @@ export class IdempotencyService {
    */
   async runOnce(
     profileId: string,
-    request: Request,
+    request: ApiRequest,
     handleRequest: () => Promise<unknown>,
   ): Promise<unknown> {
     const key = getIdempotencyKey(request);

@@ -21,6 +21,8 @@ export function createThrottlerOptions(
   return {
     errorMessage: 'Rate limit exceeded. See the Retry-After header.',
     getTracker: request => request.profile?.id ?? normalizeIp(request.ip),
+    generateKey: (context, tracker) =>
+      `${context.getClass().name}.${context.getHandler().name}|${tracker}`,
     throttlers: [
       {
         ttl: minutes(1),

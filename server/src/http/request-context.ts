@@ -1,14 +1,16 @@
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../common/api-error';
 import type { Profile } from '../profiles/profile.entity';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 
 /** `profile` and `sessionId` are set on every route that is not `@Public()`. */
-export interface ApiRequest extends Request {
+export interface ApiRequest extends FastifyRequest {
   profile?: Profile;
   sessionId?: string;
+  rawBody?: string;
+  file?: Express.Multer.File;
 }
 
 export class UnauthorizedError extends ApiError {
@@ -21,8 +23,8 @@ export function getRequest(context: ExecutionContext): ApiRequest {
   return context.switchToHttp().getRequest<ApiRequest>();
 }
 
-export function getIdempotencyKey(request: Request): string | undefined {
-  const key = request.header('Idempotency-Key') || undefined;
+export function getIdempotencyKey(request: ApiRequest): string | undefined {
+  const key = request.headers['idempotency-key']?.toString() || undefined;
   if (key && key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
     throw new ApiError(
       400,

@@ -1,6 +1,6 @@
 import { Get, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
@@ -19,9 +19,9 @@ export class InsightsController {
   @ApiOkResponse({ type: InsightsDto })
   getInsights(
     @CurrentProfile() profile: Profile,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, () =>
+    return this.responses.sendJson(reply, profile, () =>
       this.insights.getInsights(profile),
     );
   }

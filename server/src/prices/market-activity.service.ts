@@ -1,9 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import {
-  getMarketId,
-  Market,
-  type MarketIdentity,
-} from '../catalog/market.entity';
+import { getMarketId, Market } from '../catalog/market.entity';
 import { getMarketKey } from '../catalog/ref-id';
 import { type EpochDay, toCalendarDate } from '../common/calendar';
 import { groupBy } from '../common/collections';
@@ -23,9 +19,12 @@ import { SALES_WINDOW_DAYS } from './sales-points';
 import { querySales } from './sales-query';
 import { CARD_TIERS, type Tier } from './tier';
 
-interface MarketOverview extends Market {
+interface MarketWithPoints extends Market {
+  csvPoints: PointLayer[];
+}
+
+interface MarketOverview extends MarketWithPoints {
   guidePoint: PointFigures | null;
-  hasCsvPoints: boolean;
   hasSales: boolean;
 }
 
@@ -46,6 +45,20 @@ const GUIDE_POINT_QUERY = `
   WHERE cardmarket_id IS NOT NULL AND num_nonnulls(ask_low, trend, sold_average) > 0
   ORDER BY guide.date DESC LIMIT 1`;
 
+// Selects the newest point of each layer of a row of `markets`, from the day in $3 on.
+const CSV_POINTS_QUERY = `SELECT coalesce(json_agg(points), '[]') FROM (
+  SELECT DISTINCT ON (market_key, language, tier, source) language, tier, source,
+    CASE WHEN market_key = markets.market_key THEN 'csv_trend' ELSE 'pricecharting' END AS kind,
+    date - DATE 'epoch' AS day, ask_low_cents AS "askLowCents",
+    sold_average_cents AS "soldAverageCents", sales_count AS "salesCount7d"
+  FROM price_points
+  WHERE ${IS_KEY_OF_MARKET}
+    AND (finish = markets.finish
+      OR finish = '' AND (finish_index = 0 OR market_key <> markets.market_key))
+    AND date >= DATE 'epoch' + $3::integer
+    AND num_nonnulls(ask_low_cents, trend_cents, sold_average_cents, sales_count) > 0
+  ORDER BY market_key, language, tier, source, date DESC, file_modified_at DESC, finish DESC) AS points`;
+
 @Injectable()
 export class MarketActivityService {
   constructor(private readonly database: Database) {}
@@ -58,21 +71,18 @@ export class MarketActivityService {
   ): Promise<MarketRecords | null> {
     const [market] = await this.database.query<MarketOverview>(
       `SELECT ${this.database.getSelectList(Market)}, (${GUIDE_POINT_QUERY}) AS "guidePoint",
-         EXISTS (SELECT FROM price_points WHERE ${IS_KEY_OF_MARKET}) AS "hasCsvPoints",
+         (${CSV_POINTS_QUERY}) AS "csvPoints",
          EXISTS (SELECT FROM market_sales WHERE market_key = $1) AS "hasSales"
        FROM markets WHERE market_key = $1 AND coalesce(finish = $2, finish_index = 0)`,
-      [getMarketKey(refId), finish || null],
+      [getMarketKey(refId), finish || null, 0],
     );
     if (!market) {
       return null;
     }
-    const csvPoints = market.hasCsvPoints
-      ? await this.queryCsvPoints([market], 0)
-      : undefined;
     const sales = market.hasSales
       ? await this.querySalesLayers([market], 0)
       : undefined;
-    const pointLayers = csvPoints?.get(getMarketId(market)) ?? [];
+    const pointLayers = market.csvPoints;
     const salesLayers = sales?.get(getMarketId(market)) ?? [];
     if (market.guidePoint) {
       pointLayers.push({
@@ -92,23 +102,22 @@ export class MarketActivityService {
       return targets.map(() => null);
     }
     const firstDay = newestMarketDay - SALES_WINDOW_DAYS + 1;
-    const markets = await this.database.query<Market>(
-      `SELECT ${this.database.getSelectList(Market)} FROM markets
+    const markets = await this.database.query<MarketWithPoints>(
+      `SELECT ${this.database.getSelectList(Market)}, (${CSV_POINTS_QUERY}) AS "csvPoints" FROM markets
          WHERE market_key = ANY(${formatKeyArray(1)}::text[]) AND (
            EXISTS (SELECT FROM price_points
-             WHERE market_key = markets.market_key AND date = $2 AND sales_count IS NOT NULL)
-           OR EXISTS (SELECT FROM market_sales WHERE market_key = markets.market_key AND date >= $3))`,
+             WHERE market_key = markets.market_key AND date = DATE 'epoch' + $3::integer AND sales_count IS NOT NULL)
+           OR EXISTS (SELECT FROM market_sales WHERE market_key = markets.market_key AND date >= $2))`,
       [
         targets.map(target => getMarketKey(target.refId)),
-        toCalendarDate(newestMarketDay),
         toCalendarDate(firstDay),
+        newestMarketDay,
       ],
     );
     if (markets.length === 0) {
       return targets.map(() => null);
     }
     const marketsByKey = groupBy(markets, market => market.marketKey);
-    const pointLayers = await this.queryCsvPoints(markets, newestMarketDay);
     const salesLayers = await this.querySalesLayers(markets, firstDay);
     return targets.map(({ refId, finish, tiers }) => {
       const market = marketsByKey
@@ -122,7 +131,7 @@ export class MarketActivityService {
           {
             refId,
             market,
-            pointLayers: pointLayers.get(getMarketId(market)) ?? [],
+            pointLayers: market.csvPoints,
             salesLayers: salesLayers.get(getMarketId(market)) ?? [],
             newestMarketDay,
           },
@@ -145,35 +154,5 @@ export class MarketActivityService {
       rows.map(row => ({ ...row, kind: 'sales_average' as const, source: '' })),
       getMarketId,
     );
-  }
-
-  /** Returns the newest point of each layer from `firstDay` on, by market id. */
-  private async queryCsvPoints(
-    markets: readonly Market[],
-    firstDay: EpochDay,
-  ): Promise<Map<string, PointLayer[]>> {
-    const rows = await this.database.query<PointLayer & MarketIdentity>(
-      `SELECT markets.market_key AS "marketKey", markets.finish, point.*
-       FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) AS requested (market_key, finish)
-       JOIN markets USING (market_key, finish), LATERAL (
-         SELECT DISTINCT ON (market_key, language, tier, source) language, tier, source,
-           CASE WHEN market_key = markets.market_key THEN 'csv_trend' ELSE 'pricecharting' END AS kind,
-           date - DATE 'epoch' AS day, ask_low_cents AS "askLowCents",
-           sold_average_cents AS "soldAverageCents", sales_count AS "salesCount7d"
-         FROM price_points
-         WHERE ${IS_KEY_OF_MARKET}
-           AND (finish = markets.finish
-             OR finish = '' AND (finish_index = 0 OR market_key <> markets.market_key))
-           AND date >= DATE 'epoch' + $3::integer
-           AND num_nonnulls(ask_low_cents, trend_cents, sold_average_cents, sales_count) > 0
-         ORDER BY market_key, language, tier, source, date DESC, file_modified_at DESC, finish DESC
-       ) AS point`,
-      [
-        markets.map(market => market.marketKey),
-        markets.map(market => market.finish),
-        firstDay,
-      ],
-    );
-    return groupBy(rows, getMarketId);
   }
 }

@@ -4,7 +4,7 @@ import type { EpochDay } from '../common/calendar';
 import { groupBy, splitIntoBatches } from '../common/collections';
 import { Database } from '../database/database';
 import { RevisionLruCache } from '../revisions/revision-lru-cache';
-import { RevisionService } from '../revisions/revision.service';
+import { type Revisions, RevisionService } from '../revisions/revision.service';
 import { decodeLayers, queryMarketLayers } from './market-layers-query';
 import { type PriceCoverage, queryPriceCoverage } from './price-coverage';
 import { getBaseTier } from './price-layer';
@@ -70,8 +70,10 @@ export class PriceService {
   /** Quotes the default finish as `raw_NM`, or a sealed product. Unpriced refIds are absent. */
   async getDefaultQuotes(
     refIds: readonly string[],
+    knownRevisions?: Revisions,
   ): Promise<Map<string, PriceQuote>> {
-    const { priceRevision } = await this.revisions.getRevisions();
+    const { priceRevision } =
+      knownRevisions ?? (await this.revisions.getRevisions());
     const { languagePricedMarketKeys } = await this.getCoverage(priceRevision);
     // Unless one of them has a price of its own, the languages of a market share one quote.
     const quotedRefIds = refIds.map(refId => {

@@ -8,7 +8,7 @@ import {
   UploadedFile,
 } from '@nestjs/common';
 import { ApiAcceptedResponse, ApiOkResponse } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { ApiController } from '../http/api-controller';
 import { FileUpload } from '../http/file-upload';
 import { CurrentProfile, IdempotencyKey } from '../http/request-context';
@@ -47,12 +47,12 @@ export class ScansController {
     @CurrentProfile() profile: Profile,
     @UploadedFile() image: Express.Multer.File,
     @IdempotencyKey() idempotencyKey: string | undefined,
-    @Res({ passthrough: true }) response: Response,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<ScanDto> {
     const scan = await this.toScanDto(
       await this.scans.submitScan(profile, image.buffer, idempotencyKey),
     );
-    response.status(isPendingStatus(scan.status) ? 202 : 200);
+    reply.status(isPendingStatus(scan.status) ? 202 : 200);
     return scan;
   }
 

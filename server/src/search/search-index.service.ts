@@ -3,7 +3,7 @@ import { splitIntoBatches } from '../common/collections';
 import type { Cents } from '../common/money';
 import { PriceService } from '../prices/price.service';
 import { RevisionCache } from '../revisions/revision-cache';
-import { RevisionService } from '../revisions/revision.service';
+import { type Revisions, RevisionService } from '../revisions/revision.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { buildSearchIndex } from './index-builder';
 import { QueryMatcher } from './query-matcher';
@@ -30,16 +30,15 @@ export class SearchIndexService implements OnModuleDestroy {
   ) {}
 
   /** Returns the index of the current catalog. Its value order is that of the last refresh. */
-  async getState(): Promise<IndexState> {
-    const { catalogRevision } = await this.revisions.getRevisions();
+  getState({ catalogRevision }: Revisions): Promise<IndexState> {
     return this.cache.getValue(catalogRevision);
   }
 
   /** Rebuilds whatever a load has made stale. */
   async refreshIndex(): Promise<void> {
-    const state = await this.getState();
-    const { priceRevision } = await this.revisions.getRevisions();
-    if (priceRevision !== state.valueOrder.priceRevision) {
+    const revisions = await this.revisions.getRevisions();
+    const state = await this.getState(revisions);
+    if (revisions.priceRevision !== state.valueOrder.priceRevision) {
       const values = await this.loadMarketValues(
         state.index.documents.map(document => document.marketKey),
       );

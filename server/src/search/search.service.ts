@@ -3,6 +3,7 @@ import type { CardLanguage } from '../catalog/catalog-entry.dto';
 import { CatalogService } from '../catalog/catalog.service';
 import { toPriceQuoteDto } from '../prices/price-quote';
 import { PriceService } from '../prices/price.service';
+import { type Revisions, RevisionService } from '../revisions/revision.service';
 import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { selectRefIds } from './printing-selection';
 import { rankDocuments } from './ranking';
@@ -13,6 +14,7 @@ import { listSearchSets } from './set-list';
 @Injectable()
 export class SearchService {
   constructor(
+    private readonly revisions: RevisionService,
     private readonly catalog: CatalogService,
     private readonly prices: PriceService,
     private readonly snapshots: CatalogSnapshotService,
@@ -23,7 +25,8 @@ export class SearchService {
     query: SearchQueryDto,
     preferredLanguage: CardLanguage,
   ): Promise<SearchPageDto> {
-    const state = await this.indexes.getState();
+    const revisions = await this.revisions.getRevisions();
+    const state = await this.indexes.getState(revisions);
     const { documentIndexes, queryMatches, isPartialMatch } = rankDocuments(
       { ...state, filters: query },
       query.q,
@@ -38,7 +41,7 @@ export class SearchService {
       { language: query.language, preferredLanguage },
     );
     return {
-      items: await this.loadResults(refIds),
+      items: await this.loadResults(refIds, revisions),
       totalCount,
       isPartialMatch,
       nextCursor: endOffset < totalCount ? String(endOffset) : null,
@@ -52,10 +55,13 @@ export class SearchService {
     );
   }
 
-  private async loadResults(refIds: string[]): Promise<SearchPageDto['items']> {
+  private async loadResults(
+    refIds: string[],
+    revisions: Revisions,
+  ): Promise<SearchPageDto['items']> {
     const [entries, quotes] = await Promise.all([
-      this.catalog.getEntries(refIds),
-      this.prices.getDefaultQuotes(refIds),
+      this.catalog.getEntries(refIds, revisions),
+      this.prices.getDefaultQuotes(refIds, revisions),
     ]);
     return refIds.flatMap(refId => {
       const entry = entries.get(refId);

@@ -41,7 +41,8 @@ export class ItemChangeService {
       insertedItems = [],
     } = change;
     const items = [...insertedItems, ...updatedItems];
-    const entries = knownEntries ?? (await this.valuer.loadEntries(items));
+    const entries =
+      knownEntries ?? (await this.valuer.loadEntries(items, context));
     const differences = new ValueHistory(getSnapshotRange(context));
     const subtractions = previousItems
       .filter(item => item.state !== 'deleted')

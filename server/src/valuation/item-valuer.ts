@@ -98,7 +98,7 @@ export class ItemValuer {
     items: readonly ItemFields[],
     context: ValuationContext,
   ): Promise<ValuedItemWithSeries[]> {
-    const entries = await this.loadEntries(items);
+    const entries = await this.loadEntries(items, context);
     const seriesList = await this.recentSeries.getValues(
       items,
       context.priceRevision,
@@ -116,8 +116,12 @@ export class ItemValuer {
 
   loadEntries(
     items: readonly Pick<ItemFields, 'refId'>[],
+    context: ValuationContext,
   ): Promise<Map<string, CatalogEntry>> {
-    return this.catalog.getEntries(items.map(item => item.refId));
+    return this.catalog.getEntries(
+      items.map(item => item.refId),
+      context,
+    );
   }
 
   /** Calls `mapItem` with each item's prices, which it should not retain: they can be large. */

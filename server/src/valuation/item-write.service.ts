@@ -47,6 +47,7 @@ export class ItemWriteService {
     const context = await this.caches.refreshVault(profile);
     const entries = await this.catalog.getEntries(
       inputs.map(input => input.refId).sort(),
+      context,
     );
     const ownerId = profile.id;
     const createdAt = this.clock.now();
@@ -77,7 +78,7 @@ export class ItemWriteService {
     const item = await this.items.getItem(profile.id, id);
     const context = await this.caches.refreshVault(profile);
     const refId = changes.refId ?? item.refId;
-    const entries = await this.catalog.getEntries([refId]);
+    const entries = await this.catalog.getEntries([refId], context);
     const updatedItem = applyItemChanges(item, changes, entries.get(refId));
     assertValidItem(updatedItem, toCalendarDate(context.day));
 

@@ -144,7 +144,9 @@ export class VaultCacheService {
     const labels =
       update.cache.catalogRevision === catalogRevision
         ? undefined
-        : await mapInMarketOrder(items, batch => this.loadLabels(batch));
+        : await mapInMarketOrder(items, batch =>
+            this.loadLabels(batch, context),
+          );
 
     await this.items.updateCachedColumns(items, figures, labels);
     const cache = { ...update.cache, hasItemFigures: true, catalogRevision };
@@ -152,8 +154,11 @@ export class VaultCacheService {
     return context;
   }
 
-  private async loadLabels(items: ItemFields[]): Promise<ItemLabels[]> {
-    const entries = await this.valuer.loadEntries(items);
+  private async loadLabels(
+    items: ItemFields[],
+    context: ValuationContext,
+  ): Promise<ItemLabels[]> {
+    const entries = await this.valuer.loadEntries(items, context);
     return items.map(item => getItemLabels(item, entries.get(item.refId)!));
   }
 }

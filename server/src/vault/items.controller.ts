@@ -14,7 +14,7 @@ import {
   ApiNoContentResponse,
   ApiOkResponse,
 } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { IdParamsDto } from '../common/id-params.dto';
 import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
@@ -60,9 +60,9 @@ export class ItemsController {
   listItems(
     @CurrentProfile() profile: Profile,
     @Query() query: ItemListQueryDto,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, () =>
+    return this.responses.sendJson(reply, profile, () =>
       this.reads.listItems(profile, query),
     );
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { PlanService } from '../plans/plan.service';
 import type { Profile } from '../profiles/profile.entity';
@@ -30,20 +30,20 @@ export class VaultResponseCache {
 
   /** Sends the cached body if it is current, and otherwise the result of `readBody`. */
   async sendJson(
-    response: Response,
+    reply: FastifyReply,
     profile: Profile,
     readBody: () => Promise<object>,
   ): Promise<void> {
     // The version is read before the vault, so a body is never older than its version.
     const vaultVersion = await this.caches.findVersion(profile);
     const version = `${vaultVersion}|${this.plans.getPlan(profile)}`;
-    const key = `${profile.id}|${response.req.originalUrl}`;
+    const key = `${profile.id}|${reply.request.url}`;
     let entry = this.responses.get(key);
     if (!vaultVersion || entry?.version !== version) {
       const json = new TextEncoder().encode(JSON.stringify(await readBody()));
       entry = { version, json };
       this.responses.set(key, entry);
     }
-    response.type('json').send(entry.json);
+    reply.type('application/json; charset=utf-8').send(entry.json);
   }
 }

@@ -1,6 +1,6 @@
 import { Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { ApiController } from '../http/api-controller';
 import { CurrentProfile } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
@@ -36,9 +36,9 @@ export class VaultController {
   @ApiOkResponse({ type: VaultSummaryDto })
   getSummary(
     @CurrentProfile() profile: Profile,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, () =>
+    return this.responses.sendJson(reply, profile, () =>
       this.summaries.getSummary(profile),
     );
   }
@@ -48,9 +48,9 @@ export class VaultController {
   getHistory(
     @CurrentProfile() profile: Profile,
     @Query() { range }: HistoryQueryDto,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, () =>
+    return this.responses.sendJson(reply, profile, () =>
       this.histories.getHistory(profile, range),
     );
   }
@@ -60,9 +60,9 @@ export class VaultController {
   getMovers(
     @CurrentProfile() profile: Profile,
     @Query() query: MoversQueryDto,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, async () => {
+    return this.responses.sendJson(reply, profile, async () => {
       const context = await this.caches.refreshVault(profile);
       return this.rankings.getMovers(profile.id, context, query);
     });
@@ -72,9 +72,9 @@ export class VaultController {
   @ApiOkResponse({ type: AllPsa10Dto })
   getAllPsa10(
     @CurrentProfile() profile: Profile,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, () =>
+    return this.responses.sendJson(reply, profile, () =>
       this.summaries.getAllPsa10(profile),
     );
   }
@@ -83,9 +83,9 @@ export class VaultController {
   @ApiOkResponse({ type: VaultSetsDto })
   listSets(
     @CurrentProfile() profile: Profile,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    return this.responses.sendJson(response, profile, () =>
+    return this.responses.sendJson(reply, profile, () =>
       this.reads.listSets(profile),
     );
   }
