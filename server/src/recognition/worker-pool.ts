@@ -4,7 +4,7 @@ import { Piscina } from 'piscina';
 /** Injection token of the Node options for worker threads. Without it they inherit the process's. */
 export const WORKER_EXEC_ARGV = Symbol('WORKER_EXEC_ARGV');
 
-/** A task needs a quarter of this. Under a higher limit, V8 lets more garbage accumulate. */
+/** Several times what a task needs. Under a higher limit, V8 lets more garbage accumulate. */
 const MAX_HEAP_MEGABYTES = 256;
 
 type WorkerModule<Exports> = Record<keyof Exports, (input: never) => unknown>;

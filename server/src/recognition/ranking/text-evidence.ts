@@ -4,7 +4,7 @@ import type { Transcript } from './transcript';
 
 /** Such as 4/102, TG12/TG30, a promo's SWSH294, or 121/131 with its slash lost. */
 const COLLECTOR_NUMBER =
-  /\d\/[a-z]{0,2}\d\d|swsh\d{3}|^(sm|xy|bw|dp|hgss)\d{2,3}$|[0-2]\d\d[0-2]\d[1-9]\D?$/;
+  /\d\/[a-z]{0,2}\d\d|swsh\d{3}|^(sm|xy|bw|dp|hgss)\d{2,3}$|(?<!\d\d)[0-2]\d\d[0-2]\d[1-9]\D?$/;
 /** With fewer digits, a number that lost its slash could be a year. */
 const MIN_UNSLASHED_LENGTH = 5;
 const MIN_WORD_SCORE = 0.15;

@@ -188,6 +188,12 @@ test('a card is sure when only a part of its name is legible', () => {
   );
 });
 
+test("a slab's certificate number is not taken for a collector number", () => {
+  expect(
+    findSureRefId(OTTER_ARTWORK, ['Tidalotter', 'weakness', '48183264']),
+  ).toBe('en:aaa-55');
+});
+
 test('text of another game gives no candidate', () => {
   expect(rankCandidates({}, ['Creature - Elf Druid', 'Add one mana'])).toEqual(
     [],
