@@ -19,7 +19,7 @@ import { extractReferenceFeatures } from './feature-extraction';
 import { COMPARISON_SIZE, extractDetail } from './pixel-comparison';
 import { type Hypothesis, ViewSearch } from './view-search';
 import type { View } from './views';
-import { compareWording } from './wording-comparison';
+import { compareTextShape } from './text-shape-comparison';
 
 /** An image with this share of the confirmed image's artwork votes may be a reprint of it. */
 const MIN_RIVAL_VOTE_SHARE = 0.2;
@@ -156,8 +156,8 @@ export class ArtworkMatcher {
       initialRegion,
       extractDetail(reference),
     );
-    const wordingSimilarity = compareWording(pixels, reference);
-    return { image, region, similarity, wordingSimilarity };
+    const textShapeSimilarity = compareTextShape(pixels, reference);
+    return { image, region, similarity, textShapeSimilarity };
   }
 
   private storeComparison(comparison: Comparison): void {

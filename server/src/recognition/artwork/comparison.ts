@@ -21,7 +21,7 @@ export interface Comparison {
   region: Transform;
   similarity: Similarity;
   /** The same wording mostly correlates above 0.45, and a translation below 0.3. */
-  wordingSimilarity: number | null;
+  textShapeSimilarity: number | null;
 }
 
 export function sumSimilarity({ artwork, layout }: Similarity): number {

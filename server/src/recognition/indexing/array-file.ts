@@ -86,8 +86,16 @@ export function readArrayFile<Arrays extends NamedArrays>(
     let byteOffset = 0;
     for (const [name, length] of Object.entries(header.lengths)) {
       arrays[name] = new Int32Array(buffer, byteOffset, length);
-      await file.read(Buffer.from(buffer, byteOffset, arrays[name].byteLength));
-      byteOffset += arrays[name].byteLength;
+      const { byteLength } = arrays[name];
+      const { bytesRead } = await file.read(
+        Buffer.from(buffer, byteOffset, byteLength),
+      );
+      if (bytesRead !== byteLength) {
+        throw new Error(
+          `Array "${name}" of ${filePath} has ${bytesRead} bytes; expected ${byteLength}.`,
+        );
+      }
+      byteOffset += byteLength;
     }
     return arrays as Arrays;
   });

@@ -11,8 +11,8 @@ import { type Evidence, scaleToRange } from './evidence';
 /** Artwork evidence rises from 0 to 1 between these correlations. */
 const ARTWORK_RANGE = [0.35, 0.8];
 /** Evidence for and against an image's language rises from 0 to 1 between these correlations. */
-const SAME_WORDING_RANGE = [0.35, 0.65];
-const OTHER_WORDING_RANGE = [0.45, 0.15];
+const SAME_TEXT_SHAPE_RANGE = [0.35, 0.65];
+const OTHER_TEXT_SHAPE_RANGE = [0.45, 0.15];
 /** The chance that any of the cards related to a matched one really has its artwork. */
 const RELATED_ARTWORK_PROBABILITY = 0.5;
 
@@ -59,14 +59,14 @@ export function collectTextShapeEvidence(
   const similarities = comparisons
     .filter(isSameArtwork)
     .filter(comparison => getImageLanguage(comparison) === language)
-    .flatMap(comparison => comparison.wordingSimilarity ?? []);
+    .flatMap(comparison => comparison.textShapeSimilarity ?? []);
   if (similarities.length === 0) {
     return {};
   }
   const similarity = Math.max(...similarities);
   return {
-    textShape: scaleToRange(similarity, SAME_WORDING_RANGE),
-    textShapeConflict: scaleToRange(similarity, OTHER_WORDING_RANGE),
+    textShape: scaleToRange(similarity, SAME_TEXT_SHAPE_RANGE),
+    textShapeConflict: scaleToRange(similarity, OTHER_TEXT_SHAPE_RANGE),
   };
 }
 

@@ -12,7 +12,7 @@ const SETTLED_LANGUAGE_PROBABILITY = 0.98;
 const MIN_READ_NUMBER_SCORE = 0.25;
 const MIN_REPRINT_PROBABILITY = 0.05;
 const MAX_NUMBER_CONFLICT = 0.6;
-const UNRESOLVED_REPRINT_CONFIDENCE = 0.55;
+const MAX_AMBIGUOUS_CONFIDENCE = 0.55;
 
 /** One explanation of a photo. With no card, it is a card that the catalog lacks, or none. */
 export interface Outcome {
@@ -89,7 +89,7 @@ export function selectCandidates(ranking: Outcome[]): RecognizedCandidate[] {
     .map(outcome => {
       const maxConfidence =
         hasUnresolvedReprint(outcome, ranking) || hasOtherNumber(outcome)
-          ? UNRESOLVED_REPRINT_CONFIDENCE
+          ? MAX_AMBIGUOUS_CONFIDENCE
           : 1;
       const confidence = Math.min(outcome.probability, maxConfidence);
       return {

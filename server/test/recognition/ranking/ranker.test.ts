@@ -39,13 +39,13 @@ const index = buildCardIndex(
 );
 const FOX_ARTWORK = { 'en:aaa-14': 0.95, 'en:bbb-77': 0.92 };
 const OTTER_ARTWORK = { 'en:aaa-55': 0.95 };
-const INCONCLUSIVE_WORDING_SIMILARITY = 0.38;
+const INCONCLUSIVE_TEXT_SHAPE_SIMILARITY = 0.38;
 
 function rankCandidates(
   similarities: Record<string, number>,
   cardLines: string[],
   labelLines: string[] = [],
-  wordingSimilarity = INCONCLUSIVE_WORDING_SIMILARITY,
+  textShapeSimilarity = INCONCLUSIVE_TEXT_SHAPE_SIMILARITY,
 ) {
   const ranker = new Ranker(index);
   ranker.setComparisons(
@@ -53,7 +53,7 @@ function rankCandidates(
       image: { refId, path: refId },
       region: createScaling(630, 880),
       similarity: { artwork, layout: 0.75 },
-      wordingSimilarity,
+      textShapeSimilarity,
     })),
   );
   cardLines.forEach(text => ranker.addLine(createTextLine(text), 'card'));

@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 import { renderSampleCard } from '../../../../dev/sample-market';
 import { COMPARISON_SIZE } from '../../../src/recognition/artwork/pixel-comparison';
-import { compareWording } from '../../../src/recognition/artwork/wording-comparison';
+import { compareTextShape } from '../../../src/recognition/artwork/text-shape-comparison';
 import { decodeReference } from '../../../src/recognition/vision/decode';
 
 async function compareBlurredCard(language: string) {
   const reference = await renderSampleCard('en:fw01-010', 240);
   const card = await renderSampleCard(`${language}:fw01-010`, 240);
-  return compareWording(
+  return compareTextShape(
     await decodeReference(
       await sharp(card).blur(1.5).toBuffer(),
       COMPARISON_SIZE,
@@ -33,5 +33,5 @@ test('covered text has no correlation', async () => {
     COMPARISON_SIZE,
   );
   const data = new Uint8Array(reference.data.length);
-  expect(compareWording({ ...reference, data }, reference)).toBeNull();
+  expect(compareTextShape({ ...reference, data }, reference)).toBeNull();
 });

@@ -55,7 +55,7 @@ function averageWorseHalf(cells: CellCorrelation[]): number {
  * COMPARISON_SIZE. This needs no legible letter, so it tells languages apart in a blurred photo.
  * Returns null if the photo does not show both.
  */
-export function compareWording(
+export function compareTextShape(
   photo: Bitmap,
   reference: Bitmap,
 ): number | null {
