@@ -1,7 +1,8 @@
 import { createStore } from '../../src/store/createStore';
-import { submitVaultWrite } from '../../src/store/outboxThunks';
+import { flushOutbox, submitVaultWrite } from '../../src/store/outboxThunks';
 import { signOut } from '../../src/store/sessionThunks';
 import { vaultApi } from '../../src/store/vaultApi';
+import { copyInvalidated } from '../../src/store/vaultCopySlice';
 import {
   listStoredChunkKeys,
   loadItems,
@@ -9,6 +10,7 @@ import {
 import {
   LIFETIME_PER_PAGE_MS,
   refreshVaultCopy,
+  RETRY_DELAY_MS,
 } from '../../src/store/vaultCopyThunks';
 import { createMemoryServices } from '../support/memoryServices';
 import { API_URL } from '../support/mockServer';
@@ -101,6 +103,48 @@ describe('a download', () => {
     expect(vault.isReachable).toBe(false);
     expect(await loadCopy()).toHaveLength(450);
     expect(await listChunkKeys()).toHaveLength(3);
+  });
+
+  test('that failed is repeated only after a delay', async () => {
+    const { vault, refreshCopy, loadCopy } = await startApp(450);
+    vault.priceDate = '2026-08-23';
+    vault.waitForPage = async () => (vault.isReachable = false);
+    await refreshCopy();
+    vault.waitForPage = async () => undefined;
+    vault.isReachable = true;
+    vault.items.pop();
+
+    await refreshCopy();
+    expect(await loadCopy()).toHaveLength(450);
+
+    jest.advanceTimersByTime(RETRY_DELAY_MS);
+    await refreshCopy();
+    expect(await loadCopy()).toHaveLength(449);
+  });
+
+  test('is repeated if the copy was invalidated while it ran', async () => {
+    const { vault, store, startRefresh, refreshCopy } = await startApp(1);
+    vault.priceDate = '2026-08-23';
+    vault.waitForPage = waitOneSecond;
+    await startRefresh();
+
+    store.dispatch(copyInvalidated());
+    await refreshCopy();
+
+    expect(vault.countDownloadedPages()).toBe(3);
+  });
+
+  test('follows a retried write, whose response may have old prices', async () => {
+    const { vault, store, submitWrite, refreshCopy } = await startApp(1);
+    vault.isReachable = false;
+    void submitWrite({ type: 'delete' });
+    await runRequests();
+    vault.isReachable = true;
+
+    await store.dispatch(flushOutbox());
+    await refreshCopy();
+
+    expect(vault.countDownloadedPages()).toBe(2);
   });
 
   test('keeps a write that was sent while it ran', async () => {

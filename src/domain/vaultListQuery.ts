@@ -19,9 +19,6 @@ const FLAG_PREDICATES: Record<VaultFlag, (item: VaultItem) => boolean> = {
 };
 const FLAGS = Object.keys(FLAG_PREDICATES) as VaultFlag[];
 
-// Anything but digits, Latin and Greek letters, kana and kanji.
-const WORD_SEPARATOR = /[^0-9A-Z\u00c0-\u03ff\u3041-\u30fa\u30fc-\u9fff]+/;
-
 // Each keystroke searches thousands of items.
 const searchTexts = new WeakMap<ItemLabel, string>();
 
@@ -32,10 +29,11 @@ function listSearchWords(text: string): string[] {
     .replace(/[\u0300-\u036f]|['’]/g, '')
     .normalize('NFC')
     .toUpperCase()
+    .replace(/Æ/g, 'AE')
     .replace(/Œ/g, 'OE')
     .replace(/♀/g, ' F ')
     .replace(/♂/g, ' M ')
-    .split(WORD_SEPARATOR);
+    .split(/[^\p{L}\p{N}]+/u);
 }
 
 function getSearchText(item: ItemLabel & Partial<VaultItem>): string {

@@ -10,7 +10,7 @@ import type {
 import { api } from './api';
 import { type Cursor, CURSOR_PAGING } from './cursorPaging';
 import type { AppThunk } from './rootReducer';
-import { copyExpired } from './vaultCopySlice';
+import { copyInvalidated } from './vaultCopySlice';
 
 const importsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -41,8 +41,10 @@ const importsApi = api.injectEndpoints({
         data,
       }),
       // The response lists no items, so the offline copy needs a download.
-      onQueryStarted(_answers, { dispatch }) {
-        dispatch(copyExpired());
+      async onQueryStarted(_answers, { dispatch, queryFulfilled }) {
+        // An import whose response was lost may have committed too.
+        await queryFulfilled.catch(() => undefined);
+        dispatch(copyInvalidated());
       },
       invalidatesTags: ['Vault'],
     }),

@@ -13,6 +13,7 @@ import {
 } from './outboxSlice';
 import { type AppThunk, selectIsOnline } from './rootReducer';
 import { createSingleFlightThunk } from './singleFlight';
+import { copyInvalidated } from './vaultCopySlice';
 import { applyWriteToCopy } from './vaultCopyThunks';
 
 /** How long a form waits for the server before it leaves its write to the background. */
@@ -29,7 +30,7 @@ function sendPendingWrites(): AppThunk {
     let hasResponse = false;
     let entry = selectNextPendingEntry(getState());
     while (entry) {
-      const { key, write } = entry;
+      const { key, write, wasAttempted } = entry;
       const { profileId } = getState().session;
       dispatch(writeAttempted(key));
       try {
@@ -38,6 +39,10 @@ function sendPendingWrites(): AppThunk {
           idempotencyKey: key,
         });
         await dispatch(applyWriteToCopy(profileId, write, response));
+        if (wasAttempted) {
+          // A replayed response has the prices of the first attempt.
+          dispatch(copyInvalidated());
+        }
         dispatch(writeRemoved(key));
       } catch (error) {
         const failure = toApiFailure(error);

@@ -5,18 +5,24 @@ export interface CopyDownload {
   /** The summary at `startTime`. Another summary means that the vault has changed since. */
   summary: VaultSummary;
   startTime: number;
-  /** Before this time, only a new market day starts another download. */
+  /** Before this time, a changed summary alone starts no other download. */
   expiryTime: number;
+  /** The copy's `invalidationCount` at `startTime`. */
+  invalidationCount: number;
   /** The number of items downloaded, for each list that has more. */
   partialCounts: { owned?: number; sold?: number };
 }
 
 /** The index of the vault's offline copy. Its items stay in storage until a screen needs them. */
-interface VaultCopyState {
+export interface VaultCopyState {
   /** Oldest first. A later chunk overrides an earlier one. */
   chunkKeys: string[];
   /** Null until a download completes. */
   download: CopyDownload | null;
+  /** Counts the changes that only a download can bring to the copy. */
+  invalidationCount: number;
+  /** After a failed download, no other starts before this time. */
+  retryTime: number;
 }
 
 interface DownloadResult {
@@ -26,7 +32,12 @@ interface DownloadResult {
   replacedKeys: string[];
 }
 
-const initialState: VaultCopyState = { chunkKeys: [], download: null };
+const initialState: VaultCopyState = {
+  chunkKeys: [],
+  download: null,
+  invalidationCount: 0,
+  retryTime: 0,
+};
 
 export const vaultCopySlice = createSlice({
   name: 'vaultCopy',
@@ -42,16 +53,22 @@ export const vaultCopySlice = createSlice({
     chunkAppended(state, { payload: chunkKey }: PayloadAction<string>) {
       state.chunkKeys.push(chunkKey);
     },
-    copyExpired(state) {
-      if (state.download) {
-        state.download.expiryTime = 0;
-      }
+    downloadFailed(state, { payload: retryTime }: PayloadAction<number>) {
+      state.retryTime = retryTime;
+    },
+    copyInvalidated(state) {
+      state.invalidationCount++;
     },
     copyDiscarded: () => initialState,
   },
   selectors: { selectVaultCopy: state => state },
 });
 
-export const { copyDownloaded, chunkAppended, copyExpired, copyDiscarded } =
-  vaultCopySlice.actions;
+export const {
+  copyDownloaded,
+  chunkAppended,
+  downloadFailed,
+  copyInvalidated,
+  copyDiscarded,
+} = vaultCopySlice.actions;
 export const { selectVaultCopy } = vaultCopySlice.selectors;

@@ -16,10 +16,11 @@ import {
 } from './vaultApi';
 import {
   chunkAppended,
-  type CopyDownload,
   copyDownloaded,
-  copyExpired,
+  copyInvalidated,
+  downloadFailed,
   selectVaultCopy,
+  type VaultCopyState,
 } from './vaultCopySlice';
 import {
   type CopyChunk,
@@ -32,6 +33,7 @@ const MAX_OWNED_PAGE_COUNT = 25;
 const MAX_SOLD_PAGE_COUNT = 5;
 // A larger copy is kept longer, so that every device makes about the same load.
 export const LIFETIME_PER_PAGE_MS = 5 * 60_000;
+export const RETRY_DELAY_MS = 10 * 60_000;
 
 interface DownloadedList {
   chunkKeys: string[];
@@ -101,7 +103,8 @@ function downloadList(
 function downloadCopy(summary: VaultSummary): AppThunk {
   return async (dispatch, getState) => {
     const startTime = Date.now();
-    const replacedKeys = selectVaultCopy(getState()).chunkKeys;
+    const { chunkKeys: replacedKeys, invalidationCount } =
+      selectVaultCopy(getState());
     const owned =
       summary.itemCount + summary.openedCount > 0
         ? await dispatch(downloadList({}, MAX_OWNED_PAGE_COUNT))
@@ -115,6 +118,7 @@ function downloadCopy(summary: VaultSummary): AppThunk {
       summary,
       startTime,
       expiryTime: startTime + chunkKeys.length * LIFETIME_PER_PAGE_MS,
+      invalidationCount,
       partialCounts: { owned: owned.partialCount, sold: sold.partialCount },
     };
     dispatch(copyDownloaded({ download, chunkKeys, replacedKeys }));
@@ -122,10 +126,16 @@ function downloadCopy(summary: VaultSummary): AppThunk {
 }
 
 function isDownloadDue(
-  download: CopyDownload | null,
+  { download, invalidationCount, retryTime }: VaultCopyState,
   summary: VaultSummary,
 ): boolean {
-  if (!download || download.summary.priceDate !== summary.priceDate) {
+  if (Date.now() < retryTime) {
+    return false;
+  }
+  if (
+    download?.invalidationCount !== invalidationCount ||
+    download.summary.priceDate !== summary.priceDate
+  ) {
     return true;
   }
   return (
@@ -138,14 +148,15 @@ function downloadCopyIfDue(): AppThunk {
   return async (dispatch, getState) => {
     // A summary whose refetch is pending or has failed may be days old.
     const { isSuccess, data: summary } = selectSummaryQuery(getState());
-    if (
-      isSuccess &&
-      isDownloadDue(selectVaultCopy(getState()).download, summary)
-    ) {
-      // After a failure, the download is still due when the next summary arrives.
+    const { profileId } = getState().session;
+    if (isSuccess && isDownloadDue(selectVaultCopy(getState()), summary)) {
       await dispatch(downloadCopy(summary))
         .finally(() => dispatch(deleteUnusedChunks()))
-        .catch(() => undefined);
+        .catch(() => {
+          if (getState().session.profileId === profileId) {
+            dispatch(downloadFailed(Date.now() + RETRY_DELAY_MS));
+          }
+        });
     }
   };
 }
@@ -189,7 +200,7 @@ export function applyWriteToCopy(
       const chunk = await createWriteChunk(apiClient, write, response);
       dispatch(chunkAppended(await dispatch(saveUserChunk(profileId, chunk))));
     } catch {
-      dispatch(copyExpired());
+      dispatch(copyInvalidated());
     }
   };
 }

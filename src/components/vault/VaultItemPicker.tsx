@@ -2,7 +2,10 @@ import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useVaultSearch } from '../../hooks/useVaultSearch';
-import { DEFAULT_LIST_QUERY } from '../../store/vaultApi';
+import {
+  DEFAULT_LIST_QUERY,
+  useGetVaultSummaryQuery,
+} from '../../store/vaultApi';
 import { SPACING } from '../../theme';
 import type { VaultItem } from '../../types/vault';
 import SearchField from '../forms/SearchField';
@@ -27,9 +30,10 @@ const VaultItemPicker: FC<VaultItemPickerProps> = ({ header, onSelect }) => {
     ...DEFAULT_LIST_QUERY,
     q: search.query,
   });
+  const summaryQuery = useGetVaultSummaryQuery();
   return (
     <>
-      <StaleDataBanner queries={[query]} />
+      <StaleDataBanner queries={[query, summaryQuery]} />
       <VaultItemList
         query={query}
         header={

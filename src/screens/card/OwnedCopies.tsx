@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import RowGroup from '../../components/RowGroup';
 import Banner from '../../components/states/Banner';
+import StaleDataBanner from '../../components/states/StaleDataBanner';
 import VaultItemRow from '../../components/vault/VaultItemRow';
 import { queryItems } from '../../domain/vaultListQuery';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useVaultCopy } from '../../hooks/useVaultCopy';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/rootReducer';
 import { useListVaultItemsInfiniteQuery } from '../../store/vaultApi';
 import type { CardPrices } from '../../types/prices';
 import type { VaultItem } from '../../types/vault';
@@ -21,6 +24,8 @@ const OwnedCopies: FC<OwnedCopiesProps> = ({ card: { entry, printings } }) => {
   const query = useListVaultItemsInfiniteQuery({ refId: entry.refId });
   const hasFailed = query.isError && !query.currentData;
   const copy = useVaultCopy(hasFailed);
+  // Offline, the screen's own banner says that its figures are not current.
+  const hasFailedOnline = useAppSelector(selectIsOnline) && hasFailed;
   const refIds = [entry, ...printings].map(printing => printing.refId);
   const items =
     query.currentData?.pages.flatMap(page => page.items) ??
@@ -36,7 +41,10 @@ const OwnedCopies: FC<OwnedCopiesProps> = ({ card: { entry, printings } }) => {
     [navigation],
   );
 
-  if (hasFailed && !isCopyComplete && items.length === 0) {
+  if (
+    items.length === 0 &&
+    (hasFailedOnline || (hasFailed && !isCopyComplete))
+  ) {
     return (
       <Banner
         tone="warning"
@@ -50,6 +58,11 @@ const OwnedCopies: FC<OwnedCopiesProps> = ({ card: { entry, printings } }) => {
   }
   return (
     <RowGroup title={t('card.copies')}>
+      {hasFailedOnline && (
+        <StaleDataBanner
+          queries={[{ ...query, fulfilledTimeStamp: copy.download?.startTime }]}
+        />
+      )}
       {items.map(item => (
         <VaultItemRow key={item.id} item={item} onPress={handleItemPress} />
       ))}

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectOutboxEntries } from '../../store/outboxSlice';
 import { selectListedItem, useGetVaultItemQuery } from '../../store/vaultApi';
 import { selectCopyItem } from '../../store/vaultCopyApi';
+import { selectVaultCopy } from '../../store/vaultCopySlice';
 import type { VaultItem } from '../../types/vault';
 
 interface VaultItemResult {
@@ -20,12 +21,18 @@ export function useVaultItem(itemId: string): VaultItemResult {
     refetchOnMountOrArgChange: true,
   });
   const entries = useAppSelector(selectOutboxEntries);
-  const savedItem = useAppSelector(
-    state =>
-      query.currentData ??
-      selectListedItem(state, itemId) ??
-      selectCopyItem(state, itemId),
-  );
+  const listedItem = useAppSelector(state => selectListedItem(state, itemId));
+  const copyItem = useAppSelector(state => selectCopyItem(state, itemId));
+  const { download } = useAppSelector(selectVaultCopy);
+  // Without the server, lists show the copy, which has this device's latest writes.
+  const fallbackItem = query.error
+    ? (copyItem ?? listedItem)
+    : (listedItem ?? copyItem);
+  const savedItem = query.currentData ?? fallbackItem;
+  const fulfilledTimeStamp =
+    copyItem && savedItem === copyItem
+      ? download?.startTime
+      : query.fulfilledTimeStamp;
   const item = useMemo(
     () =>
       savedItem &&
@@ -35,5 +42,5 @@ export function useVaultItem(itemId: string): VaultItemResult {
         .reduce(applyWrite, savedItem),
     [savedItem, entries, itemId],
   );
-  return { query, savedItem, item };
+  return { query: { ...query, fulfilledTimeStamp }, savedItem, item };
 }
