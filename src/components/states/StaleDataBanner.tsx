@@ -15,10 +15,12 @@ export interface QueryStatus {
 
 interface StaleDataBannerProps {
   queries: QueryStatus[];
+  /** True inside a screen's content. By default the banner spans the screen. */
+  isInset?: boolean;
 }
 
 /** Says when a screen's cached data was fetched, while it cannot be refreshed. */
-const StaleDataBanner: FC<StaleDataBannerProps> = ({ queries }) => {
+const StaleDataBanner: FC<StaleDataBannerProps> = ({ queries, isInset }) => {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const reason = useStaleReason(queries);
@@ -39,7 +41,7 @@ const StaleDataBanner: FC<StaleDataBannerProps> = ({ queries }) => {
         icon: 'refresh',
         onPress: () => queries.forEach(query => query.refetch()),
       }}
-      style={styles.banner}
+      style={!isInset && styles.banner}
     />
   );
 };

@@ -57,24 +57,27 @@ const OwnedCopies: FC<OwnedCopiesProps> = ({ card: { entry, printings } }) => {
     return null;
   }
   return (
-    <RowGroup title={t('card.copies')}>
+    <>
       {hasFailedOnline && (
         <StaleDataBanner
+          isInset
           queries={[{ ...query, fulfilledTimeStamp: copy.download?.startTime }]}
         />
       )}
-      {items.map(item => (
-        <VaultItemRow key={item.id} item={item} onPress={handleItemPress} />
-      ))}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('card.showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
-    </RowGroup>
+      <RowGroup title={t('card.copies')}>
+        {items.map(item => (
+          <VaultItemRow key={item.id} item={item} onPress={handleItemPress} />
+        ))}
+        {query.hasNextPage && (
+          <Button
+            variant="text"
+            label={t('card.showMore')}
+            isLoading={query.isFetchingNextPage}
+            onPress={query.fetchNextPage}
+          />
+        )}
+      </RowGroup>
+    </>
   );
 };
 
