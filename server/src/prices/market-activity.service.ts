@@ -11,13 +11,11 @@ import {
   type PointFigures,
   type PointLayer,
   type SalesLayer,
-  type TierActivity,
 } from './market-activity';
 import { createCardmarketLayer, IS_KEY_OF_MARKET } from './price-layer';
 import type { PriceTarget } from './price-target';
 import { SALES_WINDOW_DAYS } from './sales-points';
 import { querySales } from './sales-query';
-import { CARD_TIERS, type Tier } from './tier';
 
 interface MarketWithPoints extends Market {
   csvPoints: PointLayer[];
