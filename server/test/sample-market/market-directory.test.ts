@@ -1,4 +1,4 @@
-import { cp, mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -30,18 +30,12 @@ describe('loading the sample market', () => {
   let report: LoadReport;
 
   beforeAll(async () => {
-    // The browser tests load and index the images.
-    const textDirectory = path.join(temporaryDirectory, 'text');
-    await cp(marketDirectory, textDirectory, {
-      recursive: true,
-      filter: source => path.basename(source) !== 'images',
-    });
     report = await server.app
       .get(MarketLoadService)
-      .loadDirectory(textDirectory);
+      .loadDirectory(marketDirectory);
   }, IMAGE_PROCESSING_TIMEOUT_MS);
 
-  it('loads every text file with no bad row', () => {
+  it('loads every file with no bad row', () => {
     const invalidFiles = report.files.filter(
       file => file.status !== 'loaded' || file.problems.length > 0,
     );
