@@ -81,9 +81,7 @@ export async function createPurchases(
 ): Promise<ItemInput[]> {
   const catalog = app.get(CatalogService);
   const cardIds = await listCardIds(catalog);
-  const productIds = (await catalog.listSealedProducts()).map(
-    product => product.refId,
-  );
+  const productIds = await catalog.listSealedRefIds();
   const rawCards = await loadCandidates(app, cardIds, 'raw_NM');
   const gradedCards = await loadCandidates(app, cardIds, 'PSA_10');
   const products = await loadCandidates(app, productIds, 'sealed');

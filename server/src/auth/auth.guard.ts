@@ -43,6 +43,7 @@ export class AuthGuard implements CanActivate {
     }
     request.sessionId = sessionId;
     request.profile = profile;
+    request.revisions = profile.revisions;
     return true;
   }
 }

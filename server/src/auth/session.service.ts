@@ -8,11 +8,21 @@ import { formatKeyArray } from '../database/prepared-statements';
 import { UnauthorizedError } from '../http/request-context';
 import { JobHandler } from '../jobs/job-handler.decorator';
 import { Profile } from '../profiles/profile.entity';
+import {
+  USER_REVISIONS_QUERY,
+  type UserRevisions,
+} from '../revisions/revision.service';
 import type { TokensDto } from './auth.dto';
 import { Session } from './session.entity';
 import { TokenService } from './token.service';
 
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
+
+interface SessionProfile extends Profile {
+  sessionId: string;
+  /** Read with the session, so that a cached response needs no other query. */
+  revisions: UserRevisions;
+}
 
 @Injectable()
 export class SessionService {
@@ -100,9 +110,10 @@ export class SessionService {
 
   private async readSessionProfiles(
     sessionIds: readonly string[],
-  ): Promise<(Profile | undefined)[]> {
-    const rows = await this.database.query<Profile & { sessionId: string }>(
-      `SELECT sessions.id AS "sessionId", ${this.database.getSelectList(Profile)}
+  ): Promise<(SessionProfile | undefined)[]> {
+    const rows = await this.database.query<SessionProfile>(
+      `SELECT sessions.id AS "sessionId", ${this.database.getSelectList(Profile)},
+         (SELECT to_json(revisions) FROM (${USER_REVISIONS_QUERY}) AS revisions) AS revisions
        FROM sessions JOIN profiles ON profiles.id = profile_id WHERE sessions.id = ANY(${formatKeyArray(1)}::uuid[])`,
       [sessionIds],
     );

@@ -1,6 +1,8 @@
 import { Get, Param, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { ApiController } from '../http/api-controller';
+import { CurrentRevisions } from '../http/request-context';
+import type { Revisions } from '../revisions/revision.service';
 import {
   CardParamsDto,
   CardPricesDto,
@@ -15,9 +17,10 @@ export class CardPricesController {
   @Get(':id/prices')
   @ApiOkResponse({ type: CardPricesDto })
   getCardPrices(
+    @CurrentRevisions() revisions: Revisions,
     @Param() { id }: CardParamsDto,
     @Query() { finish }: CardPricesQueryDto,
   ): Promise<CardPricesDto> {
-    return this.cardPrices.getCardPrices(id, finish);
+    return this.cardPrices.getCardPrices(id, finish, revisions);
   }
 }

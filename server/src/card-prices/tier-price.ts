@@ -76,7 +76,6 @@ export function toTierPrice(
   const quote = getCurrentQuote(series, marketDay);
   const point = activity?.latestPoint;
   return {
-    ...toPriceQuoteDto(quote),
     multipleOfRaw:
       rawCents && quote.tier !== 'raw_NM'
         ? Math.round((quote.cents / rawCents) * 100) / 100
@@ -97,5 +96,6 @@ export function toTierPrice(
     recentSales: (activity?.recentSales ?? []).map(sale =>
       toSourcedAmount(sale.cents, sale.day, sale.source),
     ),
+    ...toPriceQuoteDto(quote),
   };
 }

@@ -2,33 +2,21 @@ import path from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import { SETTINGS, type Settings } from '../config/settings';
 import { Database } from '../database/database';
-import { formatKeyArray } from '../database/prepared-statements';
-import { RevisionLruCache } from '../revisions/revision-lru-cache';
+import { RevisionCache } from '../revisions/revision-cache';
 import { type Revisions, RevisionService } from '../revisions/revision.service';
 import { CardSet } from './card-set.entity';
 import type { Card } from './card.entity';
-import { type CatalogEntryRow, toCatalogEntry } from './catalog-entry';
-import type { CardLanguage, CatalogEntry } from './catalog-entry.dto';
-import { CARD_LANGUAGES } from './catalog-entry.dto';
+import { findCatalogEntry } from './catalog-entry';
+import type { CatalogEntry } from './catalog-entry.dto';
 import { CATALOG_IMAGE_DIRECTORY } from './catalog-image.entity';
-import { Market } from './market.entity';
-import { getMarketKey, isWesternLanguage, splitRefId } from './ref-id';
-import { SealedProduct } from './sealed-product.entity';
-
-// About 25 MB.
-const MAX_CACHED_ENTRY_COUNT = 40_000;
+import type { CatalogSnapshot, CatalogSubset } from './catalog-snapshot';
+import { getMarketKey } from './ref-id';
+import { queryCatalogSubset } from './subset-query';
 
 export type CatalogCard = Omit<
   Card,
   'variants' | 'cardmarketId' | 'tcgplayerId'
 >;
-
-export interface CardPrinting {
-  refId: string;
-  language: CardLanguage;
-  /** The catalog lacks this printing, so it shows the English card's text. */
-  isDerived: boolean;
-}
 
 export interface ReferenceImage {
   refId: string;
@@ -37,41 +25,9 @@ export interface ReferenceImage {
   absolutePath: string;
 }
 
-// A western printing that the catalog lacks falls back to the English row, whose refId is the
-// market key. An image falls back to English, then to another western language.
-const ENTRIES_QUERY = `
-  SELECT requested.ref_id AS "refId", entry.*, image.*,
-    coalesce(card_sets.abbreviation, entry."setId") AS "setCode",
-    coalesce(card_sets.name, entry.set_name) AS "setName",
-    to_json(ARRAY(
-      SELECT finish FROM markets
-      WHERE market_key = requested.market_key AND finish <> '' ORDER BY finish_index
-    )) AS finishes
-  FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) AS requested (ref_id, market_key)
-  CROSS JOIN LATERAL (
-    (SELECT 'card' AS "refType", name, set_id AS "setId", set_name, language AS set_language,
-       set_official_count AS "setOfficialCount", number, rarity,
-       split_part(requested.ref_id, ':', 1) AS language, NULL AS "productType"
-     FROM cards WHERE ref_id = coalesce(
-       (SELECT ref_id FROM cards WHERE ref_id = requested.ref_id), requested.market_key))
-    UNION ALL
-    SELECT 'sealed', name, set_id, NULL, set_language, NULL, NULL, NULL, language, product_type
-    FROM sealed_products WHERE ref_id = requested.ref_id
-  ) AS entry
-  LEFT JOIN card_sets ON (card_sets.language, card_sets.id) = (entry.set_language, entry."setId")
-  LEFT JOIN LATERAL (
-    SELECT file_name AS "fileName", thumbnail_file_name AS "thumbnailFileName"
-    FROM catalog_images WHERE market_key = requested.market_key
-    ORDER BY ref_id <> requested.ref_id, ref_id <> market_key, ref_id LIMIT 1
-  ) AS image ON true`;
-
 @Injectable()
 export class CatalogService {
-  private readonly entries = new RevisionLruCache({
-    maxSize: MAX_CACHED_ENTRY_COUNT,
-    getKey: (refId: string) => refId,
-    loadValues: refIds => this.queryEntries(refIds),
-  });
+  private readonly snapshot = new RevisionCache(() => this.loadSnapshot());
 
   constructor(
     private readonly database: Database,
@@ -79,50 +35,49 @@ export class CatalogService {
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
+  /** Returns the same object until a load, by any process, changes the catalog. */
+  async getSnapshot(): Promise<CatalogSnapshot> {
+    const { catalogRevision } = await this.revisions.getRevisions();
+    return this.snapshot.getValue(catalogRevision);
+  }
+
+  /** Returns the snapshot if it is current. Otherwise it reads only `refIds`, which is faster than waiting. */
+  async getSubset(
+    refIds: readonly string[],
+    knownRevisions?: Revisions,
+  ): Promise<CatalogSubset> {
+    const { catalogRevision } =
+      knownRevisions ?? (await this.revisions.getRevisions());
+    return (
+      this.snapshot.findLoadedValue(catalogRevision) ??
+      queryCatalogSubset(this.database, [...new Set(refIds.map(getMarketKey))])
+    );
+  }
+
   /** Returns entries by refId, derived western printings included. Unknown refIds are absent. */
   async getEntries(
     refIds: readonly string[],
     knownRevisions?: Revisions,
   ): Promise<Map<string, CatalogEntry>> {
-    if (refIds.length === 0) {
-      return new Map();
+    const subset = await this.getSubset(refIds, knownRevisions);
+    const entries = new Map<string, CatalogEntry>();
+    for (const refId of refIds) {
+      const entry = findCatalogEntry(subset, refId);
+      if (entry) {
+        entries.set(refId, entry);
+      }
     }
-    const { catalogRevision } =
-      knownRevisions ?? (await this.revisions.getRevisions());
-    const entries = await this.entries.getValues(
-      [...new Set(refIds)],
-      catalogRevision,
-    );
-    return new Map(
-      entries
-        .filter(entry => entry !== undefined)
-        .map(entry => [entry.refId, entry]),
-    );
+    return entries;
   }
 
   async findEntry(
     refId: string,
     knownRevisions?: Revisions,
   ): Promise<CatalogEntry | undefined> {
-    return (await this.getEntries([refId], knownRevisions)).get(refId);
-  }
-
-  /** Lists the languages in which the card `refId` can be shown and owned. */
-  async listPrintings(refId: string): Promise<CardPrinting[]> {
-    const rows = await this.database.query<{ language: CardLanguage }>(
-      'SELECT language FROM cards WHERE market_key = $1',
-      [getMarketKey(refId)],
+    return findCatalogEntry(
+      await this.getSubset([refId], knownRevisions),
+      refId,
     );
-    const languages = new Set(rows.map(row => row.language));
-    return CARD_LANGUAGES.filter(
-      language =>
-        languages.has(language) ||
-        (languages.has('en') && isWesternLanguage(language)),
-    ).map(language => ({
-      refId: `${language}:${splitRefId(refId).id}`,
-      language,
-      isDerived: !languages.has(language),
-    }));
   }
 
   /** Lists the market key of every card, in the order of `listCards`. */
@@ -151,17 +106,11 @@ export class CatalogService {
     );
   }
 
-  listSealedProducts(): Promise<SealedProduct[]> {
-    return this.database.query(
-      `SELECT ${this.database.getSelectList(SealedProduct)} FROM sealed_products ORDER BY ref_id`,
+  async listSealedRefIds(): Promise<string[]> {
+    const rows = await this.database.query<{ refId: string }>(
+      'SELECT ref_id AS "refId" FROM sealed_products ORDER BY ref_id',
     );
-  }
-
-  /** Lists every finish with its product ids. A card's default finish comes first. */
-  listMarkets(): Promise<Market[]> {
-    return this.database.query(
-      `SELECT ${this.database.getSelectList(Market)} FROM markets ORDER BY market_key, finish_index`,
-    );
+    return rows.map(row => row.refId);
   }
 
   async listReferenceImages(): Promise<ReferenceImage[]> {
@@ -179,14 +128,15 @@ export class CatalogService {
     }));
   }
 
-  private async queryEntries(
-    refIds: string[],
-  ): Promise<(CatalogEntry | undefined)[]> {
-    const rows = await this.database.query<CatalogEntryRow>(ENTRIES_QUERY, [
-      refIds,
-      refIds.map(getMarketKey),
-    ]);
-    const entries = new Map(rows.map(row => [row.refId, toCatalogEntry(row)]));
-    return refIds.map(refId => entries.get(refId));
+  private loadSnapshot(): Promise<CatalogSnapshot> {
+    return this.database.runInTransaction(async () => {
+      const sets = await this.listSets();
+      const marketKeys = [
+        ...(await this.listCardKeys()),
+        ...(await this.listSealedRefIds()),
+      ];
+      const subset = await queryCatalogSubset(this.database, marketKeys, sets);
+      return { sets, ...subset };
+    }, 'REPEATABLE READ');
   }
 }

@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Get, Header, Inject, Param, StreamableFile } from '@nestjs/common';
 import { ApiExcludeController } from '@nestjs/swagger';
-import { SkipThrottle } from '@nestjs/throttler';
 import { Public } from '../auth/auth.guard';
 import { NotFoundError } from '../common/api-error';
 import { SETTINGS, type Settings } from '../config/settings';
 import { ApiController } from '../http/api-controller';
+import { RateLimit } from '../http/rate-limit';
 import { CATALOG_IMAGE_DIRECTORY } from './catalog-image.entity';
 
 const IMAGE_FILE_NAME = /^[\w-]{1,100}\.(webp|jpeg|png)$/;
@@ -30,7 +30,7 @@ export class ImagesController {
   /** A file name is a content hash, so its response never changes. */
   @Get(':fileName')
   @Public()
-  @SkipThrottle()
+  @RateLimit('unlimited')
   @Header('Cache-Control', 'public, max-age=31536000, immutable')
   @Header('Cross-Origin-Resource-Policy', 'cross-origin')
   async getImage(@Param('fileName') fileName: string): Promise<StreamableFile> {

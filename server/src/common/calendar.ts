@@ -30,10 +30,21 @@ export function addCalendarDays(
   return toCalendarDate(toEpochDay(date) + dayCount);
 }
 
+// Most requests ask for the current offset, which takes a slow Intl call. It holds for a whole minute.
+const offsetsByZoneAndMinute = new LRUCache<string, number>({ max: 1000 });
+
+function getOffsetMinutes(instant: Date, timezone: string): number {
+  const key = `${timezone}|${Math.floor(instant.getTime() / millisecondsInMinute)}`;
+  const offset = offsetsByZoneAndMinute.get(key) ?? tzOffset(timezone, instant);
+  offsetsByZoneAndMinute.set(key, offset);
+  return offset;
+}
+
 /** Returns the calendar date of `instant` in the IANA zone `timezone`. */
 export function getLocalDate(instant: Date, timezone: string): CalendarDate {
   const localTime =
-    instant.getTime() + tzOffset(timezone, instant) * millisecondsInMinute;
+    instant.getTime() +
+    getOffsetMinutes(instant, timezone) * millisecondsInMinute;
   return toCalendarDate(Math.floor(localTime / millisecondsInDay));
 }
 

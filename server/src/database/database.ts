@@ -4,6 +4,7 @@ import type { PoolClient } from 'pg';
 import {
   DataSource,
   type EntityManager,
+  type EntityMetadata,
   type EntityTarget,
   type ObjectLiteral,
   type QueryRunner,
@@ -14,12 +15,22 @@ import { getStatementName } from './prepared-statements';
 
 type IsolationLevel = 'READ COMMITTED' | 'REPEATABLE READ';
 
+function formatSelectList({ tableName, columns }: EntityMetadata): string {
+  return columns
+    .map(
+      column =>
+        `${tableName}.${column.databaseName} AS "${column.propertyName}"`,
+    )
+    .join(', ');
+}
+
 /** Database access that joins the caller's transaction, if there is one. */
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly transactionStorage = new AsyncLocalStorage<
     QueryRunner | undefined
   >();
+  private readonly selectLists = new Map<EntityTarget<ObjectLiteral>, string>();
 
   constructor(private readonly dataSource: DataSource) {}
 
@@ -29,19 +40,22 @@ export class Database implements OnApplicationShutdown {
 
   /** Returns the result rows of any statement, including `UPDATE … RETURNING`. */
   async query<Row>(sql: string, parameters: unknown[] = []): Promise<Row[]> {
-    const transactionRunner = this.transactionRunner;
-    const runner = transactionRunner ?? this.dataSource.createQueryRunner();
+    const config = {
+      name: getStatementName(sql, parameters),
+      text: sql,
+      values: parameters,
+    };
+    const runner = this.transactionRunner;
+    if (runner?.isReleased) {
+      throw new QueryRunnerAlreadyReleasedError();
+    }
+    const [client, releaseClient]: [PoolClient, (() => void)?] = runner
+      ? [await runner.connect()]
+      : await this.dataSource.driver.obtainMasterConnection();
     try {
-      if (runner.isReleased) {
-        throw new QueryRunnerAlreadyReleasedError();
-      }
-      const client: PoolClient = await runner.connect();
-      const name = getStatementName(sql, parameters);
-      return (await client.query({ name, text: sql, values: parameters })).rows;
+      return (await client.query(config)).rows;
     } finally {
-      if (!transactionRunner) {
-        await runner.release();
-      }
+      releaseClient?.();
     }
   }
 
@@ -56,13 +70,11 @@ export class Database implements OnApplicationShutdown {
 
   /** Returns a SELECT list that aliases each column of `entity` to its property name. */
   getSelectList(entity: EntityTarget<ObjectLiteral>): string {
-    const { tableName, columns } = this.dataSource.getMetadata(entity);
-    return columns
-      .map(
-        column =>
-          `${tableName}.${column.databaseName} AS "${column.propertyName}"`,
-      )
-      .join(', ');
+    const selectList =
+      this.selectLists.get(entity) ??
+      formatSelectList(this.dataSource.getMetadata(entity));
+    this.selectLists.set(entity, selectList);
+    return selectList;
   }
 
   /** Runs `operation` in the current transaction, or else in a new one at `isolationLevel`. */

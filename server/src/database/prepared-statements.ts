@@ -33,3 +33,8 @@ export function getStatementName(
 export function formatKeyArray(parameterNumber: number): string {
   return `(SELECT $${parameterNumber}::text[])`;
 }
+
+/** A LIMIT parameter whose value the planner cannot see, for the same reason. */
+export function formatLimit(parameterNumber: number): string {
+  return `(SELECT $${parameterNumber}::integer)`;
+}

@@ -1,10 +1,10 @@
 import { Get } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
-import { SkipThrottle } from '@nestjs/throttler';
 import { Public } from '../auth/auth.guard';
 import { ApiError } from '../common/api-error';
 import { toCalendarDate } from '../common/calendar';
 import { ApiController } from '../http/api-controller';
+import { RateLimit } from '../http/rate-limit';
 import { RevisionService } from '../revisions/revision.service';
 import { HealthDto } from './health.dto';
 
@@ -14,7 +14,7 @@ export class HealthController {
 
   @Get()
   @Public()
-  @SkipThrottle()
+  @RateLimit('unlimited')
   @ApiOkResponse({ type: HealthDto })
   async getHealth(): Promise<HealthDto> {
     const { newestMarketDay } = await this.revisions

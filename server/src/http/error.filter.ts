@@ -20,7 +20,6 @@ const logger = new Logger('ErrorFilter');
 const CODE_BY_STATUS: Record<number, string> = {
   404: 'not_found',
   413: 'request_too_large',
-  429: 'rate_limited',
 };
 
 function getStatusCode(error: unknown): number {

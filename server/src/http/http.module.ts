@@ -1,13 +1,12 @@
 import { Global, Module } from '@nestjs/common';
-import { APP_FILTER, APP_PIPE, Reflector } from '@nestjs/core';
-import { ThrottlerModule } from '@nestjs/throttler';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ThrottlerStorageService } from '@nestjs/throttler';
 import { LoggerModule } from 'nestjs-pino';
 import { ZodValidationPipe } from 'nestjs-zod';
 import { SETTINGS } from '../config/settings';
 import { ErrorFilter } from './error.filter';
 import { IdempotencyService } from './idempotency.service';
 import { createLoggerOptions } from './logging';
-import { createThrottlerOptions } from './rate-limit';
 import { StorableTextPipe } from './storable-text.pipe';
 import { ProfileMutex } from './write-transaction.interceptor';
 
@@ -18,19 +17,16 @@ import { ProfileMutex } from './write-transaction.interceptor';
       inject: [SETTINGS],
       useFactory: createLoggerOptions,
     }),
-    ThrottlerModule.forRootAsync({
-      inject: [SETTINGS, Reflector],
-      useFactory: createThrottlerOptions,
-    }),
   ],
   providers: [
     IdempotencyService,
     ProfileMutex,
+    ThrottlerStorageService,
     { provide: APP_FILTER, useClass: ErrorFilter },
     // Pipes run in this order.
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_PIPE, useClass: StorableTextPipe },
   ],
-  exports: [IdempotencyService, ProfileMutex],
+  exports: [IdempotencyService, ProfileMutex, ThrottlerStorageService],
 })
 export class HttpModule {}

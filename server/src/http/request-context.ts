@@ -2,12 +2,14 @@ import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../common/api-error';
 import type { Profile } from '../profiles/profile.entity';
+import type { UserRevisions } from '../revisions/revision.service';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
 
-/** `profile` and `sessionId` are set on every route that is not `@Public()`. */
+/** `profile`, `revisions` and `sessionId` are set on every route that is not `@Public()`. */
 export interface ApiRequest extends FastifyRequest {
   profile?: Profile;
+  revisions?: UserRevisions;
   sessionId?: string;
   rawBody?: string;
   file?: Express.Multer.File;
@@ -37,6 +39,11 @@ export function getIdempotencyKey(request: ApiRequest): string | undefined {
 
 export const CurrentProfile = createParamDecorator(
   (_: unknown, context: ExecutionContext) => getRequest(context).profile,
+);
+
+/** The revisions when the request arrived. A write reads them again under its lock. */
+export const CurrentRevisions = createParamDecorator(
+  (_: unknown, context: ExecutionContext) => getRequest(context).revisions,
 );
 
 export const CurrentSessionId = createParamDecorator(

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { ExchangeRateService } from '../prices/exchange-rate.service';
 import type { Profile } from '../profiles/profile.entity';
 import { ProfileService } from '../profiles/profile.service';
-import type { CatalogSnapshot } from '../search/catalog-snapshot';
-import { CatalogSnapshotService } from '../search/catalog-snapshot.service';
+import type { CatalogSnapshot } from '../catalog/catalog-snapshot';
+import { CatalogService } from '../catalog/catalog.service';
 import { guessConventions } from './file-conventions';
 import type { Answers, ImportDto } from './import.dto';
 import { CatalogMatcher } from './matching/catalog-matcher';
@@ -37,7 +37,7 @@ export class FileAnalysisService {
   >();
 
   constructor(
-    private readonly catalog: CatalogSnapshotService,
+    private readonly catalog: CatalogService,
     private readonly exchangeRates: ExchangeRateService,
     private readonly profiles: ProfileService,
   ) {}

@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CatalogModule } from '../catalog/catalog.module';
 import { PricesModule } from '../prices/prices.module';
-import { SearchModule } from '../search/search.module';
 import { ValuationModule } from '../valuation/valuation.module';
 import { ExportController } from './export.controller';
 import { FileAnalysisService } from './file-analysis.service';
@@ -10,7 +9,7 @@ import { ImportService } from './import.service';
 import { ImportsController } from './imports.controller';
 
 @Module({
-  imports: [CatalogModule, PricesModule, SearchModule, ValuationModule],
+  imports: [CatalogModule, PricesModule, ValuationModule],
   controllers: [ImportsController, ExportController],
   providers: [FileAnalysisService, ImportPreviewService, ImportService],
 })

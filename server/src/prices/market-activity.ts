@@ -1,13 +1,14 @@
-import type { Market } from '../catalog/market.entity';
 import type { EpochDay } from '../common/calendar';
 import type { Cents } from '../common/money';
 import {
   formatSource,
   getPriceLanguages,
+  type MarketLinks,
   type PriceLayer,
   selectLayers,
 } from './price-layer';
 import { createSalesPoints, type Sale } from './sales-points';
+import type { TierSales } from './sales-query';
 import type { Tier } from './tier';
 
 const RECENT_SALE_COUNT = 10;
@@ -38,10 +39,14 @@ export type SalesLayer = PriceLayer & { sales: Sale[] };
 
 export interface MarketRecords {
   refId: string;
-  market: Market;
+  market: MarketLinks;
   pointLayers: PointLayer[];
   salesLayers: SalesLayer[];
   newestMarketDay: EpochDay;
+}
+
+export function toSalesLayer({ language, tier, sales }: TierSales): SalesLayer {
+  return { language, tier, kind: 'sales_average', source: '', sales };
 }
 
 function toFilePoint(layer: PointLayer): LatestPoint {

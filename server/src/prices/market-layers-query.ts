@@ -15,21 +15,22 @@ import { type DayRange, decodeGuideSteps, decodeRuns } from './series-encoding';
 import type { SeriesLayer } from './series-resolution';
 import { getFileTiers } from './tier';
 
-interface MarketLayersRow extends MarketLinks {
-  /** The index of the target that this market prices. */
-  targetIndex: number;
-  priceRevision: number;
+export interface EncodedLayers extends MarketLinks {
   guideStepsBase64: string | null;
   csvLayers: (PriceLayer & { runsBase64: string })[] | null;
 }
 
-// `normal` is always the default of a card that has it. It is also the placeholder finish, so a copy
-// saved under it keeps its price when a later catalog shows that the card's only print is holo.
-const MARKET_LAYERS_QUERY = `
-  SELECT requested.ordinal - 1 AS "targetIndex", markets.market_key AS "marketKey",
+interface MarketLayersRow extends EncodedLayers {
+  /** The index of the target that this market prices. */
+  targetIndex: number;
+  priceRevision: number;
+}
+
+/** Returns the SELECT list that gives the `EncodedLayers` of a row of `markets`. */
+export function formatLayerColumns(tierCondition: string = 'true'): string {
+  return `markets.market_key AS "marketKey",
     cardmarket_id AS "cardmarketId", pricecharting_id AS "pricechartingId",
     uses_holo_fields AS "usesHoloFields", is_shared_first_edition AS "isSharedFirstEdition",
-    (SELECT "priceRevision" FROM (${REVISIONS_QUERY}) AS revisions),
     (SELECT encode(string_agg(steps, '' ORDER BY segment), 'base64') FROM guide_series
      WHERE product_id = cardmarket_id AND field = CASE WHEN uses_holo_fields
        THEN ${GUIDE_FIELDS.holoTrend} ELSE ${GUIDE_FIELDS.trend} END) AS "guideStepsBase64",
@@ -39,9 +40,17 @@ const MARKET_LAYERS_QUERY = `
        FROM csv_series
        WHERE ${IS_KEY_OF_MARKET}
          AND (kind = 'pricecharting' OR finish = markets.finish)
-         AND tier = ANY(${formatKeyArray(3)}::text[])
+         AND ${tierCondition}
        GROUP BY language, tier, kind, source
-     ) AS layers) AS "csvLayers"
+     ) AS layers) AS "csvLayers"`;
+}
+
+// `normal` is always the default of a card that has it. It is also the placeholder finish, so a copy
+// saved under it keeps its price when a later catalog shows that the card's only print is holo.
+const MARKET_LAYERS_QUERY = `
+  SELECT requested.ordinal - 1 AS "targetIndex",
+    (SELECT "priceRevision" FROM (${REVISIONS_QUERY}) AS revisions),
+    ${formatLayerColumns(`tier = ANY(${formatKeyArray(3)}::text[])`)}
   FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) WITH ORDINALITY AS requested (market_key, finish, ordinal)
   CROSS JOIN LATERAL (
     SELECT * FROM markets WHERE market_key = requested.market_key
@@ -63,20 +72,20 @@ export function queryMarketLayers(
 }
 
 export function decodeLayers(
-  row: MarketLayersRow,
+  row: EncodedLayers,
   guideRanges: readonly DayRange[],
 ): SeriesLayer[] {
   const layers = (row.csvLayers ?? []).map(
     ({ runsBase64, ...layer }): SeriesLayer => ({
-      ...layer,
       runs: decodeRuns(Buffer.from(runsBase64, 'base64')),
+      ...layer,
     }),
   );
   if (row.guideStepsBase64) {
     const guideSteps = Buffer.from(row.guideStepsBase64, 'base64');
     layers.push({
-      ...createCardmarketLayer(row),
       runs: decodeGuideSteps(guideSteps, guideRanges),
+      ...createCardmarketLayer(row),
     });
   }
   return layers;

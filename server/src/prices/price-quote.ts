@@ -24,10 +24,10 @@ export function getCurrentQuote(
 ): PriceQuote {
   const lastIndex = series.days.length - 1;
   return {
-    ...series.origins[lastIndex],
     cents: series.cents[lastIndex],
     day: series.lastObservedDay,
     isOld: isOldPrice(series.lastObservedDay, newestMarketDay),
+    ...series.origins[lastIndex],
   };
 }
 

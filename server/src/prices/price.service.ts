@@ -90,7 +90,7 @@ export class PriceService {
   }
 
   /** Returns the coverage of `priceRevision`, or of a later one if a load has committed since. */
-  private async getCoverage(priceRevision: number): Promise<PriceCoverage> {
+  async getCoverage(priceRevision: number): Promise<PriceCoverage> {
     if (this.coverage?.priceRevision !== priceRevision) {
       this.coverage = await queryPriceCoverage(this.database);
     }

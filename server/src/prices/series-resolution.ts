@@ -27,6 +27,8 @@ const BASIS_BY_KIND: Record<PriceKind, PriceBasis> = {
   sales_median: 'sales_median',
 };
 
+type TierSelection = Pick<PriceTarget, 'refId' | 'tiers'>;
+
 export interface SeriesLayer extends PriceLayer {
   runs: PriceRun[];
 }
@@ -55,7 +57,7 @@ export function getRawFallbackReason(ownTier: Tier): EstimateReason {
 }
 
 function getEstimateReason(
-  target: PriceTarget,
+  target: TierSelection,
   market: MarketLinks,
   tier: Tier,
   layer: PriceLayer,
@@ -70,7 +72,7 @@ function getEstimateReason(
 }
 
 function createCursor(
-  target: PriceTarget,
+  target: TierSelection,
   market: MarketLinks,
   tier: Tier,
   layer: SeriesLayer,
@@ -179,7 +181,7 @@ class SeriesBuilder {
  * preferred tier or language takes over permanently on the day of its first price.
  */
 export function resolveSeries(
-  target: PriceTarget,
+  target: TierSelection,
   market: MarketLinks,
   layers: readonly SeriesLayer[],
   newestMarketDay: EpochDay | null,

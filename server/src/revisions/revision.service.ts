@@ -18,6 +18,15 @@ export const REVISIONS_QUERY = `
     (SELECT newest_market_date - DATE 'epoch' FROM price_revisions ORDER BY revision DESC LIMIT 1)
       AS "newestMarketDay"`;
 
+export interface UserRevisions extends Revisions {
+  /** Changes with any of the user's items. Null until the vault's figures are first computed. */
+  itemsVersion: string | null;
+}
+
+/** Selects the {@link UserRevisions} of a row of `profiles`. */
+export const USER_REVISIONS_QUERY = `${REVISIONS_QUERY},
+  (SELECT items_version FROM vault_caches WHERE owner_id = profiles.id) AS "itemsVersion"`;
+
 @Injectable()
 export class RevisionService {
   private readonly readRevisions = this.database.createBatchedReader(
@@ -31,18 +40,5 @@ export class RevisionService {
 
   getRevisions(): Promise<Revisions> {
     return this.readRevisions('current');
-  }
-
-  /** Calls `readResult` again if a load commits meanwhile, so its queries see one state of the market. */
-  async readConsistently<Result>(
-    readResult: (revisions: Revisions) => Promise<Result>,
-  ): Promise<Result> {
-    const before = await this.getRevisions();
-    const result = await readResult(before);
-    const after = await this.getRevisions();
-    return before.catalogRevision === after.catalogRevision &&
-      before.priceRevision === after.priceRevision
-      ? result
-      : this.readConsistently(readResult);
   }
 }

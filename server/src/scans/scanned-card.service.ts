@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { findCatalogEntry, listCardPrintings } from '../catalog/catalog-entry';
 import { CatalogService } from '../catalog/catalog.service';
 import { NotFoundError } from '../common/api-error';
 import { toPriceQuoteDto } from '../prices/price-quote';
@@ -49,9 +50,10 @@ export class ScannedCardService {
     tier: Tier,
     finish: string | null = null,
   ): Promise<Map<string, ScannedCardDto>> {
-    const entries = [
-      ...(await this.catalog.getEntries(refIds)).values(),
-    ].filter(entry => entry.refType === 'card');
+    const catalog = await this.catalog.getSubset(refIds);
+    const entries = refIds
+      .flatMap(refId => findCatalogEntry(catalog, refId) ?? [])
+      .filter(entry => entry.refType === 'card');
     const quotes = await this.prices.getQuotes(
       entries.flatMap(({ refId }) => [
         { refId, finish, tiers: getFallbackTiers(tier) },
@@ -61,7 +63,6 @@ export class ScannedCardService {
     const cardsByRefId = new Map<string, ScannedCardDto>();
     for (const [index, entry] of entries.entries()) {
       const [quote, rawQuote] = quotes.slice(2 * index);
-      const printings = await this.catalog.listPrintings(entry.refId);
       cardsByRefId.set(entry.refId, {
         refId: entry.refId,
         entry,
@@ -72,10 +73,7 @@ export class ScannedCardService {
           rawQuote && quote?.tier !== 'raw_NM'
             ? toPriceQuoteDto(rawQuote)
             : null,
-        printings: printings.map(({ refId, language }) => ({
-          refId,
-          language,
-        })),
+        printings: listCardPrintings(catalog, entry.refId),
       });
     }
     return cardsByRefId;

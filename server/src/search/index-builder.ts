@@ -9,7 +9,7 @@ import {
   type CatalogSnapshot,
   getSetKey,
   type SnapshotCard,
-} from './catalog-snapshot';
+} from '../catalog/catalog-snapshot';
 import { SEARCH_FIELDS } from './search-fields';
 import { type FieldValue, SearchIndex } from './search-index';
 import { SpeciesNames } from './species-names';
@@ -166,8 +166,9 @@ export async function buildSearchIndex(
     const markets = snapshot.marketsByKey.get(printings[0].marketKey) ?? [];
     addCard(index, printings, markets, speciesNames);
   });
-  await processInBatches(snapshot.sealedProducts, product =>
-    addProduct(index, product, setsByKey),
+  await processInBatches(
+    [...snapshot.sealedProductsByRefId.values()],
+    product => addProduct(index, product, setsByKey),
   );
   index.releaseBuildMemory();
   return index;

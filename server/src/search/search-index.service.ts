@@ -1,10 +1,10 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { CatalogService } from '../catalog/catalog.service';
 import { splitIntoBatches } from '../common/collections';
 import type { Cents } from '../common/money';
 import { PriceService } from '../prices/price.service';
 import { RevisionCache } from '../revisions/revision-cache';
 import { type Revisions, RevisionService } from '../revisions/revision.service';
-import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { buildSearchIndex } from './index-builder';
 import { QueryMatcher } from './query-matcher';
 import type { IndexState } from './ranking';
@@ -25,7 +25,7 @@ export class SearchIndexService implements OnModuleDestroy {
 
   constructor(
     private readonly revisions: RevisionService,
-    private readonly snapshots: CatalogSnapshotService,
+    private readonly catalog: CatalogService,
     private readonly prices: PriceService,
   ) {}
 
@@ -64,7 +64,7 @@ export class SearchIndexService implements OnModuleDestroy {
   }
 
   private async buildState(): Promise<IndexState> {
-    const snapshot = await this.snapshots.getSnapshot();
+    const snapshot = await this.catalog.getSnapshot();
     const [index, values] = await Promise.all([
       buildSearchIndex(snapshot),
       this.loadMarketValues([...snapshot.marketsByKey.keys()]),

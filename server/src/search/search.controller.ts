@@ -1,8 +1,9 @@
 import { Get, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import { ApiController } from '../http/api-controller';
-import { CurrentProfile } from '../http/request-context';
+import { CurrentProfile, CurrentRevisions } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
+import type { Revisions } from '../revisions/revision.service';
 import {
   SearchPageDto,
   SearchQueryDto,
@@ -19,10 +20,11 @@ export class SearchController {
   @ApiOkResponse({ type: SearchPageDto })
   searchCatalog(
     @CurrentProfile() profile: Profile,
+    @CurrentRevisions() revisions: Revisions,
     @Query() query: SearchQueryDto,
   ): Promise<SearchPageDto> {
     const language = query.preferredLanguage ?? profile.language;
-    return this.search.searchCatalog(query, language);
+    return this.search.searchCatalog(query, language, revisions);
   }
 
   @Get('sets')

@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CatalogModule } from '../catalog/catalog.module';
 import { PricesModule } from '../prices/prices.module';
-import { CatalogSnapshotService } from './catalog-snapshot.service';
 import { SearchIndexService } from './search-index.service';
 import { SearchController } from './search.controller';
 import { SearchService } from './search.service';
@@ -9,7 +8,6 @@ import { SearchService } from './search.service';
 @Module({
   imports: [CatalogModule, PricesModule],
   controllers: [SearchController],
-  providers: [CatalogSnapshotService, SearchIndexService, SearchService],
-  exports: [CatalogSnapshotService],
+  providers: [SearchIndexService, SearchService],
 })
 export class SearchModule {}

@@ -3,8 +3,7 @@ import type { CardLanguage } from '../catalog/catalog-entry.dto';
 import { CatalogService } from '../catalog/catalog.service';
 import { toPriceQuoteDto } from '../prices/price-quote';
 import { PriceService } from '../prices/price.service';
-import { type Revisions, RevisionService } from '../revisions/revision.service';
-import { CatalogSnapshotService } from './catalog-snapshot.service';
+import type { Revisions } from '../revisions/revision.service';
 import { selectRefIds } from './printing-selection';
 import { rankDocuments } from './ranking';
 import { SearchIndexService } from './search-index.service';
@@ -14,21 +13,19 @@ import { listSearchSets } from './set-list';
 @Injectable()
 export class SearchService {
   constructor(
-    private readonly revisions: RevisionService,
     private readonly catalog: CatalogService,
     private readonly prices: PriceService,
-    private readonly snapshots: CatalogSnapshotService,
     private readonly indexes: SearchIndexService,
   ) {}
 
   async searchCatalog(
     query: SearchQueryDto,
     preferredLanguage: CardLanguage,
+    revisions: Revisions,
   ): Promise<SearchPageDto> {
-    const revisions = await this.revisions.getRevisions();
     const state = await this.indexes.getState(revisions);
     const { documentIndexes, queryMatches, isPartialMatch } = rankDocuments(
-      { ...state, filters: query },
+      { filters: query, ...state },
       query.q,
     );
     const totalCount = documentIndexes.length;
@@ -49,10 +46,7 @@ export class SearchService {
   }
 
   async listSets(preferredLanguage: CardLanguage): Promise<SearchSet[]> {
-    return listSearchSets(
-      await this.snapshots.getSnapshot(),
-      preferredLanguage,
-    );
+    return listSearchSets(await this.catalog.getSnapshot(), preferredLanguage);
   }
 
   private async loadResults(

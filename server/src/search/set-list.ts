@@ -3,7 +3,7 @@ import {
   type CatalogSnapshot,
   getSetKey,
   type SnapshotCard,
-} from './catalog-snapshot';
+} from '../catalog/catalog-snapshot';
 import type { SearchSet } from './search.dto';
 
 function toSearchSet(key: string, card: SnapshotCard): SearchSet {

@@ -1,4 +1,4 @@
-import type { SnapshotCard } from './catalog-snapshot';
+import type { SnapshotCard } from '../catalog/catalog-snapshot';
 import { tokenizeText } from './tokenizer';
 
 /** Derives the western names of each Pokémon from the catalog, to find Japanese cards by them. */

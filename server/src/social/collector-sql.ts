@@ -4,16 +4,27 @@ import {
   IS_VISIBLE_TO_VIEWER,
 } from '../follows/visibility';
 
+function formatCollectorColumns(isVisible: string, isBlocked: string): string {
+  return `
+    handle,
+    CASE WHEN ${isBlocked} THEN handle ELSE display_name END AS "displayName",
+    CASE WHEN ${isVisible} THEN avatar_url END AS "avatarUrl",
+    profiles.id = $1 AS "isSelf",
+    ${isVisible} AS "isVisible",
+    ${isBlocked} AS "isBlocked",
+    (SELECT nullif(status, 'refused') FROM follows
+     WHERE follower_id = $1 AND followee_id = profiles.id) AS "followStatus"`;
+}
+
 /** The SELECT list that gives a `Collector`. */
-export const COLLECTOR_COLUMNS = `
-  handle,
-  CASE WHEN ${IS_BLOCKED_BY_VIEWER} THEN handle ELSE display_name END AS "displayName",
-  CASE WHEN ${IS_VISIBLE_TO_VIEWER} THEN avatar_url END AS "avatarUrl",
-  profiles.id = $1 AS "isSelf",
-  ${IS_VISIBLE_TO_VIEWER} AS "isVisible",
-  ${IS_BLOCKED_BY_VIEWER} AS "isBlocked",
-  (SELECT nullif(status, 'refused') FROM follows
-   WHERE follower_id = $1 AND followee_id = profiles.id) AS "followStatus"`;
+export const COLLECTOR_COLUMNS = formatCollectorColumns(
+  IS_VISIBLE_TO_VIEWER,
+  IS_BLOCKED_BY_VIEWER,
+);
+
+/** Selects each `Collector` whom the viewer may see, and evaluates that rule only once. */
+export const VISIBLE_COLLECTORS_QUERY = `
+  SELECT ${formatCollectorColumns('true', 'false')} FROM profiles WHERE ${IS_VISIBLE_TO_VIEWER}`;
 
 /** The condition that selects the members of each of the viewer's lists. */
 export const LIST_CONDITIONS = {

@@ -4,7 +4,8 @@ import { CatalogService } from '../catalog/catalog.service';
 import { formatEuros } from '../common/money';
 import { type Page, toPage } from '../common/page';
 import { Database } from '../database/database';
-import { COLLECTOR_COLUMNS } from './collector-sql';
+import type { Revisions } from '../revisions/revision.service';
+import { VISIBLE_COLLECTORS_QUERY } from './collector-sql';
 import type { Collector } from './collector.dto';
 import type { PostDto } from './post.dto';
 import { Post } from './post.entity';
@@ -70,13 +71,18 @@ export class PostReadService {
 
   async listFeed(
     viewerId: string,
+    revisions: Revisions,
     cursor: string = FIRST_PAGE_CURSOR,
   ): Promise<Page<PostDto>> {
-    const page = await this.loadPage(FEED_BY_TIME_QUERY, [viewerId, cursor]);
+    const page = await this.loadPage(
+      FEED_BY_TIME_QUERY,
+      [viewerId, cursor],
+      revisions,
+    );
     const isFullPage = page.nextCursor !== null;
     return isFullPage
       ? page
-      : this.loadPage(FEED_BY_AUTHOR_QUERY, [viewerId, cursor]);
+      : this.loadPage(FEED_BY_AUTHOR_QUERY, [viewerId, cursor], revisions);
   }
 
   listProfilePosts(
@@ -103,12 +109,13 @@ export class PostReadService {
   private async loadPage(
     postQuery: string,
     parameters: [viewerId: string, ...rest: unknown[]],
+    knownRevisions?: Revisions,
   ): Promise<Page<PostDto>> {
     const rows = await this.database.query<PostRow>(
       `SELECT ${this.database.getSelectList(Post)}, to_json(author) AS author
        FROM (${postQuery} ORDER BY sequence DESC LIMIT ${ROW_LIMIT}) AS posts,
-       LATERAL (SELECT ${COLLECTOR_COLUMNS} FROM profiles WHERE id = author_id) AS author
-       WHERE author."isVisible" ORDER BY sequence DESC`,
+       LATERAL (${VISIBLE_COLLECTORS_QUERY} AND id = author_id) AS author
+       ORDER BY sequence DESC`,
       parameters,
     );
     const { items, nextCursor } = toPage(rows, PAGE_SIZE, post =>
@@ -116,6 +123,7 @@ export class PostReadService {
     );
     const entries = await this.catalog.getEntries(
       items.map(post => post.refId),
+      knownRevisions,
     );
     return {
       items: items.map(post => toPostDto(post, entries.get(post.refId)!)),

@@ -11,8 +11,9 @@ import { ApiCreatedResponse, ApiOkResponse } from '@nestjs/swagger';
 import { IdParamsDto } from '../common/id-params.dto';
 import { HandleParamsDto } from '../follows/follow.dto';
 import { ApiController } from '../http/api-controller';
-import { CurrentProfile } from '../http/request-context';
+import { CurrentProfile, CurrentRevisions } from '../http/request-context';
 import { Profile } from '../profiles/profile.entity';
+import type { Revisions } from '../revisions/revision.service';
 import { PostReadService } from './post-read.service';
 import { PostWriteService } from './post-write.service';
 import {
@@ -33,9 +34,10 @@ export class PostsController {
   @ApiOkResponse({ type: PostPageDto })
   listFeed(
     @CurrentProfile() profile: Profile,
+    @CurrentRevisions() revisions: Revisions,
     @Query() { cursor }: PostPageQueryDto,
   ): Promise<PostPageDto> {
-    return this.reads.listFeed(profile.id, cursor);
+    return this.reads.listFeed(profile.id, revisions, cursor);
   }
 
   @Get('profiles/:handle/posts')

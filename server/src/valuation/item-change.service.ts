@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { CatalogEntry } from '../catalog/catalog-entry.dto';
+import { toEpochDay } from '../common/calendar';
 import { Database } from '../database/database';
+import type { DayRange } from '../prices/series-encoding';
 import { getItemLabels } from './item-columns';
 import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
@@ -8,6 +10,7 @@ import { ItemValuer, toValuedItem, type ValuedItem } from './item-valuer';
 import { SnapshotStore } from './snapshot-store';
 import { getSnapshotRange, type ValuationContext } from './valuation-context';
 import { ValueHistory } from './value-history';
+import { VaultCache } from './vault-cache.entity';
 import type { ItemFields } from './vault-item.entity';
 
 export interface ItemChange {
@@ -16,6 +19,19 @@ export interface ItemChange {
   previousItems?: ItemFields[];
   updatedItems?: ItemFields[];
   insertedItems?: ItemFields[];
+}
+
+/** An item does not affect the snapshots before its `acquiredAt`. */
+function getAffectedRange(
+  items: readonly ItemFields[],
+  context: ValuationContext,
+): DayRange {
+  const { firstDay, lastDay } = getSnapshotRange(context);
+  const firstAcquiredDay = items.reduce(
+    (day, item) => Math.min(day, toEpochDay(item.acquiredAt)),
+    lastDay,
+  );
+  return { firstDay: Math.max(firstDay, firstAcquiredDay), lastDay };
 }
 
 /** Stores a change of items together with its effect on the cached figures and the snapshots. */
@@ -43,7 +59,9 @@ export class ItemChangeService {
     const items = [...insertedItems, ...updatedItems];
     const entries =
       knownEntries ?? (await this.valuer.loadEntries(items, context));
-    const differences = new ValueHistory(getSnapshotRange(context));
+    const differences = new ValueHistory(
+      getAffectedRange([...previousItems, ...items], context),
+    );
     const subtractions = previousItems
       .filter(item => item.state !== 'deleted')
       .map(item => ({ ...item, quantity: -item.quantity }));
@@ -76,15 +94,11 @@ export class ItemChangeService {
         .map(item => item.id)
         .filter(id => !updatedItems.some(item => item.id === id)),
     );
-    await this.snapshots.addDifferences(ownerId, differences);
-    if (subtractions.length > 0) {
-      await this.snapshots.deleteEmptyDays(ownerId);
-    }
+    await this.snapshots.addDifferences(ownerId, differences.getDailyValues());
     // While an item's date holds the vault ahead of the local day, a write can move its last day.
-    await this.database.query(
-      'DELETE FROM vault_caches WHERE owner_id = $1 AND last_day > local_day',
-      [ownerId],
-    );
+    if (context.day > context.localDay) {
+      await this.database.manager.delete(VaultCache, ownerId);
+    }
     return rows;
   }
 }

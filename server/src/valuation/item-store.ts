@@ -53,20 +53,19 @@ function toHoldings(arrays: HoldingArrays): MarketHolding[] {
 /** Reads and writes rows of vault_items. */
 @Injectable()
 export class ItemStore {
+  /** The SELECT list that gives `ItemFields`. */
+  readonly selectList = this.createColumnSet(FIELD_COLUMNS).selectList;
+  private readonly rowColumns = this.createColumnSet(ROW_COLUMNS);
+
   constructor(
     private readonly database: Database,
     private readonly dataSource: DataSource,
   ) {}
 
-  /** Returns the SELECT list that gives `ItemFields`. */
-  getSelectList(): string {
-    return this.createColumnSet(FIELD_COLUMNS).selectList;
-  }
-
   /** Finds a deleted item too. */
   async findItem(ownerId: string, id: string): Promise<ItemFields | undefined> {
     const [item] = await this.database.query<ItemFields>(
-      `SELECT ${this.getSelectList()} FROM vault_items WHERE id = $1`,
+      `SELECT ${this.selectList} FROM vault_items WHERE id = $1`,
       [id],
     );
     return item?.ownerId === ownerId ? item : undefined;
@@ -83,7 +82,7 @@ export class ItemStore {
   /** Lists the items that are not deleted, in the order of insertion. */
   listItems(ownerId: string): Promise<ItemFields[]> {
     return this.database.query(
-      `SELECT ${this.getSelectList()} FROM vault_items
+      `SELECT ${this.selectList} FROM vault_items
        WHERE owner_id = $1 AND state <> 'deleted' ORDER BY sequence`,
       [ownerId],
     );
@@ -120,7 +119,7 @@ export class ItemStore {
     if (rows.length === 0) {
       return;
     }
-    const columns = this.createColumnSet(ROW_COLUMNS);
+    const columns = this.rowColumns;
     try {
       await this.database.query(
         `INSERT INTO vault_items (${columns.nameList}) SELECT * FROM ${columns.inputTable}`,

@@ -42,10 +42,10 @@ function getQuoteOnDay(
   return index < 0
     ? null
     : {
-        ...series.origins[index],
         cents: series.cents[index],
         day: series.days[index],
         isOld: false,
+        ...series.origins[index],
       };
 }
 

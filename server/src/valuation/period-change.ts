@@ -1,5 +1,5 @@
 import type { Cents } from '../common/money';
-import type { DailyValue } from './value-snapshot.entity';
+import type { DailyValue } from './daily-value';
 
 export type ChangeParts = Pick<
   DailyValue,

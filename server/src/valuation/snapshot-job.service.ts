@@ -8,7 +8,6 @@ import {
   type OwnerRange,
 } from '../profiles/owner-ranges';
 import { ProfileService } from '../profiles/profile.service';
-import { RevisionService } from '../revisions/revision.service';
 import { ItemStore } from './item-store';
 import { SeriesCache } from './series-cache';
 import { SnapshotUpdater } from './snapshot-updater';
@@ -28,7 +27,6 @@ export class SnapshotJobService {
     private readonly database: Database,
     private readonly queue: JobQueue,
     private readonly profiles: ProfileService,
-    private readonly revisions: RevisionService,
     private readonly seriesCache: SeriesCache,
     private readonly items: ItemStore,
     private readonly snapshotUpdater: SnapshotUpdater,
@@ -69,9 +67,8 @@ export class SnapshotJobService {
 
   private async updateSnapshots(ownerIds: string[]): Promise<void> {
     const owners = await this.profiles.lockProfiles(ownerIds);
-    const market = await this.revisions.getRevisions();
     const vaults = (await this.caches.loadVaultStates(owners)).filter(
-      vault => !hasCurrentSnapshots(vault, market),
+      vault => !hasCurrentSnapshots(vault),
     );
     if (vaults.length === 0) {
       return;
@@ -82,14 +79,13 @@ export class SnapshotJobService {
     const updates = await this.snapshotUpdater.createUpdates(
       vaults,
       holdingsByOwner,
-      market,
     );
     const holdings = updates.flatMap(({ ownerId, history }) =>
       (holdingsByOwner.get(ownerId) ?? []).map(item => ({ item, history })),
     );
     const seriesList = await this.seriesCache.loadSteps(
       holdings.map(({ item }) => item),
-      market.priceRevision,
+      vaults[0].market.priceRevision,
     );
     holdings.forEach(({ item, history }, index) =>
       history.addItem(item, seriesList[index]),

@@ -1,134 +1,160 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
-import { type EpochDay, toCalendarDate } from '../common/calendar';
-import { copyRows, type CopyValue } from '../database/copy';
+import type { EpochDay } from '../common/calendar';
+import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
-import type { DayRange } from '../prices/series-encoding';
-import { ColumnSet, toColumnArrays } from './column-set';
+import { type DayRange, getSegment } from '../prices/series-encoding';
+import {
+  addDailyValues,
+  type DailyValue,
+  hasUnits,
+  repeatBalances,
+} from './daily-value';
+import { decodeSnapshot, encodeSnapshot } from './snapshot-encoding';
+import type { SnapshotSegment } from './snapshot-segment.entity';
 import type { ValueHistory } from './value-history';
-import { type DailyValue, ValueSnapshot } from './value-snapshot.entity';
-
-const AMOUNT_COLUMNS = [
-  'totalCents',
-  'costCents',
-  'marketMoveCents',
-  'moveBaseCents',
-  'addedCents',
-  'removedCents',
-  'newlyPricedCents',
-  'unitCount',
-  'addedUnitCount',
-  'removedUnitCount',
-] as const;
-const ROW_COLUMNS = ['ownerId', 'date', ...AMOUNT_COLUMNS] as const;
 
 export interface SnapshotUpdate {
   ownerId: string;
-  /** The stored days that are still valid. All other days are deleted. */
+  /** The stored days that are still valid. */
   validRange: DayRange;
   /** The days after `validRange`. */
   history: ValueHistory;
 }
 
-function toSnapshots(ownerId: string, history: ValueHistory): ValueSnapshot[] {
-  return history
-    .getDailyValues()
-    .filter(value => AMOUNT_COLUMNS.some(name => value[name] !== 0))
-    .map(value => ({ ownerId, ...value }));
+interface OwnerSnapshots {
+  ownerId: string;
+  /** In order of days. */
+  snapshots: DailyValue[];
 }
 
-function* listCopyRows(
-  updates: readonly SnapshotUpdate[],
-): Generator<CopyValue[]> {
-  for (const { ownerId, history } of updates) {
-    for (const snapshot of toSnapshots(ownerId, history)) {
-      yield ROW_COLUMNS.map(name => snapshot[name]);
-    }
-  }
+function filterByRange(values: DailyValue[], range: DayRange): DailyValue[] {
+  return values.filter(
+    ({ day }) => day >= range.firstDay && day <= range.lastDay,
+  );
 }
 
-/** Reads and writes rows of value_snapshots. A writer holds the owner's profile lock. */
+/** Reads and writes rows of snapshot_segments. A writer holds the owner's profile lock. */
 @Injectable()
 export class SnapshotStore {
-  constructor(
-    private readonly database: Database,
-    private readonly dataSource: DataSource,
-  ) {}
+  constructor(private readonly database: Database) {}
 
-  listSnapshots(ownerId: string, range: DayRange): Promise<DailyValue[]> {
-    return this.database.query(
-      `SELECT date, ${this.createColumnSet(AMOUNT_COLUMNS).selectList} FROM value_snapshots
-       WHERE owner_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date`,
-      [ownerId, toCalendarDate(range.firstDay), toCalendarDate(range.lastDay)],
-    );
+  async listSnapshots(ownerId: string, range: DayRange): Promise<DailyValue[]> {
+    return filterByRange(await this.readSegments(ownerId, range), range);
   }
 
   async replaceSnapshots(updates: readonly SnapshotUpdate[]): Promise<void> {
-    const ownerIds = updates.map(update => update.ownerId);
-    const validRanges = updates.map(update => update.validRange);
-    // Two statements, so that each is an index range scan that skips the valid days.
-    await this.database.query(
-      `DELETE FROM value_snapshots USING unnest($1::uuid[], $2::date[]) AS valid (id, first_date)
-       WHERE owner_id = valid.id AND date < first_date`,
-      [ownerIds, validRanges.map(range => toCalendarDate(range.firstDay))],
+    // The segment of the first invalid day is returned, because its earlier days stay valid.
+    const partialSegments = await this.database.query<SnapshotSegment>(
+      `WITH deleted AS (
+         DELETE FROM snapshot_segments
+         USING unnest($1::uuid[], $2::smallint[], $3::smallint[]) AS owner (id, first_segment, partial_segment)
+         WHERE owner_id = ANY($1) AND owner_id = owner.id
+           AND (segment < first_segment OR segment >= partial_segment)
+         RETURNING owner_id, segment, snapshots, partial_segment)
+       SELECT owner_id AS "ownerId", segment, snapshots FROM deleted WHERE segment = partial_segment`,
+      [
+        updates.map(update => update.ownerId),
+        updates.map(update => getSegment(update.validRange.firstDay)),
+        updates.map(update => getSegment(update.validRange.lastDay + 1)),
+      ],
     );
-    await this.database.query(
-      `DELETE FROM value_snapshots USING unnest($1::uuid[], $2::date[]) AS valid (id, last_date)
-       WHERE owner_id = valid.id AND date > last_date`,
-      [ownerIds, validRanges.map(range => toCalendarDate(range.lastDay))],
+    const deletedByOwner = new Map(
+      partialSegments.map(row => [
+        row.ownerId,
+        row.snapshots.map(decodeSnapshot),
+      ]),
     );
-    await copyRows(
-      this.database,
-      'value_snapshots',
-      this.createColumnSet(ROW_COLUMNS).columnNames,
-      listCopyRows(updates),
+    await this.writeSegments(
+      updates.map(({ ownerId, validRange, history }) => ({
+        ownerId,
+        snapshots: [
+          ...filterByRange(deletedByOwner.get(ownerId) ?? [], validRange),
+          ...history.getDailyValues(),
+        ],
+      })),
     );
   }
 
-  /** Adds each figure of `differences` to the stored figure of the same day. */
+  /** Adds `differences`, which are in order of days, to the stored figures of the same days. */
   async addDifferences(
     ownerId: string,
-    differences: ValueHistory,
+    differences: readonly DailyValue[],
   ): Promise<void> {
-    const assignments = this.createColumnSet(AMOUNT_COLUMNS).formatList(
-      name => `${name} = value_snapshots.${name} + excluded.${name}`,
+    if (differences.length === 0) {
+      return;
+    }
+    const storedValues = await this.readSegments(ownerId, {
+      firstDay: differences[0].day,
+      lastDay: differences[differences.length - 1].day,
+    });
+    const valuesByDay = new Map(storedValues.map(value => [value.day, value]));
+    for (const difference of differences) {
+      const storedValue = valuesByDay.get(difference.day);
+      valuesByDay.set(
+        difference.day,
+        storedValue ? addDailyValues(storedValue, difference) : difference,
+      );
+    }
+    const snapshots = [...valuesByDay.values()].sort(
+      (first, second) => first.day - second.day,
     );
-    const columns = this.createColumnSet(ROW_COLUMNS);
-    await this.database.query(
-      `INSERT INTO value_snapshots (${columns.nameList}) SELECT * FROM ${columns.inputTable}
-       ON CONFLICT (owner_id, date) DO UPDATE SET ${assignments}`,
-      toColumnArrays(toSnapshots(ownerId, differences), ROW_COLUMNS),
-    );
+    await this.writeSegments([{ ownerId, snapshots }]);
   }
 
-  /** A day on which the vault was empty has no row. */
-  async deleteEmptyDays(ownerId: string): Promise<void> {
-    await this.database.query(
-      `DELETE FROM value_snapshots
-       WHERE owner_id = $1 AND unit_count = 0 AND added_unit_count = 0 AND removed_unit_count = 0`,
-      [ownerId],
-    );
-  }
-
-  /** Repeats the balances of `sourceDay`, with no change, on each later day up to `lastDay`. */
+  /** Repeats the balances of the last stored day, `sourceDay`, on each later day up to `lastDay`. */
   async carryForward(
     ownerId: string,
     sourceDay: EpochDay,
     lastDay: EpochDay,
   ): Promise<void> {
-    await this.database.query(
-      `INSERT INTO value_snapshots (owner_id, date, total_cents, cost_cents, unit_count,
-         move_base_cents, market_move_cents, added_cents, removed_cents, newly_priced_cents,
-         added_unit_count, removed_unit_count)
-       SELECT owner_id, date + day_offset, total_cents, cost_cents, unit_count,
-         total_cents, 0, 0, 0, 0, 0, 0
-       FROM value_snapshots, generate_series(1, $3::integer) AS day_offset
-       WHERE owner_id = $1 AND date = $2`,
-      [ownerId, toCalendarDate(sourceDay), lastDay - sourceDay],
-    );
+    const [source] = await this.listSnapshots(ownerId, {
+      firstDay: sourceDay,
+      lastDay: sourceDay,
+    });
+    if (source) {
+      await this.addDifferences(
+        ownerId,
+        Array.from({ length: lastDay - sourceDay }, (_, index) =>
+          repeatBalances(source, sourceDay + 1 + index),
+        ),
+      );
+    }
   }
 
-  private createColumnSet(names: readonly (keyof ValueSnapshot)[]): ColumnSet {
-    return new ColumnSet(this.dataSource, ValueSnapshot, names);
+  /** Returns every snapshot of the segments that overlap `range`. */
+  private async readSegments(
+    ownerId: string,
+    range: DayRange,
+  ): Promise<DailyValue[]> {
+    const rows = await this.database.query<Pick<SnapshotSegment, 'snapshots'>>(
+      `SELECT snapshots FROM snapshot_segments
+       WHERE owner_id = $1 AND segment BETWEEN $2 AND $3 ORDER BY segment`,
+      [ownerId, getSegment(range.firstDay), getSegment(range.lastDay)],
+    );
+    return rows.flatMap(row => row.snapshots.map(decodeSnapshot));
+  }
+
+  /** Overwrites each segment in which a vault has a snapshot. */
+  private async writeSegments(vaults: OwnerSnapshots[]): Promise<void> {
+    const rows = vaults.flatMap(({ ownerId, snapshots }) =>
+      Array.from(
+        groupBy(snapshots, value => getSegment(value.day)),
+        ([segment, values]): SnapshotSegment => ({
+          ownerId,
+          segment,
+          snapshots: values.filter(hasUnits).map(encodeSnapshot),
+        }),
+      ),
+    );
+    await this.database.query(
+      `INSERT INTO snapshot_segments (owner_id, segment, snapshots)
+       SELECT * FROM unnest($1::uuid[], $2::smallint[], $3::json[])
+       ON CONFLICT (owner_id, segment) DO UPDATE SET snapshots = excluded.snapshots`,
+      [
+        rows.map(row => row.ownerId),
+        rows.map(row => row.segment),
+        rows.map(row => JSON.stringify(row.snapshots)),
+      ],
+    );
   }
 }

@@ -15,6 +15,7 @@ export interface VaultState {
   /** Today in the owner's time zone. */
   localDay: EpochDay;
   cache: VaultCache | undefined;
+  market: Revisions;
 }
 
 export interface VaultUpdate extends SnapshotUpdate {
@@ -67,12 +68,12 @@ export class SnapshotUpdater {
   async createUpdates(
     vaults: readonly VaultState[],
     holdingsByOwner: ReadonlyMap<string, readonly Holding[]>,
-    market: Revisions,
   ): Promise<VaultUpdate[]> {
     const firstChangedDays = await this.loadFirstChangedDays(vaults);
-    return vaults.map(({ ownerId, localDay, cache }) => {
+    return vaults.map(vault => {
+      const { ownerId, localDay, cache, market } = vault;
       const day = getValuationDay(holdingsByOwner.get(ownerId) ?? [], localDay);
-      const range = getSnapshotRange(createContext(market, day));
+      const range = getSnapshotRange(createContext(vault, day));
       const firstDay = getFirstInvalidDay(cache, range, firstChangedDays);
       return {
         ownerId,

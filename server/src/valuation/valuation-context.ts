@@ -13,16 +13,18 @@ export type Period = keyof typeof PERIOD_DAY_COUNTS;
 export interface ValuationContext extends Revisions {
   /** The day on which items are valued and the vault's chart ends. */
   day: EpochDay;
+  /** Today in the owner's time zone. An item's date can hold `day` ahead of it. */
+  localDay: EpochDay;
   /** The day on which "today", 7 days and 30 days end. */
   periodEndDay: EpochDay;
 }
 
 export function createContext(
-  market: Revisions,
+  { market, localDay }: { market: Revisions; localDay: EpochDay },
   day: EpochDay,
 ): ValuationContext {
   const periodEndDay = Math.min(market.newestMarketDay ?? day, day);
-  return { ...market, day, periodEndDay };
+  return { day, localDay, periodEndDay, ...market };
 }
 
 export function getPeriodRange(period: Period, lastDay: EpochDay): DayRange {

@@ -1,10 +1,10 @@
-import { type EpochDay, toCalendarDate, toEpochDay } from '../common/calendar';
+import { type EpochDay, toEpochDay } from '../common/calendar';
 import type { Cents } from '../common/money';
 import { findStepIndex } from '../prices/price-series';
 import type { DayRange } from '../prices/series-encoding';
+import type { DailyValue } from './daily-value';
 import { getUnitCost, type Holding, type PriceSteps } from './item-value';
 import { getTotalChange } from './period-change';
-import type { DailyValue } from './value-snapshot.entity';
 
 class DailyChange {
   marketMoveCents: Cents = 0;
@@ -98,15 +98,15 @@ export class ValueHistory {
       costCents += change.costChangeCents;
       unitCount += change.addedUnitCount - change.removedUnitCount;
       return {
-        date: toCalendarDate(this.openingDay + index),
+        day: this.openingDay + index,
         totalCents,
         costCents,
-        unitCount,
-        moveBaseCents,
         marketMoveCents: change.marketMoveCents,
+        moveBaseCents,
         addedCents: change.addedCents,
         removedCents: change.removedCents,
         newlyPricedCents: change.newlyPricedCents,
+        unitCount,
         addedUnitCount: change.addedUnitCount,
         removedUnitCount: change.removedUnitCount,
       };

@@ -13,7 +13,7 @@ export class VaultCache {
   @Column('integer')
   localDay!: EpochDay;
 
-  /** Snapshots cover `firstDay` to `lastDay`. */
+  /** Snapshots cover `firstDay` to `lastDay`. Writes do not update any that are stored before it. */
   @Column('integer')
   firstDay!: EpochDay;
 

@@ -5,7 +5,7 @@ import { Database } from '../database/database';
 import { formatKeyArray } from '../database/prepared-statements';
 import type { Profile } from '../profiles/profile.entity';
 import { ProfileService } from '../profiles/profile.service';
-import { type Revisions, RevisionService } from '../revisions/revision.service';
+import { type Revisions, REVISIONS_QUERY } from '../revisions/revision.service';
 import { getItemLabels, type ItemLabels } from './item-columns';
 import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
@@ -13,26 +13,28 @@ import { ItemValuer } from './item-valuer';
 import { mapInMarketOrder } from './market-order';
 import { SnapshotStore } from './snapshot-store';
 import { SnapshotUpdater, type VaultState } from './snapshot-updater';
-import { createContext, type ValuationContext } from './valuation-context';
+import {
+  createContext,
+  getSnapshotRange,
+  type ValuationContext,
+} from './valuation-context';
 import { VaultCache } from './vault-cache.entity';
 import type { ItemFields } from './vault-item.entity';
 
 export type VaultOwner = Pick<Profile, 'id' | 'timezone'>;
 
-export function hasCurrentSnapshots(
-  { cache, localDay }: VaultState,
-  market: Revisions,
-): boolean {
+export function hasCurrentSnapshots({
+  cache,
+  localDay,
+  market,
+}: VaultState): boolean {
   return (
     cache?.priceRevision === market.priceRevision && cache.localDay === localDay
   );
 }
 
 /** Whether only the date has advanced, past no price and no item's date. */
-function canCarryForward(
-  { cache, localDay }: VaultState,
-  market: Revisions,
-): boolean {
+function canCarryForward({ cache, localDay, market }: VaultState): boolean {
   return (
     cache?.priceRevision === market.priceRevision &&
     cache.lastDay >= (market.newestMarketDay ?? 0) &&
@@ -55,7 +57,6 @@ export class VaultCacheService {
   constructor(
     private readonly database: Database,
     private readonly profiles: ProfileService,
-    private readonly revisions: RevisionService,
     private readonly items: ItemStore,
     private readonly valuer: ItemValuer,
     private readonly snapshots: SnapshotStore,
@@ -64,37 +65,29 @@ export class VaultCacheService {
 
   /** Recomputes whatever is stale. Every read and write of a vault calls this first. */
   async refreshVault(owner: VaultOwner): Promise<ValuationContext> {
-    const market = await this.revisions.getRevisions();
     const vault = await this.loadVaultState(owner);
-    if (vault.cache?.hasItemFigures && hasCurrentSnapshots(vault, market)) {
-      return createContext(market, vault.cache.lastDay);
+    if (vault.cache?.hasItemFigures && hasCurrentSnapshots(vault)) {
+      return createContext(vault, vault.cache.lastDay);
     }
     return this.database.runInTransaction(() => this.lockAndRefresh(owner.id));
   }
 
-  /** Returns a string that changes whenever anything read from the vault does, if it has a cache. */
-  async findVersion(owner: VaultOwner): Promise<string | undefined> {
-    const [market, { cache, localDay }] = await Promise.all([
-      this.revisions.getRevisions(),
-      this.loadVaultState(owner),
-    ]);
-    return (
-      cache &&
-      `${cache.itemsVersion}|${localDay}|${market.priceRevision}|${market.catalogRevision}`
-    );
-  }
-
   async loadVaultStates(owners: readonly VaultOwner[]): Promise<VaultState[]> {
-    const caches = await this.database.query<VaultCache>(
-      `SELECT ${this.database.getSelectList(VaultCache)} FROM vault_caches
-       WHERE owner_id = ANY(${formatKeyArray(1)}::uuid[])`,
+    const [{ caches, ...market }] = await this.database.query<
+      Revisions & { caches: VaultCache[] | null }
+    >(
+      `${REVISIONS_QUERY}, (SELECT json_agg(caches) FROM (
+         SELECT ${this.database.getSelectList(VaultCache)} FROM vault_caches
+         WHERE owner_id = ANY(${formatKeyArray(1)}::uuid[])
+       ) AS caches) AS caches`,
       [owners.map(owner => owner.id)],
     );
-    const cachesByOwner = new Map(caches.map(cache => [cache.ownerId, cache]));
+    const cachesByOwner = new Map(caches?.map(cache => [cache.ownerId, cache]));
     return owners.map(owner => ({
       ownerId: owner.id,
       localDay: toEpochDay(this.profiles.getToday(owner)),
       cache: cachesByOwner.get(owner.id),
+      market,
     }));
   }
 
@@ -104,34 +97,30 @@ export class VaultCacheService {
       throw new NotFoundError('Profile', ownerId);
     }
     // Read again under the lock: a parallel request may have done the work.
-    const market = await this.revisions.getRevisions();
     const vault = await this.loadVaultState(owner);
     const { cache, localDay } = vault;
-    if (cache?.hasItemFigures && hasCurrentSnapshots(vault, market)) {
-      return createContext(market, cache.lastDay);
+    if (cache?.hasItemFigures && hasCurrentSnapshots(vault)) {
+      return createContext(vault, cache.lastDay);
     }
-    if (cache?.hasItemFigures && canCarryForward(vault, market)) {
+    if (cache?.hasItemFigures && canCarryForward(vault)) {
+      const context = createContext(vault, localDay);
       await this.snapshots.carryForward(ownerId, cache.lastDay, localDay);
       await this.database.manager.update(VaultCache, ownerId, {
         localDay,
-        lastDay: localDay,
+        ...getSnapshotRange(context),
       });
-      return createContext(market, localDay);
+      return context;
     }
-    return this.recomputeVault(vault, market);
+    return this.recomputeVault(vault);
   }
 
-  private async recomputeVault(
-    vault: VaultState,
-    market: Revisions,
-  ): Promise<ValuationContext> {
+  private async recomputeVault(vault: VaultState): Promise<ValuationContext> {
     const items = await this.items.listItems(vault.ownerId);
     const [update] = await this.snapshotUpdater.createUpdates(
       [vault],
       new Map([[vault.ownerId, items]]),
-      market,
     );
-    const context = createContext(market, update.cache.lastDay);
+    const context = createContext(vault, update.cache.lastDay);
     const figures = await this.valuer.mapPricedItems(
       items,
       context,
@@ -140,7 +129,7 @@ export class VaultCacheService {
         return getItemFigures(pricedItem, context);
       },
     );
-    const { catalogRevision } = market;
+    const { catalogRevision } = vault.market;
     const labels =
       update.cache.catalogRevision === catalogRevision
         ? undefined

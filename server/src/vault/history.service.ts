@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { type EpochDay, toCalendarDate, toEpochDay } from '../common/calendar';
+import { type EpochDay, toCalendarDate } from '../common/calendar';
 import { formatEuros } from '../common/money';
 import { toPercent } from '../common/percent';
+import { DailyValue } from '../valuation/daily-value';
 import {
   type ChangeParts,
   getTotalChange,
@@ -9,25 +10,11 @@ import {
 } from '../valuation/period-change';
 import { SnapshotStore } from '../valuation/snapshot-store';
 import { getPeriodRange, type Period } from '../valuation/valuation-context';
-import type { DailyValue } from '../valuation/value-snapshot.entity';
 import {
   VaultCacheService,
   type VaultOwner,
 } from '../valuation/vault-cache.service';
 import type { ChangePartsDto, VaultHistoryDto } from './report.dto';
-
-const EMPTY_DAY: Omit<DailyValue, 'date'> = {
-  totalCents: 0,
-  costCents: 0,
-  marketMoveCents: 0,
-  moveBaseCents: 0,
-  addedCents: 0,
-  removedCents: 0,
-  newlyPricedCents: 0,
-  unitCount: 0,
-  addedUnitCount: 0,
-  removedUnitCount: 0,
-};
 
 /** Adds the days after the first snapshot on which the vault was empty. */
 function fillEmptyDays(
@@ -37,15 +24,12 @@ function fillEmptyDays(
   if (snapshots.length === 0) {
     return [];
   }
-  const firstDay = toEpochDay(snapshots[0].date);
   const snapshotsByDay = new Map(
-    snapshots.map(snapshot => [toEpochDay(snapshot.date), snapshot]),
+    snapshots.map(snapshot => [snapshot.day, snapshot]),
   );
   const dailyValues: DailyValue[] = [];
-  for (let day = firstDay; day <= lastDay; day++) {
-    dailyValues.push(
-      snapshotsByDay.get(day) ?? { date: toCalendarDate(day), ...EMPTY_DAY },
-    );
+  for (let day = snapshots[0].day; day <= lastDay; day++) {
+    dailyValues.push(snapshotsByDay.get(day) ?? new DailyValue(day));
   }
   return dailyValues;
 }
@@ -79,7 +63,7 @@ export class HistoryService {
     const endTotalCents = dailyValues.at(-1)?.totalCents ?? 0;
     return {
       points: dailyValues.map(value => ({
-        date: value.date,
+        date: toCalendarDate(value.day),
         totalEur: formatEuros(value.totalCents),
         costEur: formatEuros(value.costCents),
         profitEur: formatEuros(value.totalCents - value.costCents),

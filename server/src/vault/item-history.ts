@@ -1,4 +1,4 @@
-import { type EpochDay, toEpochDay } from '../common/calendar';
+import { type EpochDay, toCalendarDate, toEpochDay } from '../common/calendar';
 import { formatEuros } from '../common/money';
 import { toPercent } from '../common/percent';
 import type { ValuedItemWithSeries } from '../valuation/item-valuer';
@@ -26,8 +26,8 @@ export function getItemHistory(
   const dailyValues = history.getDailyValues();
   const { marketMoveCents, marketMoveRatio } = sumPeriod(dailyValues);
   return {
-    points: dailyValues.map(({ date, totalCents }) => ({
-      date,
+    points: dailyValues.map(({ day, totalCents }) => ({
+      date: toCalendarDate(day),
       valueEur: formatEuros(totalCents),
     })),
     marketMoveEur: formatEuros(marketMoveCents),

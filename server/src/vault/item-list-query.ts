@@ -4,6 +4,7 @@ import {
   splitRefId,
   WESTERN_LANGUAGES,
 } from '../catalog/ref-id';
+import { formatLimit } from '../database/prepared-statements';
 import type { ItemListQueryDto } from './item-request.dto';
 
 const SORT_EXPRESSIONS = {
@@ -79,14 +80,13 @@ export function buildItemListQuery(
   }
 
   // The inner query sorts narrow rows. Only the rows of the page are read in full.
-  const order = `"sortKey" ${query.order}, sequence ${query.order}`;
+  const order = `${sortKey} ${query.order}, sequence ${query.order}`;
   const sql = `
-    SELECT ${selectList}, "sortKey", sequence
-    FROM (
-      SELECT id, ${sortKey} AS "sortKey" FROM vault_items
-      WHERE ${conditions.join(' AND ')}
-      ORDER BY ${order} LIMIT ${addParameter(query.limit + 1)}
-    ) AS page
-    JOIN vault_items USING (id) ORDER BY ${order}`;
+    SELECT ${selectList}, ${sortKey} AS "sortKey", sequence FROM vault_items
+    WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM vault_items WHERE ${conditions.join(' AND ')}
+      ORDER BY ${order} LIMIT ${formatLimit(parameters.push(query.limit + 1))}
+    ))
+    ORDER BY ${order}`;
   return { sql, parameters };
 }

@@ -14,7 +14,7 @@ export function toItemInput({
   purchasePriceEur,
   ...fields
 }: AddItemDto): ItemInput {
-  return { ...fields, purchasePriceCents: toOptionalCents(purchasePriceEur) };
+  return { purchasePriceCents: toOptionalCents(purchasePriceEur), ...fields };
 }
 
 export function toItemChanges({

@@ -47,7 +47,7 @@ export class ItemReadService {
     const { sql, parameters } = buildItemListQuery(
       owner.id,
       query,
-      this.items.getSelectList(),
+      this.items.selectList,
     );
     const rows = await this.database.query<ItemFields & SortPosition>(
       sql,

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { type Cents, formatEuros } from '../common/money';
 import { toPercent } from '../common/percent';
 import { Database } from '../database/database';
+import { formatLimit } from '../database/prepared-statements';
 import { ItemStore } from '../valuation/item-store';
 import { getPeriodMove } from '../valuation/item-value';
 import { ItemValuer } from '../valuation/item-valuer';
@@ -34,19 +35,9 @@ export class RankingService {
     context: ValuationContext,
     { period, limit }: MoversQueryDto,
   ): Promise<MoversDto> {
-    const risingRows = await this.rankRows(
-      ownerId,
-      MOVE_COLUMNS[period],
-      1,
-      limit,
-    );
-    const fallingRows = await this.rankRows(
-      ownerId,
-      MOVE_COLUMNS[period],
-      -1,
-      limit,
-    );
-    const rows = [...risingRows, ...fallingRows];
+    const amountSql = MOVE_COLUMNS[period];
+    const rows = await this.rankRows(ownerId, amountSql, [1, -1], limit);
+    const risingCount = rows.filter(row => row.amountCents > 0).length;
     const valuedItems = await this.valuer.valueItems(rows, context);
     const movers = valuedItems.map((mover, index) => {
       const move = getPeriodMove(
@@ -62,8 +53,8 @@ export class RankingService {
       };
     });
     return {
-      up: movers.slice(0, risingRows.length),
-      down: movers.slice(risingRows.length),
+      up: movers.slice(0, risingCount),
+      down: movers.slice(risingCount),
     };
   }
 
@@ -74,7 +65,7 @@ export class RankingService {
     const rows = await this.rankRows(
       ownerId,
       'psa10_value_cents - value_cents',
-      1,
+      [1],
       PSA_10_GAIN_COUNT,
     );
     const valuedItems = await this.valuer.valueItems(rows, context);
@@ -87,22 +78,24 @@ export class RankingService {
     }));
   }
 
-  /** Returns the items for which the SQL expression `amountSql` has `sign`, the largest first. */
+  /** For each of `signs`, returns the items with the largest `amountSql` of that sign. Gains come first. */
   private rankRows(
     ownerId: string,
     amountSql: string,
-    sign: 1 | -1,
+    signs: (1 | -1)[],
     limit: number,
   ): Promise<RankedRow[]> {
+    const rankings = signs.map(
+      sign => `ARRAY(
+        SELECT ctid FROM vault_items
+        WHERE owner_id = $1 AND ${sign} * (${amountSql}) > 0 AND state <> 'deleted'
+        ORDER BY abs(${amountSql}) DESC, sequence LIMIT ${formatLimit(2)})`,
+    );
     return this.database.query(
-      `SELECT ${this.items.getSelectList()}, ${sign} * magnitude AS "amountCents"
-       FROM (
-         SELECT id, ${sign} * (${amountSql}) AS magnitude FROM vault_items
-         WHERE owner_id = $1 AND ${sign} * (${amountSql}) > 0 AND state <> 'deleted'
-         ORDER BY magnitude DESC, sequence LIMIT ${limit}
-       ) AS ranking
-       JOIN vault_items USING (id) ORDER BY magnitude DESC, sequence`,
-      [ownerId],
+      `SELECT ${this.items.selectList}, ${amountSql} AS "amountCents" FROM vault_items
+       WHERE ctid = ANY(${rankings.join(' || ')})
+       ORDER BY ${amountSql} < 0, abs(${amountSql}) DESC, sequence`,
+      [ownerId, limit],
     );
   }
 }

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import type { ApiRequest } from '../http/request-context';
 import { PlanService } from '../plans/plan.service';
 import type { Profile } from '../profiles/profile.entity';
-import { VaultCacheService } from '../valuation/vault-cache.service';
+import { ProfileService } from '../profiles/profile.service';
 
 // Home and the first page of a vault take about 60 kB.
 const MAX_TOTAL_BYTES = 30_000_000;
@@ -25,7 +26,7 @@ export class VaultResponseCache {
 
   constructor(
     private readonly plans: PlanService,
-    private readonly caches: VaultCacheService,
+    private readonly profiles: ProfileService,
   ) {}
 
   /** Sends the cached body if it is current, and otherwise the result of `readBody`. */
@@ -34,12 +35,19 @@ export class VaultResponseCache {
     profile: Profile,
     readBody: () => Promise<object>,
   ): Promise<void> {
-    // The version is read before the vault, so a body is never older than its version.
-    const vaultVersion = await this.caches.findVersion(profile);
-    const version = `${vaultVersion}|${this.plans.getPlan(profile)}`;
-    const key = `${profile.id}|${reply.request.url}`;
+    // The revisions were read before the vault, so a body is never older than its version.
+    const { url, revisions }: ApiRequest = reply.request;
+    const { itemsVersion, priceRevision, catalogRevision } = revisions!;
+    const version = [
+      itemsVersion,
+      priceRevision,
+      catalogRevision,
+      this.profiles.getToday(profile),
+      this.plans.getPlan(profile),
+    ].join('|');
+    const key = `${profile.id}|${url}`;
     let entry = this.responses.get(key);
-    if (!vaultVersion || entry?.version !== version) {
+    if (!itemsVersion || entry?.version !== version) {
       const json = new TextEncoder().encode(JSON.stringify(await readBody()));
       entry = { version, json };
       this.responses.set(key, entry);

@@ -66,16 +66,15 @@ export class SummaryService {
       profile.id,
       getPeriodRange('7d', context.periodEndDay),
     );
-    const priceDate = getPriceDate(context);
     const weekChange = sumPeriod(weekSnapshots);
     const dayChange = sumPeriod(
-      weekSnapshots.filter(snapshot => snapshot.date === priceDate),
+      weekSnapshots.filter(snapshot => snapshot.day === context.periodEndDay),
     );
     // An item with no price has neither a value nor a profit, so its cost is left out too.
     const costCents = owned.valueCents - owned.profitCents;
     return {
       today: toCalendarDate(context.day),
-      priceDate,
+      priceDate: getPriceDate(context),
       totalEur: formatEuros(owned.valueCents),
       costEur: formatEuros(costCents),
       profitEur: formatEuros(owned.profitCents),

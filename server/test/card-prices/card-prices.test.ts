@@ -1,3 +1,4 @@
+import { MarketOverviewService } from '../../src/prices/market-overview.service';
 import { loadMarket } from '../support/market-fixture';
 import {
   setUpTestServer,
@@ -158,6 +159,26 @@ test('a sealed product has the one tier "sealed"', async () => {
 
 test('a card with no price has no tiers', async () => {
   expect((await getCardPrices('en:tst-2')).tiers).toEqual([]);
+});
+
+test('a load that commits during the read shows in the entry and in the prices', async () => {
+  const refId = 'en:tst-5';
+  await loadMarket(server, { cards: [{ refId, name: 'Before' }] });
+  const overviews = server.app.get(MarketOverviewService);
+  jest
+    .spyOn(overviews, 'findOverview')
+    .mockImplementationOnce(async (...args) => {
+      await loadMarket(server, {
+        cards: [{ refId, name: 'After' }],
+        prices: [{ refId, trend: { [TEST_TODAY]: 3 } }],
+      });
+      return overviews.findOverview(...args);
+    });
+
+  expect(await getCardPrices(refId)).toMatchObject({
+    entry: { name: 'After' },
+    tiers: [{ valueEur: '3.00' }],
+  });
 });
 
 test.each([

@@ -9,6 +9,14 @@ test.each([
   );
 });
 
+test('the local date follows a change to summer time at midnight', () => {
+  const dates = ['2026-03-29T00:59:59Z', '2026-03-29T01:00:00Z'].map(time =>
+    getLocalDate(new Date(time), 'America/Nuuk'),
+  );
+
+  expect(dates).toEqual(['2026-03-28', '2026-03-29']);
+});
+
 test('addCalendarDays counts a leap day', () => {
   expect(addCalendarDays('2028-03-01', -1)).toBe('2028-02-29');
 });

@@ -11,6 +11,9 @@ import {
   RELEASE_DIRECTORY,
 } from './release-fixture';
 
+// Migrations moved their content to other tables. The responses below cover it.
+const REPLACED_TABLES = ['value_snapshots'];
+
 describe.each(listReleases())('release $version', release => {
   test('has no edited or deleted migration', () => {
     expect(hashMigrations()).toMatchObject(release.migrationHashes);
@@ -52,7 +55,8 @@ describe.each(listReleases())('release $version', release => {
 
       expect(
         Object.entries(release.rowCounts).filter(
-          ([table, count]) => (rowCounts[table] ?? 0) < count,
+          ([table, count]) =>
+            !REPLACED_TABLES.includes(table) && (rowCounts[table] ?? 0) < count,
         ),
       ).toEqual([]);
     });

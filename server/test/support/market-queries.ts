@@ -2,11 +2,10 @@ import { CatalogService } from '../../src/catalog/catalog.service';
 import { toCalendarDate } from '../../src/common/calendar';
 import { formatEuros } from '../../src/common/money';
 import { findTierActivity } from '../../src/prices/market-activity';
-import { MarketActivityService } from '../../src/prices/market-activity.service';
+import { MarketOverviewService } from '../../src/prices/market-overview.service';
 import { toPriceQuoteDto } from '../../src/prices/price-quote';
 import { PriceService } from '../../src/prices/price.service';
 import { getFallbackTiers, type Tier } from '../../src/prices/tier';
-import { RevisionService } from '../../src/revisions/revision.service';
 import { setUpTestServer, type TestServer } from './test-server';
 
 interface ItemOptions {
@@ -61,13 +60,10 @@ export function setUpMarketServer() {
     refId: string,
     { finish, tier = 'raw_NM' }: ItemOptions = {},
   ) {
-    const { newestMarketDay } = await server.app
-      .get(RevisionService)
-      .getRevisions();
-    const records = await server.app
-      .get(MarketActivityService)
-      .findRecords(refId, finish ?? null, newestMarketDay ?? 0);
-    return records && findTierActivity(records, tier);
+    const overview = await server.app
+      .get(MarketOverviewService)
+      .findOverview(refId, finish ?? null);
+    return overview && findTierActivity(overview, tier);
   }
 
   return {

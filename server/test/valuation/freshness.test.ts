@@ -168,6 +168,20 @@ test("a price dated after the user's today applies from the user's midnight", as
   expect((await vault.getSummary()).totalEur).toBe('12.00');
 });
 
+test("a purchase after midnight counts on the year's first day once a move west repeats the date", async () => {
+  await server.setTime('2026-08-22T20:30:00Z');
+  const vault = await createVault(server, { timezone: 'Europe/Helsinki' });
+  const refId = await createCard(server, { raw_NM: { 400: 10, 0: 10 } });
+  const purchase = { acquiredAt: getDateDaysAgo(400) };
+  await vault.addItem(refId, purchase);
+  await server.setTime('2026-08-22T21:30:00Z');
+  await vault.addItem(refId, purchase);
+
+  await vault.api.patch('/me').send({ timezone: 'Europe/Lisbon' }).expect(200);
+
+  expect(await getTotals(vault, '1y')).toEqual(Array(365).fill('20.00'));
+});
+
 describe('after a move from Helsinki at 00:30 to Lisbon at 22:30', () => {
   async function createHelsinkiVault(acquiredAt: string) {
     await server.setTime('2026-08-22T21:30:00Z');

@@ -4,7 +4,7 @@ import {
   type CatalogSnapshot,
   getSetKey,
   type SnapshotCard,
-} from '../../search/catalog-snapshot';
+} from '../../catalog/catalog-snapshot';
 import { SpeciesNames } from '../../search/species-names';
 import { createTimeSlicer } from '../time-slicer';
 import { toCardNameKey, toNumberKey } from './card-text';

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { CardLanguage } from '../../catalog/catalog-entry.dto';
-import type { CatalogSnapshot } from '../../search/catalog-snapshot';
+import type { CatalogSnapshot } from '../../catalog/catalog-snapshot';
 import type { RowFields } from '../table/row-fields';
 import { CardIndex, type IndexedCard } from './card-index';
 import { type CardQuery, createCardQuery } from './card-query';
@@ -88,7 +88,7 @@ export class CatalogMatcher {
   ): Promise<CatalogMatcher> {
     return new CatalogMatcher(
       await CardIndex.fromSnapshot(snapshot),
-      new SealedIndex(snapshot.sealedProducts),
+      new SealedIndex([...snapshot.sealedProductsByRefId.values()]),
       new SetIndex(snapshot),
     );
   }

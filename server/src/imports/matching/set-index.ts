@@ -1,5 +1,8 @@
 import { foldText } from '../../catalog/fold-text';
-import { type CatalogSnapshot, getSetKey } from '../../search/catalog-snapshot';
+import {
+  type CatalogSnapshot,
+  getSetKey,
+} from '../../catalog/catalog-snapshot';
 import { LANGUAGE_MARKER } from '../values/languages';
 import { MultiMap } from './multi-map';
 import { JAPANESE_SET_ALIASES, WESTERN_SET_ALIASES } from './set-aliases';
