@@ -1,11 +1,17 @@
 const MAX_STATEMENT_COUNT = 300;
 const MAX_ARRAY_LENGTH = 200;
 
+const READ = /^\s*SELECT\b/;
+const INSERT_OF_PARAMETERS = /^INSERT [^)]+\)\s+(VALUES|SELECT \* FROM unnest)/;
+
 const namesBySql = new Map<string, string>();
 
-function isSmallRead(sql: string, parameters: readonly unknown[]): boolean {
+function isSmallStatement(
+  sql: string,
+  parameters: readonly unknown[],
+): boolean {
   return (
-    /^\s*SELECT\b/.test(sql) &&
+    (READ.test(sql) || INSERT_OF_PARAMETERS.test(sql)) &&
     parameters.every(
       value => !Array.isArray(value) || value.length <= MAX_ARRAY_LENGTH,
     )
@@ -13,14 +19,14 @@ function isSmallRead(sql: string, parameters: readonly unknown[]): boolean {
 }
 
 /**
- * Returns the name under which `sql` is prepared on each connection. Planning a small read costs
- * more than running it. A write or bulk read gets no name, so it is planned for its actual size.
+ * Returns the name under which `sql` is prepared on each connection. Planning a small read or insert
+ * costs more than running it. Any other statement gets no name, so it is planned for its actual size.
  */
 export function getStatementName(
   sql: string,
   parameters: readonly unknown[],
 ): string | undefined {
-  if (!isSmallRead(sql, parameters)) {
+  if (!isSmallStatement(sql, parameters)) {
     return undefined;
   }
   if (!namesBySql.has(sql) && namesBySql.size < MAX_STATEMENT_COUNT) {

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { getMarketId, Market } from '../catalog/market.entity';
 import { getMarketKey } from '../catalog/ref-id';
-import { type EpochDay, toCalendarDate } from '../common/calendar';
+import { toCalendarDate } from '../common/calendar';
 import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
 import { formatKeyArray } from '../database/prepared-statements';
+import type { Revisions } from '../revisions/revision.service';
 import {
   findTierActivity,
   type PointLayer,
@@ -12,6 +13,7 @@ import {
 } from './market-activity';
 import { formatCsvPointsQuery } from './points-query';
 import type { PriceTarget } from './price-target';
+import { PriceService } from './price.service';
 import { SALES_WINDOW_DAYS } from './sales-points';
 import { querySales } from './sales-query';
 
@@ -21,35 +23,34 @@ interface MarketWithPoints extends Market {
 
 @Injectable()
 export class MarketActivityService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly prices: PriceService,
+  ) {}
 
   /** Returns the sales of each target's first tier in the week to the newest market day, if known. */
   async getWeeklySalesCounts(
     targets: readonly PriceTarget[],
-    newestMarketDay: EpochDay | null,
+    { priceRevision, newestMarketDay }: Revisions,
   ): Promise<(number | null)[]> {
-    if (newestMarketDay === null) {
+    const { recentlySoldMarketKeys } =
+      await this.prices.getCoverage(priceRevision);
+    const marketKeys = targets
+      .map(target => getMarketKey(target.refId))
+      .filter(key => recentlySoldMarketKeys.has(key));
+    if (newestMarketDay === null || marketKeys.length === 0) {
       return targets.map(() => null);
     }
     const firstDay = newestMarketDay - SALES_WINDOW_DAYS + 1;
     const markets = await this.database.query<MarketWithPoints>(
-      `SELECT ${this.database.getSelectList(Market)}, (${formatCsvPointsQuery(`date >= DATE 'epoch' + $3::integer`)}) AS "csvPoints" FROM markets
-         WHERE market_key = ANY(${formatKeyArray(1)}::text[]) AND (
-           EXISTS (SELECT FROM price_points
-             WHERE market_key = markets.market_key AND date = DATE 'epoch' + $3::integer AND sales_count IS NOT NULL)
-           OR EXISTS (SELECT FROM market_sales WHERE market_key = markets.market_key AND date >= $2))`,
-      [
-        targets.map(target => getMarketKey(target.refId)),
-        toCalendarDate(firstDay),
-        newestMarketDay,
-      ],
+      `SELECT ${this.database.getSelectList(Market)},
+         (${formatCsvPointsQuery('date >= $2')}) AS "csvPoints"
+       FROM markets WHERE market_key = ANY(${formatKeyArray(1)}::text[])`,
+      [marketKeys, toCalendarDate(newestMarketDay)],
     );
-    if (markets.length === 0) {
-      return targets.map(() => null);
-    }
     const marketsByKey = groupBy(markets, market => market.marketKey);
     const salesByMarketId = groupBy(
-      await querySales(this.database, [...marketsByKey.keys()], firstDay),
+      await querySales(this.database, marketKeys, firstDay),
       getMarketId,
     );
     return targets.map(({ refId, finish, tiers }) => {

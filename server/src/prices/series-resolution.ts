@@ -194,7 +194,11 @@ export function resolveSeries(
   let endDay = newestMarketDay + 1;
   for (const tier of target.tiers) {
     for (const language of languages) {
-      const cursors = selectLayers(layers, market, tier, language).map(layer =>
+      const tierLayers = selectLayers(layers, market, tier, language);
+      if (tierLayers.length === 0) {
+        continue;
+      }
+      const cursors = tierLayers.map(layer =>
         createCursor(target, market, tier, layer),
       );
       periods.unshift({ cursors, endDay });

@@ -37,8 +37,10 @@ export class ColumnSet {
   }
 }
 
-function isNumeric(value: unknown): boolean {
-  return value === null || typeof value === 'number';
+function needsNoQuotes(value: unknown): boolean {
+  return (
+    value === null || typeof value === 'number' || typeof value === 'boolean'
+  );
 }
 
 /** Returns one array for each of `names`, as the parameters of `ColumnSet.inputTable`. */
@@ -49,6 +51,8 @@ export function toColumnArrays<Row>(
   return names.map(name => {
     const values = rows.map(row => row[name]);
     // The driver would quote and escape each number, which takes several times as long.
-    return values.every(isNumeric) ? `{${values.map(String).join()}}` : values;
+    return values.every(needsNoQuotes)
+      ? `{${JSON.stringify(values).slice(1, -1)}}`
+      : values;
   });
 }

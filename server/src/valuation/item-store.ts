@@ -21,6 +21,13 @@ export interface ItemRow {
   labels: ItemLabels;
 }
 
+interface CachedColumns {
+  id: string;
+  figures: ItemFigures;
+  /** Set in all rows of an update, or in none to keep the stored labels. */
+  labels: ItemLabels | undefined;
+}
+
 type HoldingArrays = { ownerId: string } & {
   [Name in keyof MarketHolding]: MarketHolding[Name][];
 };
@@ -139,19 +146,16 @@ export class ItemStore {
     }
   }
 
-  /** The lists are parallel. With no `labels`, the stored labels are kept. */
-  updateCachedColumns(
-    items: readonly ItemFields[],
-    figures: readonly ItemFigures[],
-    labels?: readonly ItemLabels[],
-  ): Promise<void> {
-    const labelColumns = labels ? LABEL_COLUMNS : [];
+  updateCachedColumns(rows: readonly CachedColumns[]): Promise<void> {
+    const figures = rows.map(row => row.figures);
+    const labels = rows.flatMap(row => row.labels ?? []);
+    const labelColumns = labels.length > 0 ? LABEL_COLUMNS : [];
     return this.updateColumns(
       ['id', ...FIGURE_COLUMNS, ...labelColumns],
       [
-        items.map(item => item.id),
+        ...toColumnArrays(rows, ['id']),
         ...toColumnArrays(figures, FIGURE_COLUMNS),
-        ...toColumnArrays(labels ?? [], labelColumns),
+        ...toColumnArrays(labels, labelColumns),
       ],
     );
   }

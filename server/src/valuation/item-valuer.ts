@@ -127,13 +127,13 @@ export class ItemValuer {
   /** Calls `mapItem` with each item's prices, which it should not retain: they can be large. */
   async mapPricedItems<Result>(
     items: readonly ItemFields[],
-    { newestMarketDay }: ValuationContext,
+    context: ValuationContext,
     mapItem: (pricedItem: PricedItem) => Result,
   ): Promise<Result[]> {
     const targets = items.map(toPriceTarget);
     const salesCounts = await this.activity.getWeeklySalesCounts(
       targets,
-      newestMarketDay,
+      context,
     );
     return mapInMarketOrder(targets, async (batch, indexes) => {
       // One call for both series reads each market once.

@@ -1,6 +1,7 @@
+import type { EpochDay } from '../common/calendar';
 import type { DailyValue } from './daily-value';
 
-/** The stored form of a `DailyValue`. A change to its order needs a migration. */
+/** The stored form of a `DailyValue`: its day, then its figures. A change to their order needs a migration. */
 export type EncodedSnapshot = number[];
 
 export function encodeSnapshot(value: DailyValue): EncodedSnapshot {
@@ -33,4 +34,31 @@ export function decodeSnapshot(numbers: EncodedSnapshot): DailyValue {
     addedUnitCount: numbers[9],
     removedUnitCount: numbers[10],
   };
+}
+
+export function getSnapshotDay(snapshot: EncodedSnapshot): EpochDay {
+  return snapshot[0];
+}
+
+/** False for a day on which nothing was owned, added or removed. */
+export function hasFigures(snapshot: EncodedSnapshot): boolean {
+  return snapshot.some((figure, index) => index > 0 && figure !== 0);
+}
+
+/** Adds up the figures of equal days, and returns one snapshot for each day, in order. */
+export function sumByDay(snapshots: EncodedSnapshot[]): EncodedSnapshot[] {
+  const sums: EncodedSnapshot[] = [];
+  for (const snapshot of snapshots.toSorted(
+    (first, second) => getSnapshotDay(first) - getSnapshotDay(second),
+  )) {
+    const sum = sums.at(-1);
+    if (sum && getSnapshotDay(sum) === getSnapshotDay(snapshot)) {
+      for (let index = 1; index < sum.length; index++) {
+        sum[index] += snapshot[index];
+      }
+    } else {
+      sums.push([...snapshot]);
+    }
+  }
+  return sums;
 }

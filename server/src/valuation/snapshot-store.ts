@@ -3,13 +3,15 @@ import type { EpochDay } from '../common/calendar';
 import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
 import { type DayRange, getSegment } from '../prices/series-encoding';
+import { type DailyValue, repeatBalances } from './daily-value';
 import {
-  addDailyValues,
-  type DailyValue,
-  hasUnits,
-  repeatBalances,
-} from './daily-value';
-import { decodeSnapshot, encodeSnapshot } from './snapshot-encoding';
+  decodeSnapshot,
+  type EncodedSnapshot,
+  encodeSnapshot,
+  getSnapshotDay,
+  hasFigures,
+  sumByDay,
+} from './snapshot-encoding';
 import type { SnapshotSegment } from './snapshot-segment.entity';
 import type { ValueHistory } from './value-history';
 
@@ -24,13 +26,17 @@ export interface SnapshotUpdate {
 interface OwnerSnapshots {
   ownerId: string;
   /** In order of days. */
-  snapshots: DailyValue[];
+  snapshots: EncodedSnapshot[];
 }
 
-function filterByRange(values: DailyValue[], range: DayRange): DailyValue[] {
-  return values.filter(
-    ({ day }) => day >= range.firstDay && day <= range.lastDay,
-  );
+function filterByRange(
+  snapshots: EncodedSnapshot[],
+  { firstDay, lastDay }: DayRange,
+): EncodedSnapshot[] {
+  return snapshots.filter(snapshot => {
+    const day = getSnapshotDay(snapshot);
+    return day >= firstDay && day <= lastDay;
+  });
 }
 
 /** Reads and writes rows of snapshot_segments. A writer holds the owner's profile lock. */
@@ -39,7 +45,8 @@ export class SnapshotStore {
   constructor(private readonly database: Database) {}
 
   async listSnapshots(ownerId: string, range: DayRange): Promise<DailyValue[]> {
-    return filterByRange(await this.readSegments(ownerId, range), range);
+    const snapshots = await this.readSegments(ownerId, range);
+    return filterByRange(snapshots, range).map(decodeSnapshot);
   }
 
   async replaceSnapshots(updates: readonly SnapshotUpdate[]): Promise<void> {
@@ -59,17 +66,14 @@ export class SnapshotStore {
       ],
     );
     const deletedByOwner = new Map(
-      partialSegments.map(row => [
-        row.ownerId,
-        row.snapshots.map(decodeSnapshot),
-      ]),
+      partialSegments.map(row => [row.ownerId, row.snapshots]),
     );
     await this.writeSegments(
       updates.map(({ ownerId, validRange, history }) => ({
         ownerId,
         snapshots: [
           ...filterByRange(deletedByOwner.get(ownerId) ?? [], validRange),
-          ...history.getDailyValues(),
+          ...history.getDailyValues().map(encodeSnapshot),
         ],
       })),
     );
@@ -83,21 +87,14 @@ export class SnapshotStore {
     if (differences.length === 0) {
       return;
     }
-    const storedValues = await this.readSegments(ownerId, {
+    const storedSnapshots = await this.readSegments(ownerId, {
       firstDay: differences[0].day,
       lastDay: differences[differences.length - 1].day,
     });
-    const valuesByDay = new Map(storedValues.map(value => [value.day, value]));
-    for (const difference of differences) {
-      const storedValue = valuesByDay.get(difference.day);
-      valuesByDay.set(
-        difference.day,
-        storedValue ? addDailyValues(storedValue, difference) : difference,
-      );
-    }
-    const snapshots = [...valuesByDay.values()].sort(
-      (first, second) => first.day - second.day,
-    );
+    const snapshots = sumByDay([
+      ...storedSnapshots,
+      ...differences.map(encodeSnapshot),
+    ]);
     await this.writeSegments([{ ownerId, snapshots }]);
   }
 
@@ -125,24 +122,24 @@ export class SnapshotStore {
   private async readSegments(
     ownerId: string,
     range: DayRange,
-  ): Promise<DailyValue[]> {
+  ): Promise<EncodedSnapshot[]> {
     const rows = await this.database.query<Pick<SnapshotSegment, 'snapshots'>>(
       `SELECT snapshots FROM snapshot_segments
        WHERE owner_id = $1 AND segment BETWEEN $2 AND $3 ORDER BY segment`,
       [ownerId, getSegment(range.firstDay), getSegment(range.lastDay)],
     );
-    return rows.flatMap(row => row.snapshots.map(decodeSnapshot));
+    return rows.flatMap(row => row.snapshots);
   }
 
   /** Overwrites each segment in which a vault has a snapshot. */
   private async writeSegments(vaults: OwnerSnapshots[]): Promise<void> {
     const rows = vaults.flatMap(({ ownerId, snapshots }) =>
       Array.from(
-        groupBy(snapshots, value => getSegment(value.day)),
-        ([segment, values]): SnapshotSegment => ({
+        groupBy(snapshots, snapshot => getSegment(getSnapshotDay(snapshot))),
+        ([segment, segmentSnapshots]): SnapshotSegment => ({
           ownerId,
           segment,
-          snapshots: values.filter(hasUnits).map(encodeSnapshot),
+          snapshots: segmentSnapshots.filter(hasFigures),
         }),
       ),
     );

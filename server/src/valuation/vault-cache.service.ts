@@ -1,4 +1,6 @@
 import { Injectable } from '@nestjs/common';
+import { findCatalogEntry } from '../catalog/catalog-entry';
+import { CatalogService } from '../catalog/catalog.service';
 import { NotFoundError } from '../common/api-error';
 import { toEpochDay } from '../common/calendar';
 import { Database } from '../database/database';
@@ -6,11 +8,10 @@ import { formatKeyArray } from '../database/prepared-statements';
 import type { Profile } from '../profiles/profile.entity';
 import { ProfileService } from '../profiles/profile.service';
 import { type Revisions, REVISIONS_QUERY } from '../revisions/revision.service';
-import { getItemLabels, type ItemLabels } from './item-columns';
+import { getItemLabels } from './item-columns';
 import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
 import { ItemValuer } from './item-valuer';
-import { mapInMarketOrder } from './market-order';
 import { SnapshotStore } from './snapshot-store';
 import { SnapshotUpdater, type VaultState } from './snapshot-updater';
 import {
@@ -19,7 +20,6 @@ import {
   type ValuationContext,
 } from './valuation-context';
 import { VaultCache } from './vault-cache.entity';
-import type { ItemFields } from './vault-item.entity';
 
 export type VaultOwner = Pick<Profile, 'id' | 'timezone'>;
 
@@ -57,6 +57,7 @@ export class VaultCacheService {
   constructor(
     private readonly database: Database,
     private readonly profiles: ProfileService,
+    private readonly catalog: CatalogService,
     private readonly items: ItemStore,
     private readonly valuer: ItemValuer,
     private readonly snapshots: SnapshotStore,
@@ -121,33 +122,33 @@ export class VaultCacheService {
       new Map([[vault.ownerId, items]]),
     );
     const context = createContext(vault, update.cache.lastDay);
-    const figures = await this.valuer.mapPricedItems(
+    const { catalogRevision } = vault.market;
+    const catalog =
+      update.cache.catalogRevision === catalogRevision
+        ? undefined
+        : await this.catalog.getSubset(
+            items.map(item => item.refId),
+            context,
+          );
+    const rows = await this.valuer.mapPricedItems(
       items,
       context,
       pricedItem => {
-        update.history.addItem(pricedItem.item, pricedItem.series);
-        return getItemFigures(pricedItem, context);
+        const { item, series } = pricedItem;
+        update.history.addItem(item, series);
+        return {
+          id: item.id,
+          figures: getItemFigures(pricedItem, context),
+          labels:
+            catalog &&
+            getItemLabels(item, findCatalogEntry(catalog, item.refId)!),
+        };
       },
     );
-    const { catalogRevision } = vault.market;
-    const labels =
-      update.cache.catalogRevision === catalogRevision
-        ? undefined
-        : await mapInMarketOrder(items, batch =>
-            this.loadLabels(batch, context),
-          );
 
-    await this.items.updateCachedColumns(items, figures, labels);
+    await this.items.updateCachedColumns(rows);
     const cache = { ...update.cache, hasItemFigures: true, catalogRevision };
     await this.snapshotUpdater.saveUpdates([{ ...update, cache }]);
     return context;
-  }
-
-  private async loadLabels(
-    items: ItemFields[],
-    context: ValuationContext,
-  ): Promise<ItemLabels[]> {
-    const entries = await this.valuer.loadEntries(items, context);
-    return items.map(item => getItemLabels(item, entries.get(item.refId)!));
   }
 }

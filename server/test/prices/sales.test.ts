@@ -1,5 +1,5 @@
-import { toEpochDay } from '../../src/common/calendar';
 import { MarketActivityService } from '../../src/prices/market-activity.service';
+import { RevisionService } from '../../src/revisions/revision.service';
 import { loadMarket } from '../support/market-fixture';
 import { setUpMarketServer } from '../support/market-queries';
 
@@ -244,7 +244,7 @@ test('weekly counts cover the seven days to the newest market day, for each fini
     .get(MarketActivityService)
     .getWeeklySalesCounts(
       [null, 'reverse'].map(finish => ({ refId, finish, tiers: ['raw_NM'] })),
-      toEpochDay('2026-08-22'),
+      await server.app.get(RevisionService).getRevisions(),
     );
 
   expect(counts).toEqual([2, null]);
