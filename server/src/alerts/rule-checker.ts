@@ -6,11 +6,10 @@ import { Database } from '../database/database';
 import { getCurrentQuote } from '../prices/price-quote';
 import type { PriceSeries } from '../prices/price-series';
 import { ColumnSet, toColumnArrays } from '../valuation/column-set';
-import { mapInMarketOrder } from '../valuation/market-order';
+import { ItemValuer } from '../valuation/item-valuer';
 import { Alert } from './alert.entity';
 import { createBase, evaluateRule, type TargetedRule } from './rule-evaluation';
 import { RuleStore } from './rule-store';
-import { TargetService } from './target.service';
 
 const NEW_ALERT_PROPERTIES = [
   'ownerId',
@@ -77,7 +76,7 @@ export class RuleChecker {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly targets: TargetService,
+    private readonly valuer: ItemValuer,
     private readonly rules: RuleStore,
     dataSource: DataSource,
   ) {
@@ -87,7 +86,7 @@ export class RuleChecker {
   /** Firing moves the base to the current price, so a repeated check stores no second alert. */
   async checkRules(rules: TargetedRule[]): Promise<void> {
     const now = this.clock.now();
-    const results = await this.mapRules(rules, (rule, series) =>
+    const results = await this.valuer.mapWithSeries(rules, (rule, series) =>
       checkRule(rule, series, now),
     );
     await this.rules.updateStates(
@@ -100,17 +99,9 @@ export class RuleChecker {
     // This covers the rules of sold and deleted items, which an undo can bring back.
     await this.rules.invalidateBases(ownerId);
     const rules = await this.rules.listEnabledRules([ownerId]);
-    await this.rules.updateStates(await this.mapRules(rules, resetBase));
-  }
-
-  private mapRules<Result>(
-    rules: TargetedRule[],
-    mapRule: (rule: TargetedRule, series: PriceSeries | null) => Result,
-  ): Promise<Result[]> {
-    return mapInMarketOrder(rules, async batch => {
-      const seriesList = await this.targets.loadSeries(batch);
-      return batch.map((rule, index) => mapRule(rule, seriesList[index]));
-    });
+    await this.rules.updateStates(
+      await this.valuer.mapWithSeries(rules, resetBase),
+    );
   }
 
   private async insertAlerts(alerts: NewAlert[]): Promise<void> {

@@ -50,10 +50,6 @@ export class TargetService {
     return { refId, finish, tier };
   }
 
-  loadSeries(targets: readonly AlertTarget[]): Promise<(PriceSeries | null)[]> {
-    return this.prices.loadSeries(targets.map(toPriceTarget));
-  }
-
   async attachEntries<Target extends AlertTarget>(
     targets: readonly Target[],
   ): Promise<(Target & { entry: CatalogEntry })[]> {
@@ -70,7 +66,9 @@ export class TargetService {
     targets: readonly Target[],
   ): Promise<TargetDetails<Target>[]> {
     const namedTargets = await this.attachEntries(targets);
-    const seriesList = await this.loadSeries(namedTargets);
+    const seriesList = await this.prices.loadSeries(
+      namedTargets.map(toPriceTarget),
+    );
     const { newestMarketDay } = await this.revisions.getRevisions();
     return namedTargets.map((target, index) => {
       const { entry, finish, tier } = target;

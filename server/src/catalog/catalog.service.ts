@@ -41,7 +41,10 @@ export class CatalogService {
     return this.snapshot.getValue(catalogRevision);
   }
 
-  /** Returns the snapshot if it is current. Otherwise it reads only `refIds`, which is faster than waiting. */
+  /**
+   * Returns the snapshot if it is current. Otherwise it reads only `refIds`, so that no request waits
+   * for the whole catalog and no operator command loads it. The search index keeps it loaded.
+   */
   async getSubset(
     refIds: readonly string[],
     knownRevisions?: Revisions,

@@ -1,9 +1,3 @@
-import {
-  IncomingMessage,
-  type OutgoingHttpHeaders,
-  ServerResponse,
-} from 'node:http';
-import { Socket } from 'node:net';
 import { parse as parseForm } from 'node:querystring';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply } from 'fastify';
@@ -40,22 +34,12 @@ function addBodyParsers(fastify: FastifyInstance): void {
   fastify.addContentTypeParser('*', (_request, _stream, done) => done(null));
 }
 
-/** Helmet's headers are the same for every response, so its middleware runs only once. */
-function createSecurityHeaders(): OutgoingHttpHeaders {
-  const response = new ServerResponse(new IncomingMessage(new Socket()));
-  helmet()(response.req, response, () => undefined);
-  return response.getHeaders();
-}
-
 function addResponseHeaders(fastify: FastifyInstance): void {
-  const headers = {
+  const setSecurityHeaders = helmet();
+  fastify.addHook('onRequest', (request, reply, done) => {
     // Keeps private responses out of HTTP caches. A route with cacheable content overrides it.
-    'cache-control': 'no-store',
-    ...createSecurityHeaders(),
-  };
-  fastify.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
-    done();
+    reply.header('Cache-Control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }
 

@@ -20,7 +20,7 @@ export interface EncodedLayers extends MarketLinks {
   csvLayers: (PriceLayer & { runsBase64: string })[] | null;
 }
 
-interface MarketLayersRow extends EncodedLayers {
+export interface MarketLayersRow extends EncodedLayers {
   /** The index of the target that this market prices. */
   targetIndex: number;
   priceRevision: number;

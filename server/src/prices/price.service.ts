@@ -1,37 +1,34 @@
+import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { getMarketKey } from '../catalog/ref-id';
 import type { EpochDay } from '../common/calendar';
-import { groupBy, splitIntoBatches } from '../common/collections';
 import { Database } from '../database/database';
 import { RevisionLruCache } from '../revisions/revision-lru-cache';
 import { type Revisions, RevisionService } from '../revisions/revision.service';
-import { decodeLayers, queryMarketLayers } from './market-layers-query';
+import { queryMarketLayers } from './market-layers-query';
 import { type PriceCoverage, queryPriceCoverage } from './price-coverage';
 import { getBaseTier } from './price-layer';
 import { getCurrentQuote, type PriceQuote } from './price-quote';
 import type { PriceSeries } from './price-series';
 import type { PriceTarget } from './price-target';
-import { resolveSeries } from './series-resolution';
-
-/** Bounds the time for which decoding blocks the event loop. */
-const MARKET_BATCH_SIZE = 2000;
+import {
+  decodeBatch,
+  groupTargets,
+  listIndexBatches,
+  mergeTargets,
+  type SeriesBatch,
+} from './series-batch';
 
 // About 20 MB. The whole catalog has about 40,000 markets.
 const MAX_CACHED_QUOTE_COUNT = 60_000;
 
-type SeriesConverter<Result> = (
-  series: PriceSeries,
-  newestMarketDay: EpochDay | null,
-) => Result;
+const NO_COVERAGE: SeriesBatch['coverage'] = {
+  guideRanges: [],
+  newestMarketDay: null,
+};
 
 function toDefaultTarget(refId: string): PriceTarget {
   return { refId, finish: null, tiers: [getBaseTier(refId)] };
-}
-
-/** Combines the targets of one refId and finish into one that needs all their tiers. */
-function mergeTargets(targets: PriceTarget[]): PriceTarget {
-  const [{ refId, finish }] = targets;
-  return { refId, finish, tiers: targets.flatMap(target => target.tiers) };
 }
 
 @Injectable()
@@ -59,12 +56,62 @@ export class PriceService {
   }
 
   /** Returns the series of each target, or null where it has no price. Equal targets share one. */
-  loadSeries(targets: readonly PriceTarget[]): Promise<(PriceSeries | null)[]> {
-    return this.mapSeries(targets, series => series);
+  async loadSeries(
+    targets: readonly PriceTarget[],
+  ): Promise<(PriceSeries | null)[]> {
+    return decodeBatch(await this.readBatch(targets));
   }
 
-  getQuotes(targets: readonly PriceTarget[]): Promise<(PriceQuote | null)[]> {
-    return this.mapSeries(targets, getCurrentQuote);
+  /**
+   * Maps any number of `items` with the series of their targets, and keeps their order. It holds
+   * only one batch of series at a time, and a load can commit between two batches.
+   */
+  async mapWithSeries<Item extends { refId: string }, Result>(
+    items: readonly Item[],
+    getTargets: (item: Item) => PriceTarget[],
+    mapItem: (
+      item: Item,
+      seriesList: (PriceSeries | null)[],
+      index: number,
+    ) => Result,
+  ): Promise<Result[]> {
+    const targetLists = items.map(getTargets);
+    const results = new Array<Result>(items.length);
+    let previousMapping: Promise<void> | undefined;
+
+    async function mapBatch(
+      indexes: number[],
+      batch: SeriesBatch,
+    ): Promise<void> {
+      // Lets the next query start first, so that PostgreSQL runs it during this work.
+      await setImmediate();
+      const seriesList = decodeBatch(batch);
+      for (const index of indexes) {
+        const itemSeries = seriesList.splice(0, targetLists[index].length);
+        results[index] = mapItem(items[index], itemSeries, index);
+      }
+    }
+
+    for (const indexes of listIndexBatches(items)) {
+      const targets = indexes.flatMap(index => targetLists[index]);
+      const [batch] = await Promise.all([
+        this.readBatch(targets),
+        previousMapping,
+      ]);
+      previousMapping = mapBatch(indexes, batch);
+    }
+    await previousMapping;
+    return results;
+  }
+
+  async getQuotes(
+    targets: readonly PriceTarget[],
+  ): Promise<(PriceQuote | null)[]> {
+    const batch = await this.readBatch(targets);
+    return decodeBatch(batch).map(
+      series =>
+        series && getCurrentQuote(series, batch.coverage.newestMarketDay),
+    );
   }
 
   /** Quotes the default finish as `raw_NM`, or a sealed product. Unpriced refIds are absent. */
@@ -91,53 +138,27 @@ export class PriceService {
 
   /** Returns the coverage of `priceRevision`, or of a later one if a load has committed since. */
   async getCoverage(priceRevision: number): Promise<PriceCoverage> {
-    if (this.coverage?.priceRevision !== priceRevision) {
+    if (!this.coverage || this.coverage.priceRevision < priceRevision) {
       this.coverage = await queryPriceCoverage(this.database);
     }
     return this.coverage;
   }
 
-  /** Reads again if a load commits meanwhile, so all results are of one revision in any transaction. */
-  private async mapSeries<Result>(
+  /** Reads again if a load commits meanwhile, so the rows and the coverage are of one revision. */
+  private async readBatch(
     targets: readonly PriceTarget[],
-    convertSeries: SeriesConverter<Result>,
-  ): Promise<(Result | null)[]> {
-    const results = new Map<PriceTarget, Result | null>();
-    const groups = groupBy(
-      targets,
-      ({ refId, finish }) => `${refId}|${finish ?? ''}`,
-    );
-    let coverage: PriceCoverage | undefined;
-    for (const batch of splitIntoBatches(
-      [...groups.values()],
-      MARKET_BATCH_SIZE,
-    )) {
-      const rows = await queryMarketLayers(
-        this.database,
-        batch.map(mergeTargets),
-      );
-      for (const row of rows) {
-        coverage ??= await this.getCoverage(row.priceRevision);
-        if (coverage.priceRevision !== row.priceRevision) {
-          return this.mapSeries(targets, convertSeries);
-        }
-        const { guideRanges, newestMarketDay } = coverage;
-        const layers = decodeLayers(row, guideRanges);
-        const targetsByTiers = groupBy(batch[row.targetIndex], target =>
-          target.tiers.join(),
-        );
-        for (const equalTargets of targetsByTiers.values()) {
-          const series = resolveSeries(
-            equalTargets[0],
-            row,
-            layers,
-            newestMarketDay,
-          );
-          const result = series && convertSeries(series, newestMarketDay);
-          equalTargets.forEach(target => results.set(target, result));
-        }
-      }
+  ): Promise<SeriesBatch> {
+    const targetGroups = groupTargets(targets);
+    const rows =
+      targets.length > 0
+        ? await queryMarketLayers(this.database, targetGroups.map(mergeTargets))
+        : [];
+    if (rows.length === 0) {
+      return { targets, targetGroups, rows, coverage: NO_COVERAGE };
     }
-    return targets.map(target => results.get(target) ?? null);
+    const coverage = await this.getCoverage(rows[0].priceRevision);
+    return coverage.priceRevision === rows[0].priceRevision
+      ? { targets, targetGroups, rows, coverage }
+      : this.readBatch(targets);
   }
 }

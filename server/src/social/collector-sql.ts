@@ -22,9 +22,11 @@ export const COLLECTOR_COLUMNS = formatCollectorColumns(
   IS_BLOCKED_BY_VIEWER,
 );
 
-/** Selects each `Collector` whom the viewer may see, and evaluates that rule only once. */
-export const VISIBLE_COLLECTORS_QUERY = `
-  SELECT ${formatCollectorColumns('true', 'false')} FROM profiles WHERE ${IS_VISIBLE_TO_VIEWER}`;
+/** Selects the `Collector` with the id `idSql` if the viewer may see them, and evaluates that rule only once. */
+export function formatVisibleCollectorQuery(idSql: string): string {
+  return `SELECT ${formatCollectorColumns('true', 'false')} FROM profiles
+    WHERE profiles.id = ${idSql} AND (${IS_VISIBLE_TO_VIEWER})`;
+}
 
 /** The condition that selects the members of each of the viewer's lists. */
 export const LIST_CONDITIONS = {

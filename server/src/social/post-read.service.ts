@@ -5,7 +5,7 @@ import { formatEuros } from '../common/money';
 import { type Page, toPage } from '../common/page';
 import { Database } from '../database/database';
 import type { Revisions } from '../revisions/revision.service';
-import { VISIBLE_COLLECTORS_QUERY } from './collector-sql';
+import { formatVisibleCollectorQuery } from './collector-sql';
 import type { Collector } from './collector.dto';
 import type { PostDto } from './post.dto';
 import { Post } from './post.entity';
@@ -114,7 +114,7 @@ export class PostReadService {
     const rows = await this.database.query<PostRow>(
       `SELECT ${this.database.getSelectList(Post)}, to_json(author) AS author
        FROM (${postQuery} ORDER BY sequence DESC LIMIT ${ROW_LIMIT}) AS posts,
-       LATERAL (${VISIBLE_COLLECTORS_QUERY} AND id = author_id) AS author
+       LATERAL (${formatVisibleCollectorQuery('author_id')}) AS author
        ORDER BY sequence DESC`,
       parameters,
     );

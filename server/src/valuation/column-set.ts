@@ -8,7 +8,7 @@ export class ColumnSet {
   readonly nameList: string;
   /** A table expression named `input`. It takes one array parameter for each column. */
   readonly inputTable: string;
-  readonly columnNames: string[];
+  private readonly columnNames: string[];
 
   constructor(
     dataSource: DataSource,

@@ -8,7 +8,11 @@ import { getItemFigures } from './item-figures';
 import { ItemStore } from './item-store';
 import { ItemValuer, toValuedItem, type ValuedItem } from './item-valuer';
 import { SnapshotStore } from './snapshot-store';
-import { getSnapshotRange, type ValuationContext } from './valuation-context';
+import {
+  getSnapshotRange,
+  getValuationDay,
+  type ValuationContext,
+} from './valuation-context';
 import { ValueHistory } from './value-history';
 import { VaultCache } from './vault-cache.entity';
 import type { ItemFields } from './vault-item.entity';
@@ -96,7 +100,7 @@ export class ItemChangeService {
     );
     await this.snapshots.addDifferences(ownerId, differences.getDailyValues());
     // While an item's date holds the vault ahead of the local day, a write can move its last day.
-    if (context.day > context.localDay) {
+    if (getValuationDay(items, context.day) > context.localDay) {
       await this.database.manager.delete(VaultCache, ownerId);
     }
     return rows;

@@ -8,6 +8,7 @@ import { type ItemChange, ItemChangeService } from './item-change.service';
 import { assertDisposable, assertValidItem, canMergeItems } from './item-rules';
 import { ItemStore } from './item-store';
 import type { ValuedItem } from './item-valuer';
+import { getValuationDay } from './valuation-context';
 import { VaultCacheService } from './vault-cache.service';
 import type { ItemFields } from './vault-item.entity';
 
@@ -148,10 +149,16 @@ export class ItemRemovalService {
     profile: Profile,
     change: Omit<ItemChange, 'ownerId'>,
   ): Promise<ValuedItem> {
-    const { insertedItems = [], updatedItems = [] } = change;
+    const {
+      previousItems = [],
+      insertedItems = [],
+      updatedItems = [],
+    } = change;
     const context = await this.caches.refreshVault(profile);
+    // A stored date stays valid, even if a move west has put it after today.
+    const today = toCalendarDate(getValuationDay(previousItems, context.day));
     for (const item of [...insertedItems, ...updatedItems]) {
-      assertValidItem(item, toCalendarDate(context.day));
+      assertValidItem(item, today);
     }
     const [valuedItem] = await this.changes.applyChange(
       { ownerId: profile.id, ...change },

@@ -10,7 +10,6 @@ import { getFallbackTiers } from '../prices/tier';
 import { RevisionLruCache } from '../revisions/revision-lru-cache';
 import type { PricedItem } from './item-figures';
 import { type ItemValue, valueItem } from './item-value';
-import { mapInMarketOrder } from './market-order';
 import type { ValuationContext } from './valuation-context';
 import type { ItemFields } from './vault-item.entity';
 
@@ -59,7 +58,7 @@ export function toPriceTarget({
   return { refId, finish, tiers: getFallbackTiers(tier) };
 }
 
-function toPsa10Target({ refId, finish }: PriceTarget): PriceTarget {
+function toPsa10Target({ refId, finish }: SeriesTarget): PriceTarget {
   return { refId, finish, tiers: ['PSA_10'] };
 }
 
@@ -114,6 +113,18 @@ export class ItemValuer {
     return this.prices.loadSeries(items.map(toPriceTarget));
   }
 
+  /** Like `loadSeries`, for any number of items. `mapItem` should not retain a series. */
+  mapWithSeries<Item extends SeriesTarget, Result>(
+    items: readonly Item[],
+    mapItem: (item: Item, series: PriceSeries | null) => Result,
+  ): Promise<Result[]> {
+    return this.prices.mapWithSeries(
+      items,
+      item => [toPriceTarget(item)],
+      (item, [series]) => mapItem(item, series),
+    );
+  }
+
   loadEntries(
     items: readonly Pick<ItemFields, 'refId'>[],
     context: ValuationContext,
@@ -130,25 +141,20 @@ export class ItemValuer {
     context: ValuationContext,
     mapItem: (pricedItem: PricedItem) => Result,
   ): Promise<Result[]> {
-    const targets = items.map(toPriceTarget);
     const salesCounts = await this.activity.getWeeklySalesCounts(
-      targets,
+      items.map(toPriceTarget),
       context,
     );
-    return mapInMarketOrder(targets, async (batch, indexes) => {
-      // One call for both series reads each market once.
-      const seriesList = await this.prices.loadSeries([
-        ...batch,
-        ...batch.map(toPsa10Target),
-      ]);
-      return indexes.map((index, batchIndex) =>
+    return this.prices.mapWithSeries(
+      items,
+      item => [toPriceTarget(item), toPsa10Target(item)],
+      (item, [series, psa10Series], index) =>
         mapItem({
-          item: items[index],
-          series: seriesList[batchIndex],
-          psa10Series: seriesList[batch.length + batchIndex],
+          item,
+          series,
+          psa10Series,
           weeklySalesCount: salesCounts[index],
         }),
-      );
-    });
+    );
   }
 }

@@ -4,7 +4,6 @@ import { Database } from '../database/database';
 import { PRICECHARTING_KEY_PREFIX } from '../prices/price-layer';
 import type { PriceSteps } from './item-value';
 import { ItemValuer, type SeriesTarget } from './item-valuer';
-import { mapInMarketOrder } from './market-order';
 import { type CsvLayer, type SeriesEntry, SeriesIndex } from './series-index';
 
 // A step takes 6 bytes. A year of the whole catalog has about 5 million.
@@ -43,14 +42,9 @@ export class SeriesCache {
       return entry;
     });
 
-    const loadedSteps = await mapInMarketOrder(
+    const loadedSteps = await this.valuer.mapWithSeries(
       [...missingItems.values()],
-      async batch => {
-        const seriesList = await this.valuer.loadSeries(batch);
-        return seriesList.map(
-          series => series && seriesIndex.compactSeries(series),
-        );
-      },
+      (_item, series) => series && seriesIndex.compactSeries(series),
     );
     [...missingItems.keys()].forEach((entry, index) => {
       entry.steps = loadedSteps[index];

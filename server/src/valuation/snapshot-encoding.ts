@@ -1,6 +1,9 @@
 import type { EpochDay } from '../common/calendar';
 import type { DailyValue } from './daily-value';
 
+// A change needs a migration. The JSON of a segment must fit in one 8 kB database page.
+const SEGMENT_DAY_COUNT = 32;
+
 /** The stored form of a `DailyValue`: its day, then its figures. A change to their order needs a migration. */
 export type EncodedSnapshot = number[];
 
@@ -34,6 +37,10 @@ export function decodeSnapshot(numbers: EncodedSnapshot): DailyValue {
     addedUnitCount: numbers[9],
     removedUnitCount: numbers[10],
   };
+}
+
+export function getSnapshotSegment(day: EpochDay): number {
+  return Math.floor(day / SEGMENT_DAY_COUNT);
 }
 
 export function getSnapshotDay(snapshot: EncodedSnapshot): EpochDay {

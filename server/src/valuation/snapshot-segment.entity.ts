@@ -9,7 +9,7 @@ export class SnapshotSegment {
   @ForeignKey(() => Profile, { onDelete: 'CASCADE' })
   ownerId!: string;
 
-  /** See `getSegment`. */
+  /** See `getSnapshotSegment`. */
   @PrimaryColumn('smallint')
   segment!: number;
 

@@ -2,13 +2,14 @@ import { Injectable } from '@nestjs/common';
 import type { EpochDay } from '../common/calendar';
 import { groupBy } from '../common/collections';
 import { Database } from '../database/database';
-import { type DayRange, getSegment } from '../prices/series-encoding';
+import type { DayRange } from '../prices/series-encoding';
 import { type DailyValue, repeatBalances } from './daily-value';
 import {
   decodeSnapshot,
   type EncodedSnapshot,
   encodeSnapshot,
   getSnapshotDay,
+  getSnapshotSegment,
   hasFigures,
   sumByDay,
 } from './snapshot-encoding';
@@ -61,8 +62,10 @@ export class SnapshotStore {
        SELECT owner_id AS "ownerId", segment, snapshots FROM deleted WHERE segment = partial_segment`,
       [
         updates.map(update => update.ownerId),
-        updates.map(update => getSegment(update.validRange.firstDay)),
-        updates.map(update => getSegment(update.validRange.lastDay + 1)),
+        updates.map(update => getSnapshotSegment(update.validRange.firstDay)),
+        updates.map(update =>
+          getSnapshotSegment(update.validRange.lastDay + 1),
+        ),
       ],
     );
     const deletedByOwner = new Map(
@@ -126,7 +129,11 @@ export class SnapshotStore {
     const rows = await this.database.query<Pick<SnapshotSegment, 'snapshots'>>(
       `SELECT snapshots FROM snapshot_segments
        WHERE owner_id = $1 AND segment BETWEEN $2 AND $3 ORDER BY segment`,
-      [ownerId, getSegment(range.firstDay), getSegment(range.lastDay)],
+      [
+        ownerId,
+        getSnapshotSegment(range.firstDay),
+        getSnapshotSegment(range.lastDay),
+      ],
     );
     return rows.flatMap(row => row.snapshots);
   }
@@ -135,7 +142,9 @@ export class SnapshotStore {
   private async writeSegments(vaults: OwnerSnapshots[]): Promise<void> {
     const rows = vaults.flatMap(({ ownerId, snapshots }) =>
       Array.from(
-        groupBy(snapshots, snapshot => getSegment(getSnapshotDay(snapshot))),
+        groupBy(snapshots, snapshot =>
+          getSnapshotSegment(getSnapshotDay(snapshot)),
+        ),
         ([segment, segmentSnapshots]): SnapshotSegment => ({
           ownerId,
           segment,

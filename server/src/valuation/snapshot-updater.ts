@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { type EpochDay, toEpochDay } from '../common/calendar';
+import type { EpochDay } from '../common/calendar';
 import { Database } from '../database/database';
 import { PriceService } from '../prices/price.service';
 import type { DayRange } from '../prices/series-encoding';
 import type { Revisions } from '../revisions/revision.service';
 import type { Holding } from './item-value';
 import { SnapshotStore, type SnapshotUpdate } from './snapshot-store';
-import { createContext, getSnapshotRange } from './valuation-context';
+import {
+  createContext,
+  getSnapshotRange,
+  getValuationDay,
+} from './valuation-context';
 import { ValueHistory } from './value-history';
 import { VaultCache } from './vault-cache.entity';
 
@@ -19,21 +24,7 @@ export interface VaultState {
 }
 
 export interface VaultUpdate extends SnapshotUpdate {
-  cache: Omit<VaultCache, 'itemsVersion'>;
-}
-
-/**
- * Returns `localDay`, unless a move to a more western time zone has put an item's date after it.
- * The vault then stays on that date, so that each owned item counts and no sold one does.
- */
-function getValuationDay(
-  holdings: readonly Holding[],
-  localDay: EpochDay,
-): EpochDay {
-  const latestDate = holdings
-    .map(item => item.disposedAt ?? item.acquiredAt)
-    .reduce((latest, date) => (date > latest ? date : latest), '');
-  return latestDate ? Math.max(localDay, toEpochDay(latestDate)) : localDay;
+  cache: VaultCache;
 }
 
 /** A snapshot depends on no later price, so those before the first changed price stay valid. */
@@ -86,6 +77,7 @@ export class SnapshotUpdater {
           priceRevision: market.priceRevision,
           hasItemFigures: false,
           catalogRevision: cache?.catalogRevision ?? null,
+          itemsVersion: randomUUID(),
         },
       };
     });

@@ -1,6 +1,7 @@
-import type { EpochDay } from '../common/calendar';
+import { type EpochDay, toEpochDay } from '../common/calendar';
 import type { DayRange } from '../prices/series-encoding';
 import type { Revisions } from '../revisions/revision.service';
+import type { Holding } from './item-value';
 
 export const PERIOD_DAY_COUNTS = {
   '7d': 7,
@@ -17,6 +18,20 @@ export interface ValuationContext extends Revisions {
   localDay: EpochDay;
   /** The day on which "today", 7 days and 30 days end. */
   periodEndDay: EpochDay;
+}
+
+/**
+ * Returns `localDay`, unless a move to a more western time zone has put an item's date after it.
+ * The vault then stays on that date, so that each owned item counts and no sold one does.
+ */
+export function getValuationDay(
+  holdings: readonly Holding[],
+  localDay: EpochDay,
+): EpochDay {
+  const latestDate = holdings
+    .map(item => item.disposedAt ?? item.acquiredAt)
+    .reduce((latest, date) => (date > latest ? date : latest), '');
+  return latestDate ? Math.max(localDay, toEpochDay(latestDate)) : localDay;
 }
 
 export function createContext(

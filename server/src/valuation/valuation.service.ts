@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Cents } from '../common/money';
 import { ItemStore } from './item-store';
-import { ItemValuer, type ValuedItem } from './item-valuer';
-import { mapInMarketOrder } from './market-order';
+import { ItemValuer, toValuedItem, type ValuedItem } from './item-valuer';
 import { SnapshotStore } from './snapshot-store';
 import { VaultCacheService, type VaultOwner } from './vault-cache.service';
 
@@ -28,14 +27,10 @@ export class ValuationService {
     const items = await this.items.listItems(owner.id);
     const context = await this.caches.refreshVault(owner);
     const ownedItems = items.filter(item => item.state === 'owned');
-    return mapInMarketOrder(ownedItems, async batch => {
-      const valuedItems = await this.valuer.valueItems(batch, context);
-      return valuedItems.map(({ item, entry, value }) => ({
-        item,
-        entry,
-        value,
-      }));
-    });
+    const entries = await this.valuer.loadEntries(ownedItems, context);
+    return this.valuer.mapWithSeries(ownedItems, (item, series) =>
+      toValuedItem({ item, series }, entries, context),
+    );
   }
 
   async getTotalCents(owner: VaultOwner): Promise<Cents> {

@@ -33,7 +33,7 @@ export class VaultCache {
   @Column('integer', { nullable: true })
   catalogRevision!: number | null;
 
-  /** A trigger renews it on any change to the owner's items. */
+  /** Renewed with each update of this row, and by a trigger on any change to the owner's items. */
   @Column('uuid')
   @Generated('uuid')
   itemsVersion!: string;

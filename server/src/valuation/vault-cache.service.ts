@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { findCatalogEntry } from '../catalog/catalog-entry';
 import { CatalogService } from '../catalog/catalog.service';
@@ -108,6 +109,7 @@ export class VaultCacheService {
       await this.snapshots.carryForward(ownerId, cache.lastDay, localDay);
       await this.database.manager.update(VaultCache, ownerId, {
         localDay,
+        itemsVersion: randomUUID(),
         ...getSnapshotRange(context),
       });
       return context;

@@ -79,7 +79,8 @@ export function buildItemListQuery(
     conditions.push(`(${sortKey}, sequence) ${operator} (${position})`);
   }
 
-  // The inner query sorts narrow rows. Only the rows of the page are read in full.
+  // The inner query sorts narrow rows. Only the rows of the page are read in full, by their
+  // `ctid`, which needs no index and is stable within one statement.
   const order = `${sortKey} ${query.order}, sequence ${query.order}`;
   const sql = `
     SELECT ${selectList}, ${sortKey} AS "sortKey", sequence FROM vault_items

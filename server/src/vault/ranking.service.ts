@@ -85,6 +85,7 @@ export class RankingService {
     signs: (1 | -1)[],
     limit: number,
   ): Promise<RankedRow[]> {
+    // As in `buildItemListQuery`, narrow rows are sorted and the best are then read by `ctid`.
     const rankings = signs.map(
       sign => `ARRAY(
         SELECT ctid FROM vault_items

@@ -34,7 +34,7 @@ interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 
-async function restoreDump(databaseUrl: string, databaseDump: string) {
+export async function restoreDump(databaseUrl: string, databaseDump: string) {
   const client = new Client(databaseUrl);
   await client.connect();
   try {

@@ -212,6 +212,15 @@ describe('after a move from Helsinki at 00:30 to Lisbon at 22:30', () => {
     expect(await getTotals(vault)).toEqual(['10.00']);
   });
 
+  test('deleting that card can be undone', async () => {
+    const { vault, id } = await createHelsinkiVault('2026-08-23');
+    await vault.deleteItem(id);
+
+    await vault.restoreItem(id);
+
+    expect(await getTotals(vault)).toEqual(['10.00']);
+  });
+
   test("back-dating that card returns the chart to Lisbon's date", async () => {
     const { vault, id } = await createHelsinkiVault('2026-08-23');
 

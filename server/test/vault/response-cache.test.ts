@@ -83,6 +83,27 @@ describe('a cached response is replaced', () => {
     expect((await vault.getSummary()).today).toBe('2026-08-23');
   });
 
+  test('after a move west repeats the date that ended during the request', async () => {
+    await server.setTime('2026-08-22T21:59:00Z');
+    const vault = await createVault(server);
+    await vault.listItems();
+    const summaries = server.app.get(SummaryService);
+    jest
+      .spyOn(summaries, 'getSummary')
+      .mockImplementationOnce(async profile => {
+        await server.setTime('2026-08-22T22:01:00Z');
+        return summaries.getSummary(profile);
+      });
+    await vault.getSummary();
+
+    await vault.api
+      .patch('/me')
+      .send({ timezone: 'Europe/Lisbon' })
+      .expect(200);
+
+    expect((await vault.getSummary()).today).toBe('2026-08-22');
+  });
+
   test('after a change of plan', async () => {
     const { vault } = await createCachedVault();
 

@@ -1,15 +1,18 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
 export class SnapshotSegments1799452840000 implements MigrationInterface {
-  // A row always fits in a page, and PLAIN spares each write an attempt to compress it.
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
+      -- Every writer of snapshots holds a profile lock, so none can commit during the copy.
+      LOCK TABLE profiles;
+
       CREATE TABLE snapshot_segments (
         owner_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
         segment smallint NOT NULL,
         snapshots json NOT NULL,
         PRIMARY KEY (owner_id, segment)
       );
+      -- A row always fits in a page, and PLAIN spares each write an attempt to compress it.
       ALTER TABLE snapshot_segments ALTER snapshots SET STORAGE PLAIN;
 
       INSERT INTO snapshot_segments

@@ -6,7 +6,7 @@ export const LOCK_APPLICATION_NAME = 'test-lock';
 
 /** Holds the locks of `sql` in an open transaction, which stops an operation at an exact statement. */
 export async function acquireLock(
-  server: TestServer,
+  server: { settings: { DATABASE_URL: string } },
   sql: string,
   parameters: unknown[] = [],
 ) {
@@ -30,6 +30,7 @@ export async function acquireLock(
   return {
     waitForBlockedStatement: () =>
       waitUntil(`"${sql}" blocks a statement`, hasBlockedStatement),
+    commit: () => client.query('COMMIT').finally(() => client.end()),
     release: () => client.end(),
   };
 }
