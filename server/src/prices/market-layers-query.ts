@@ -13,7 +13,7 @@ import {
 import type { PriceTarget } from './price-target';
 import { type DayRange, decodeGuideSteps, decodeRuns } from './series-encoding';
 import type { SeriesLayer } from './series-resolution';
-import { getFileTiers } from './tier';
+import { getFileTiers, type Tier } from './tier';
 
 export interface EncodedLayers extends MarketLinks {
   guideStepsBase64: string | null;
@@ -21,8 +21,8 @@ export interface EncodedLayers extends MarketLinks {
 }
 
 export interface MarketLayersRow extends EncodedLayers {
-  /** The index of the target that this market prices. */
-  targetIndex: number;
+  /** The index of the target group that this market prices. */
+  groupIndex: number;
   priceRevision: number;
 }
 
@@ -48,7 +48,7 @@ export function formatLayerColumns(tierCondition: string = 'true'): string {
 // `normal` is always the default of a card that has it. It is also the placeholder finish, so a copy
 // saved under it keeps its price when a later catalog shows that the card's only print is holo.
 const MARKET_LAYERS_QUERY = `
-  SELECT requested.ordinal - 1 AS "targetIndex",
+  SELECT requested.ordinal - 1 AS "groupIndex",
     (SELECT "priceRevision" FROM (${REVISIONS_QUERY}) AS revisions),
     ${formatLayerColumns(`tier = ANY(${formatKeyArray(3)}::text[])`)}
   FROM unnest(${formatKeyArray(1)}, ${formatKeyArray(2)}) WITH ORDINALITY AS requested (market_key, finish, ordinal)
@@ -58,15 +58,18 @@ const MARKET_LAYERS_QUERY = `
     LIMIT 1
   ) AS markets`;
 
-/** Returns the market and encoded layers of each target whose card and finish exist. */
+/** Returns a row for each group whose market exists. The targets of a group share their market. */
 export function queryMarketLayers(
   database: Database,
-  targets: readonly PriceTarget[],
+  targetGroups: readonly PriceTarget[][],
 ): Promise<MarketLayersRow[]> {
-  const tiers = new Set(targets.flatMap(target => target.tiers));
+  const tiers = new Set<Tier>();
+  for (const targets of targetGroups) {
+    targets.forEach(target => target.tiers.forEach(tier => tiers.add(tier)));
+  }
   return database.query(MARKET_LAYERS_QUERY, [
-    targets.map(target => getMarketKey(target.refId)),
-    targets.map(target => target.finish ?? NO_FINISH),
+    targetGroups.map(([target]) => getMarketKey(target.refId)),
+    targetGroups.map(([target]) => target.finish ?? NO_FINISH),
     [...tiers].flatMap(getFileTiers),
   ]);
 }

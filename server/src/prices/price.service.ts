@@ -15,7 +15,6 @@ import {
   decodeBatch,
   groupTargets,
   listIndexBatches,
-  mergeTargets,
   type SeriesBatch,
 } from './series-batch';
 
@@ -151,7 +150,7 @@ export class PriceService {
     const targetGroups = groupTargets(targets);
     const rows =
       targets.length > 0
-        ? await queryMarketLayers(this.database, targetGroups.map(mergeTargets))
+        ? await queryMarketLayers(this.database, targetGroups)
         : [];
     if (rows.length === 0) {
       return { targets, targetGroups, rows, coverage: NO_COVERAGE };

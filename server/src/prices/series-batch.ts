@@ -12,7 +12,7 @@ const BATCH_SIZE = 150;
 /** The encoded prices of some targets, all of one revision. */
 export interface SeriesBatch {
   targets: readonly PriceTarget[];
-  /** The targets of each refId and finish. `MarketLayersRow.targetIndex` refers to this list. */
+  /** The targets of each market. `MarketLayersRow.groupIndex` refers to this list. */
   targetGroups: PriceTarget[][];
   rows: MarketLayersRow[];
   coverage: Pick<PriceCoverage, 'guideRanges' | 'newestMarketDay'>;
@@ -22,15 +22,9 @@ export function groupTargets(targets: readonly PriceTarget[]): PriceTarget[][] {
   return [
     ...groupBy(
       targets,
-      ({ refId, finish }) => `${refId}|${finish ?? ''}`,
+      ({ refId, finish }) => `${getMarketKey(refId)}|${finish ?? ''}`,
     ).values(),
   ];
-}
-
-/** Combines the targets of one refId and finish into one that needs all their tiers. */
-export function mergeTargets(targets: PriceTarget[]): PriceTarget {
-  const [{ refId, finish }] = targets;
-  return { refId, finish, tiers: targets.flatMap(target => target.tiers) };
 }
 
 /** Returns the series of each target, or null where it has no price. Equal targets share one. */
@@ -43,10 +37,11 @@ export function decodeBatch({
   const seriesByTarget = new Map<PriceTarget, PriceSeries | null>();
   for (const row of rows) {
     const layers = decodeLayers(row, coverage.guideRanges);
-    const targetsByTiers = groupBy(targetGroups[row.targetIndex], target =>
-      target.tiers.join(),
+    const targetsByKey = groupBy(
+      targetGroups[row.groupIndex],
+      target => `${target.refId}|${target.tiers.join()}`,
     );
-    for (const equalTargets of targetsByTiers.values()) {
+    for (const equalTargets of targetsByKey.values()) {
       const series = resolveSeries(
         equalTargets[0],
         row,

@@ -14,17 +14,23 @@ export const HOLDING_COLUMNS = [
 ] as const;
 export type MarketHolding = Pick<ItemFields, (typeof HOLDING_COLUMNS)[number]>;
 
-export const FIELD_COLUMNS = [
+/** What the cached columns are computed from. */
+export const SOURCE_COLUMNS = [
   ...HOLDING_COLUMNS,
   'id',
-  'ownerId',
-  'state',
-  'refType',
-  'condition',
   'grader',
   'grade',
   'salePriceCents',
   'note',
+] as const;
+export type SourceFields = Pick<ItemFields, (typeof SOURCE_COLUMNS)[number]>;
+
+export const FIELD_COLUMNS = [
+  ...SOURCE_COLUMNS,
+  'ownerId',
+  'state',
+  'refType',
+  'condition',
   'createdAt',
   'splitFromId',
   'stateBeforeDeletion',
@@ -48,7 +54,7 @@ export const LABEL_COLUMNS = ['setKey', 'setName', 'searchText'] as const;
 export type ItemLabels = Pick<VaultItem, (typeof LABEL_COLUMNS)[number]>;
 
 export function getItemLabels(
-  item: ItemFields,
+  item: SourceFields,
   entry: CatalogEntry,
 ): ItemLabels {
   const { name, setId, setCode, setName, printedNumber, language } = entry;

@@ -1,12 +1,11 @@
 import type { Cents } from '../common/money';
 import { getPriceOnDay, type PriceSeries } from '../prices/price-series';
-import type { ItemFigures } from './item-columns';
+import type { ItemFigures, SourceFields } from './item-columns';
 import { getPeriodMove, valueItem } from './item-value';
 import { PERIOD_DAY_COUNTS, type ValuationContext } from './valuation-context';
-import type { ItemFields } from './vault-item.entity';
 
-export interface PricedItem {
-  item: ItemFields;
+export interface PricedItem<Item extends SourceFields = SourceFields> {
+  item: Item;
   series: PriceSeries | null;
   psa10Series: PriceSeries | null;
   /** Of the item's own tier: raw sales say nothing about how often a graded copy sells. */

@@ -12,6 +12,8 @@ import {
   type ItemLabels,
   LABEL_COLUMNS,
   type MarketHolding,
+  SOURCE_COLUMNS,
+  type SourceFields,
 } from './item-columns';
 import { type ItemFields, VaultItem } from './vault-item.entity';
 
@@ -86,11 +88,20 @@ export class ItemStore {
     return item;
   }
 
-  /** Lists the items that are not deleted, in the order of insertion. */
-  listItems(ownerId: string): Promise<ItemFields[]> {
+  /** Lists the owned items, in the order of insertion. */
+  listOwnedItems(ownerId: string): Promise<ItemFields[]> {
     return this.database.query(
       `SELECT ${this.selectList} FROM vault_items
-       WHERE owner_id = $1 AND state <> 'deleted' ORDER BY sequence`,
+       WHERE owner_id = $1 AND state = 'owned' ORDER BY sequence`,
+      [ownerId],
+    );
+  }
+
+  /** Lists the items that are not deleted. */
+  listSourceFields(ownerId: string): Promise<SourceFields[]> {
+    return this.database.query(
+      `SELECT ${this.createColumnSet(SOURCE_COLUMNS).selectList} FROM vault_items
+       WHERE owner_id = $1 AND state <> 'deleted'`,
       [ownerId],
     );
   }

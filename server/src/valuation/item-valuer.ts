@@ -8,6 +8,7 @@ import type { PriceTarget } from '../prices/price-target';
 import { PriceService } from '../prices/price.service';
 import { getFallbackTiers } from '../prices/tier';
 import { RevisionLruCache } from '../revisions/revision-lru-cache';
+import type { SourceFields } from './item-columns';
 import type { PricedItem } from './item-figures';
 import { type ItemValue, valueItem } from './item-value';
 import type { ValuationContext } from './valuation-context';
@@ -63,7 +64,7 @@ function toPsa10Target({ refId, finish }: SeriesTarget): PriceTarget {
 }
 
 export function toValuedItem(
-  { item, series }: Pick<PricedItem, 'item' | 'series'>,
+  { item, series }: Pick<PricedItem<ItemFields>, 'item' | 'series'>,
   entries: Map<string, CatalogEntry>,
   context: ValuationContext,
 ): ValuedItem {
@@ -136,10 +137,10 @@ export class ItemValuer {
   }
 
   /** Calls `mapItem` with each item's prices, which it should not retain: they can be large. */
-  async mapPricedItems<Result>(
-    items: readonly ItemFields[],
+  async mapPricedItems<Item extends SourceFields, Result>(
+    items: readonly Item[],
     context: ValuationContext,
-    mapItem: (pricedItem: PricedItem) => Result,
+    mapItem: (pricedItem: PricedItem<Item>) => Result,
   ): Promise<Result[]> {
     const salesCounts = await this.activity.getWeeklySalesCounts(
       items.map(toPriceTarget),

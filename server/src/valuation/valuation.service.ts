@@ -24,9 +24,8 @@ export class ValuationService {
 
   /** Lists the owned items in the order in which they were added. */
   async listOwnedItems(owner: VaultOwner): Promise<ValuedItem[]> {
-    const items = await this.items.listItems(owner.id);
+    const ownedItems = await this.items.listOwnedItems(owner.id);
     const context = await this.caches.refreshVault(owner);
-    const ownedItems = items.filter(item => item.state === 'owned');
     const entries = await this.valuer.loadEntries(ownedItems, context);
     return this.valuer.mapWithSeries(ownedItems, (item, series) =>
       toValuedItem({ item, series }, entries, context),

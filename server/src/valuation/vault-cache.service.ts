@@ -118,7 +118,7 @@ export class VaultCacheService {
   }
 
   private async recomputeVault(vault: VaultState): Promise<ValuationContext> {
-    const items = await this.items.listItems(vault.ownerId);
+    const items = await this.items.listSourceFields(vault.ownerId);
     const [update] = await this.snapshotUpdater.createUpdates(
       [vault],
       new Map([[vault.ownerId, items]]),
