@@ -35,10 +35,7 @@ export class TargetService {
       refType,
       finish,
       tier: defaultTier,
-    } = resolveIdentity(
-      input,
-      (await this.catalog.findEntry(input.refId)) ?? undefined,
-    );
+    } = resolveIdentity(input, await this.catalog.findEntry(input.refId));
     const tier = input.tier ?? defaultTier;
     if ((tier === 'sealed') !== (refType === 'sealed')) {
       throw new InvalidFieldError(

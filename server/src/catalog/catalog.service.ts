@@ -73,14 +73,8 @@ export class CatalogService {
     return entries;
   }
 
-  async findEntry(
-    refId: string,
-    knownRevisions?: Revisions,
-  ): Promise<CatalogEntry | undefined> {
-    return findCatalogEntry(
-      await this.getSubset([refId], knownRevisions),
-      refId,
-    );
+  async findEntry(refId: string): Promise<CatalogEntry | undefined> {
+    return findCatalogEntry(await this.getSubset([refId]), refId);
   }
 
   /** Lists the market key of every card, in the order of `listCards`. */

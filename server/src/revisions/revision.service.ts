@@ -19,7 +19,7 @@ export const REVISIONS_QUERY = `
       AS "newestMarketDay"`;
 
 export interface UserRevisions extends Revisions {
-  /** Changes with any of the user's items. Null until the vault's figures are first computed. */
+  /** Changes with the user's items and with each refresh of their figures. Null before the first refresh. */
   itemsVersion: string | null;
 }
 
